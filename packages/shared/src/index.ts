@@ -1,0 +1,1 @@
+export type { DraftSet, ProgramDraft } from './programs';

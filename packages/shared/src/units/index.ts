@@ -1,0 +1,2 @@
+export * from './typed-number';
+export * from './weight';
