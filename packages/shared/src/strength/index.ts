@@ -1,0 +1,2 @@
+export * from './e1rm';
+export * from './effort';
