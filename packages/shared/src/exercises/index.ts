@@ -1,0 +1,6 @@
+export { BUILT_IN_EXERCISES, type BuiltInExercise } from './catalogue';
+export { guessTraits, type ExerciseTraits } from './guess';
+export { findNameMatch, matchExercise } from './match';
+export type { NamedExercise } from './names';
+export { searchExercises, similarExercises } from './search';
+export { fold } from './words';
