@@ -1,0 +1,80 @@
+import * as z from 'zod/mini';
+import { calendarDate, fallingBackTo, textUpTo } from '../entities/fields';
+
+export const MEET_STATUSES = ['upcoming', 'completed'] as const;
+export type MeetStatus = (typeof MEET_STATUSES)[number];
+
+export const ENTRY_SORTS = ['total', 'dots', 'wilks'] as const;
+export type EntrySort = (typeof ENTRY_SORTS)[number];
+
+export const SEXES = ['M', 'F', 'Mx'] as const;
+export type Sex = (typeof SEXES)[number];
+
+export const MEETS_PER_PAGE = 50;
+export const MAX_MEETS_PER_PAGE = 200;
+export const MAX_MEET_SEARCH_LENGTH = 200;
+
+export type Meet = {
+  id: string;
+  name: string;
+  federation: string;
+  /** The first day of the meet, without a time zone. */
+  date: string;
+  country: string;
+  state: string;
+  town: string;
+  status: MeetStatus;
+};
+
+export type Lift = 'squat' | 'bench' | 'deadlift';
+
+/** One row of a meet's results as published. Weights are kg, and a negative one is a miss. */
+export type MeetResult = Record<`${Lift}${1 | 2 | 3 | 'Best'}`, number | null> & {
+  lifterName: string;
+  sex: Sex;
+  /** The lifts contested, by their initials: SBD, BD, B and so on. */
+  event: string;
+  equipment: string;
+  division: string;
+  /** Text, because of "120+". */
+  weightClass: string;
+  bodyweight: number | null;
+  total: number | null;
+  place: string;
+};
+
+export type MeetEntry = MeetResult & {
+  id: string;
+  meetId: string;
+  dots: number | null;
+  wilks: number | null;
+};
+
+export type MeetPage = { meets: Meet[]; next: string | null };
+
+const filter = z.optional(textUpTo(MAX_MEET_SEARCH_LENGTH));
+
+export const meetQuerySchema = z.object({
+  status: z.optional(z.enum(MEET_STATUSES)),
+  q: filter,
+  federation: filter,
+  from: z.optional(calendarDate),
+  to: z.optional(calendarDate),
+  /** Meet ids with commas between them. */
+  ids: z.optional(z.string()),
+  /** The `next` of the page before. */
+  after: z.optional(z.string()),
+  limit: fallingBackTo(
+    z.pipe(z.coerce.number(), z.int().check(z.gte(1), z.lte(MAX_MEETS_PER_PAGE))),
+    MEETS_PER_PAGE,
+  ),
+});
+export type MeetQuery = z.output<typeof meetQuerySchema>;
+export type MeetFilter = Pick<MeetQuery, 'status' | 'q' | 'federation' | 'from' | 'to'>;
+
+export const entryQuerySchema = z.object({
+  division: filter,
+  weightClass: filter,
+  sort: fallingBackTo(z.enum(ENTRY_SORTS), 'total'),
+});
+export type EntryQuery = z.output<typeof entryQuerySchema>;

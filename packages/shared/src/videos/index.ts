@@ -1,0 +1,4 @@
+export * from './caption';
+export * from './filter';
+export * from './limits';
+export * from './wire';
