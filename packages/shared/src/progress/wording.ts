@@ -1,0 +1,44 @@
+import { formatNumber, formatWeight, fromKg, roundTo, type Unit } from '../units';
+import type { RecordMark } from './records';
+
+/** "12,450": whole and grouped, since volumes are long and their decimals say nothing. */
+export function groupedText(value: number): string {
+  return String(Math.round(value)).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
+export function volumeText(kg: number, unit: Unit): string {
+  return groupedText(fromKg(kg, unit));
+}
+
+/** "+2.5", "−5" or "±0", in the lifter's unit. */
+export function changeText(kg: number, unit: Unit, decimals = 1): string {
+  const change = roundTo(fromKg(kg, unit), decimals);
+  const sign = change > 0 ? '+' : change < 0 ? '−' : '±';
+  return sign + formatNumber(Math.abs(change));
+}
+
+/** "180 kg × 3 @ 8" */
+export function setText(
+  set: { weight: number; reps: number; rpe?: number | null },
+  unit: Unit,
+): string {
+  const load = set.weight === 0 ? 'Bodyweight' : formatWeight(set.weight, unit);
+  return `${load} × ${set.reps}${set.rpe ? ` @ ${set.rpe}` : ''}`;
+}
+
+/** "e1RM" or "3RM" */
+export function recordName({ reps }: RecordMark): string {
+  return reps === null ? 'e1RM' : `${reps}RM`;
+}
+
+/** An estimate gets one decimal; a weight that was lifted keeps both. */
+export function recordDecimals({ kind }: RecordMark): number {
+  return kind === 'e1rm' ? 1 : 2;
+}
+
+/** "1 h 5 min" */
+export function durationText(startedAt: string, endedAt: string): string {
+  const minutes = Math.max(1, Math.round((Date.parse(endedAt) - Date.parse(startedAt)) / 60_000));
+  const hours = Math.floor(minutes / 60);
+  return [hours && `${hours} h`, minutes % 60 && `${minutes % 60} min`].filter(Boolean).join(' ');
+}
