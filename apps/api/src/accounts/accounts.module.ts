@@ -1,0 +1,20 @@
+import { Module } from '@nestjs/common';
+import { APP_GUARD } from '@nestjs/core';
+import { DATABASE } from '../db/database';
+import { RateLimits } from '../http/rate-limits';
+import { SETTINGS } from '../settings';
+import { AccessGuard } from './access.guard';
+import { AccountsController } from './accounts.controller';
+import { AccountsService } from './accounts.service';
+import { AUTH, createAuth } from './auth';
+
+@Module({
+  controllers: [AccountsController],
+  providers: [
+    { provide: AUTH, useFactory: createAuth, inject: [DATABASE, SETTINGS] },
+    { provide: APP_GUARD, useClass: AccessGuard },
+    AccountsService,
+    RateLimits,
+  ],
+})
+export class AccountsModule {}
