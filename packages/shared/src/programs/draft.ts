@@ -27,6 +27,8 @@ export type DraftSet = {
   isWarmup?: boolean;
   note?: string;
   origin?: Origin;
+  /** Keeps this set out of the editor's row above it, even while the two read the same. */
+  startsRow?: boolean;
 };
 
 export type DraftExercise = {
@@ -62,3 +64,6 @@ export type ProgramDraft = {
   /** The unit of loads that name none. */
   unit?: Unit;
 };
+
+/** A week, or a day, exercise or row of sets in it. All count from 0. */
+export type DraftPlace = { week: number; day?: number; exercise?: number; row?: number };

@@ -1,0 +1,67 @@
+import type { DraftSet } from './draft';
+
+/** A run of like sets, which the grid shows as one line: 5 × 5 @ 75%. */
+export type SetRow = [DraftSet, ...DraftSet[]];
+
+export const BLANK_SET: DraftSet = { isAmrap: false };
+
+/** Splits a list wherever an item does not continue the run that `first` began. */
+export function runsOf<T>(
+  items: readonly T[],
+  continues: (item: T, first: T) => boolean,
+): [T, ...T[]][] {
+  const runs: [T, ...T[]][] = [];
+  for (const item of items) {
+    const run = runs.at(-1);
+    if (run && continues(item, run[0])) run.push(item);
+    else runs.push([item]);
+  }
+  return runs;
+}
+
+const TARGET_FIELDS = [
+  'reps',
+  'repsMax',
+  'isAmrap',
+  'targetPercent',
+  'targetRpe',
+  'targetLoad',
+  'stepOffset',
+  'backoffPercent',
+  'isWarmup',
+] as const;
+
+type Targets = Partial<Record<(typeof TARGET_FIELDS)[number], number | boolean | null>> & {
+  note?: string;
+};
+
+/** A note on a run's first set speaks for the sets after it. */
+export function repeatsSet(set: Targets, first: Targets): boolean {
+  const sameNote = !set.note || set.note === first.note;
+  return sameNote && TARGET_FIELDS.every((key) => (set[key] ?? false) === (first[key] ?? false));
+}
+
+export function setRows(sets: readonly DraftSet[]): SetRow[] {
+  return runsOf(
+    sets,
+    (set, first) => !set.startsRow && set.unit === first.unit && repeatsSet(set, first),
+  );
+}
+
+/** The inverse of `setRows`. Rows stay apart, so none merges away while it is being typed. */
+export function joinRows(rows: readonly SetRow[]): DraftSet[] {
+  return rows.flatMap(([first, ...rest]) => [
+    first.startsRow ? first : { ...first, startsRow: true },
+    ...rest,
+  ]);
+}
+
+export function patchRow([first, ...rest]: SetRow, patch: Partial<DraftSet>): SetRow {
+  const followers = 'note' in patch ? { ...patch, note: undefined } : patch;
+  return [{ ...first, ...patch }, ...rest.map((set) => ({ ...set, ...followers }))];
+}
+
+export function resizeRow([first, ...rest]: SetRow, count: number): SetRow {
+  const extra: DraftSet = { ...first, note: undefined, startsRow: undefined };
+  return [first, ...Array.from({ length: count - 1 }, (_, index) => rest[index] ?? extra)];
+}

@@ -1,0 +1,41 @@
+import type { SetTarget } from '../entities';
+import { formatNumber, formatWeight, type Unit } from '../units';
+
+type RepTarget = { reps?: number | null; repsMax?: number | null; isAmrap: boolean };
+
+/** "5", "8–10", "5+", "AMRAP", or "AMRAP 10" for max reps that stop at ten. */
+export function repsText({ reps, repsMax, isAmrap }: RepTarget): string {
+  const count = [reps, repsMax].filter((value) => value != null).join('–');
+  if (!isAmrap) return count;
+  return reps == null ? `AMRAP ${count}`.trim() : `${count}+`;
+}
+
+/** "+1 step", "−2 steps", or nothing. */
+export function stepOffsetText(steps = 0): string {
+  if (steps === 0) return '';
+  const size = Math.abs(steps);
+  return `${steps > 0 ? '+' : '−'}${size} ${size === 1 ? 'step' : 'steps'}`;
+}
+
+function percentText({ targetPercent, stepOffset }: SetTarget): string | null {
+  if (targetPercent === null) return null;
+  return `${formatNumber(targetPercent)}% ${stepOffsetText(stepOffset)}`.trim();
+}
+
+function backoffText(percent: number | null): string | null {
+  if (percent === null) return null;
+  return percent === 0 ? 'top set' : `−${formatNumber(percent)}%`;
+}
+
+/** How hard a set is meant to be, its load aside: "75%", "RPE 8", "−10%". */
+export function intensityText(target: SetTarget): string {
+  const rpe = target.targetRpe === null ? null : `RPE ${formatNumber(target.targetRpe)}`;
+  return [percentText(target), backoffText(target.backoffPercent), rpe].filter(Boolean).join(', ');
+}
+
+/** "5 @ 75%", "8–10 @ RPE 8", "5 @ 100 kg"; empty for a set with no target. */
+export function describeTarget(target: SetTarget, unit: Unit): string {
+  const load = target.targetLoad === null ? null : formatWeight(target.targetLoad, unit);
+  const effort = [load, intensityText(target)].filter(Boolean).join(', ');
+  return [repsText(target), effort].filter(Boolean).join(' @ ');
+}
