@@ -1,8 +1,8 @@
 import { MAX_RPE } from './effort';
 
 /** Epley's line, anchored so that a single with nothing in reserve is the max itself. */
-function maxPerKilo(repsToFailure: number): number {
-  return 1 + (repsToFailure - 1) / 30;
+function maxPerKilo(repsPossible: number): number {
+  return 1 + (repsPossible - 1) / 30;
 }
 
 /** Estimated one-rep max, unrounded. A missing RIR counts as 0. */
@@ -23,4 +23,9 @@ export function e1rmOrNull(set: {
 /** The weight at which `reps` would feel like `rpe` to a lifter with this max. Unrounded. */
 export function loadForEffort(target: { max: number; reps: number; rpe: number }): number {
   return target.max / maxPerKilo(target.reps + MAX_RPE - target.rpe);
+}
+
+/** How many reps a lifter could do with this share of their max; 1 at the max itself. */
+export function repsToFailure(shareOfMax: number): number {
+  return (1 / shareOfMax - 1) * 30 + 1;
 }
