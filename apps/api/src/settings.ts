@@ -19,6 +19,8 @@ export interface Settings {
   publicUrl: string | undefined;
   /** How many reverse proxies stand between the clients and the server. */
   trustedProxies: number;
+  /** How much video one account may keep on the server. */
+  videoQuotaBytes: number;
   perMinute: { signups: number; imports: number; requests: number };
 }
 
@@ -41,6 +43,7 @@ const variables = z.object({
     .url({ protocol: /^https?$/, error: 'an address like https://log.example.com' })
     .optional(),
   TRUSTED_PROXIES: wholeNumber(0, 10, 0),
+  VIDEO_QUOTA_GB: wholeNumber(0, 1_000_000, 20),
   SIGNUPS_PER_MINUTE: wholeNumber(0, MAX_RATE, 20),
   IMPORTS_PER_MINUTE: wholeNumber(1, MAX_RATE, 300),
   REQUESTS_PER_MINUTE: wholeNumber(1, MAX_RATE, 10_000),
@@ -64,6 +67,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     databaseUrl: data.DATABASE_URL,
     publicUrl: data.PUBLIC_URL?.replace(/\/+$/, ''),
     trustedProxies: data.TRUSTED_PROXIES,
+    videoQuotaBytes: data.VIDEO_QUOTA_GB * 1e9,
     perMinute: {
       signups: data.SIGNUPS_PER_MINUTE,
       imports: data.IMPORTS_PER_MINUTE,
