@@ -1,5 +1,12 @@
 export * from './bars';
+export * from './change-over';
+export * from './gym-form';
 export * from './gym-presets';
+export * from './gym-unit';
 export { loadBar, type Loading, type Stack, stackKg } from './loading';
+export * from './plate-specs';
 export * from './rounding';
+export * from './sleeve';
 export * from './solve';
+export * from './warm-up';
+export * from './words';

@@ -12,6 +12,8 @@ export type SideFit = { stack: number[]; sum: number; nextSum: number | null };
 /** Ten tonnes a side, in thousandths. It bounds the search's memory. */
 const MAX_SEARCHED_SUM = 10_000_000;
 
+let lastTable: { key: string; limit: number; layers: SumSet[] } | undefined;
+
 export function rackOf(plates: readonly PlateStock[]): Rack {
   const counts = new Map<number, number>();
   for (const { weight, pairs } of plates) {
@@ -42,7 +44,7 @@ export function fitSide(rack: Rack, goal: number): SideFit {
   const coarse = rack.map(({ size, count }) => ({ size: size / grain, count }));
   const floor = Math.floor(goal / grain);
   // Some plate is still free, so the next sum up is at most the heaviest plate away.
-  const layers = sumsFromEachSize(coarse, floor + coarse[0]!.size);
+  const layers = layersUpTo(coarse, floor + coarse[0]!.size);
 
   let sum = floor;
   while (!hasSum(layers[0]!, sum)) sum--;
@@ -51,6 +53,16 @@ export function fitSide(rack: Rack, goal: number): SideFit {
 
   const stack = heaviestFirst(coarse, layers, sum).map((size) => size * grain);
   return { stack, sum: sum * grain, nextSum: nextSum * grain };
+}
+
+/** Plates of odd weights make a large table, and one gym is asked for many weights in a row. */
+function layersUpTo(rack: Rack, needed: number): SumSet[] {
+  const key = rack.map(({ size, count }) => `${size}x${count}`).join();
+  const known = lastTable?.key === key ? lastTable : undefined;
+  if (known && known.limit >= needed) return known.layers;
+  const limit = Math.max(needed, 2 * (known?.limit ?? 0));
+  lastTable = { key, limit, layers: sumsFromEachSize(rack, limit) };
+  return lastTable.layers;
 }
 
 /** Layer i holds the sums that size i and the lighter ones can make. */
