@@ -52,18 +52,26 @@ export type MeetEntry = MeetResult & {
 
 export type MeetPage = { meets: Meet[]; next: string | null };
 
-const filter = z.optional(textUpTo(MAX_MEET_SEARCH_LENGTH));
+const printable = z.regex(/^[^\0]*$/, 'it holds a character that no meet has');
+const filter = z.optional(textUpTo(MAX_MEET_SEARCH_LENGTH).check(printable));
+const day = calendarDate.check(z.regex(/^[12]/, 'the year is out of range'));
+
+function isPageEnd(text: string): boolean {
+  return /^.{10}_\w+$/.test(text) && day.safeParse(text.slice(0, 10)).success;
+}
+
+export const meetIdSchema = z.string().check(printable);
 
 export const meetQuerySchema = z.object({
   status: z.optional(z.enum(MEET_STATUSES)),
   q: filter,
   federation: filter,
-  from: z.optional(calendarDate),
-  to: z.optional(calendarDate),
+  from: z.optional(day),
+  to: z.optional(day),
   /** Meet ids with commas between them. */
-  ids: z.optional(z.string()),
+  ids: z.optional(meetIdSchema),
   /** The `next` of the page before. */
-  after: z.optional(z.string()),
+  after: z.optional(z.string().check(z.refine(isPageEnd, 'it must be the `next` of a page'))),
   limit: fallingBackTo(
     z.pipe(z.coerce.number(), z.int().check(z.gte(1), z.lte(MAX_MEETS_PER_PAGE))),
     MEETS_PER_PAGE,

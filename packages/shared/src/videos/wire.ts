@@ -2,9 +2,11 @@ import * as z from 'zod/mini';
 import { MAX_ACCEPTED_SECONDS } from './limits';
 import { id, textUpTo } from '../entities/fields';
 
+export const videoIdSchema = id.check(z.regex(/^[^\0]*$/, 'an id cannot hold a null character'));
+
 export const newVideoSchema = z.object({
-  id,
-  setId: id,
+  id: videoIdSchema,
+  setId: videoIdSchema,
   durationSec: z
     .number()
     .check(z.gte(0), z.lte(MAX_ACCEPTED_SECONDS, 'a video can be 3 minutes long at most')),

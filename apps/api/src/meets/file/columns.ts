@@ -71,7 +71,7 @@ function tidy(cell: string): string {
   const text = cell
     .normalize()
     .replace(/[\u200b\ufeff]/g, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
     .trim();
   return /^([-–—]|#?n\/a|null|nan)$/i.test(text) ? '' : text;
 }
