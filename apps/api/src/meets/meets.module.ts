@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { MeetsController } from './meets.controller';
+import { MeetsService } from './meets.service';
 
-@Module({})
+@Module({ controllers: [MeetsController], providers: [MeetsService] })
 export class MeetsModule {}

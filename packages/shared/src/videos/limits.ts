@@ -1,6 +1,6 @@
 import { MAX_VIDEO_SECONDS } from '../vocabulary';
 
-const MEGABYTE = 1024 * 1024;
+const MEGABYTE = 1_000_000;
 
 export const MAX_CLIP_BYTES = 500 * MEGABYTE;
 export const MAX_THUMBNAIL_BYTES = MEGABYTE / 2;
@@ -29,8 +29,6 @@ export function clipTypeOf(mime: string): ClipType | null {
 }
 
 export function formatBytes(bytes: number): string {
-  const megabytes = bytes / MEGABYTE;
-  return megabytes < 1024
-    ? `${Math.round(megabytes)} MB`
-    : `${Math.round(megabytes / 102.4) / 10} GB`;
+  const megabytes = Math.round(bytes / MEGABYTE);
+  return megabytes < 1000 ? `${megabytes} MB` : `${Math.round(megabytes / 100) / 10} GB`;
 }
