@@ -15,6 +15,9 @@ const REQUIRED: Record<MeetStatus, string[]> = {
   upcoming: ['Federation', 'Date', 'MeetName'],
 };
 
+/** Most cells are empty or a bare number, and skip the slower reading that the rest need. */
+export const PLAIN_FIGURE = /^(-?\d{1,3}(\.\d\d?)?)?$/;
+
 const RESULT_COLUMNS = ['Sex', 'TotalKg', 'BodyweightKg'];
 
 /** In results these names describe the lifter, so only a list of upcoming meets may use them. */
@@ -67,7 +70,7 @@ export function readHeader(cells: string[]): Header {
 }
 
 function tidy(cell: string): string {
-  if (cell === '') return cell;
+  if (PLAIN_FIGURE.test(cell)) return cell;
   const text = cell
     .normalize()
     .replace(/[\u200b\ufeff]/g, '')

@@ -9,7 +9,7 @@ import {
 } from '@powerlog/shared/meets';
 import { parseTypedNumber } from '@powerlog/shared/units';
 import { MAX_NAME_LENGTH } from '@powerlog/shared/vocabulary';
-import type { CellReader } from './columns';
+import { PLAIN_FIGURE, type CellReader } from './columns';
 import { readDate, type DateOrder } from './dates';
 import { BadRowError } from './errors';
 
@@ -95,7 +95,7 @@ function figureText(cell: CellReader, column: string): string {
 
 function signedKg(cell: CellReader, column: string): number | null {
   const value = cell(column);
-  if (value === '') return null;
+  if (PLAIN_FIGURE.test(value)) return Number(value) || null;
   const figure = value.replace(/ ?kg$/i, '').replace(/^\((.+)\)$|^(.+)-$|^–(.+)$/, '-$1$2$3');
   const kg = parseTypedNumber(column === 'TotalKg' ? figure.replace(THOUSANDS, '$1$2') : figure);
   if (kg === null || Math.abs(kg) > MAX_PUBLISHED_KG) {
