@@ -1,1 +1,3 @@
-export type { DraftSet, ProgramDraft } from './programs';
+export { solveLoading } from './plates';
+export { templateDraft, type DraftSet, type ProgramDraft } from './programs';
+export { e1rm } from './strength';

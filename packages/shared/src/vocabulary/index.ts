@@ -29,3 +29,6 @@ export const MAX_VIDEO_SECONDS = 180;
 
 /** Every device seeds its first gym under this id, so sync never doubles it. */
 export const SEEDED_GYM_ID = 'first-gym';
+
+/** Where the app keeps `{token, user}`. In a browser the share page looks there for the owner. */
+export const SIGN_IN_KEY = 'signIn';

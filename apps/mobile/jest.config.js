@@ -1,0 +1,32 @@
+const UNCOMPILED = [
+  '\\.pnpm',
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@gorhom',
+  '@shopify',
+  'sonner-native',
+  'standard-navigation',
+  'gifted-charts-core',
+  'axios',
+];
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  roots: ['<rootDir>/src'],
+  // Files named *.node.test.ts need no phone, and run under Vitest.
+  testPathIgnorePatterns: ['\\.node\\.test\\.ts$'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
+  transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED.join('|')}))`],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^~testing$': '<rootDir>/testing/app.ts',
+    '^expo-sqlite$': '<rootDir>/testing/expo-sqlite.js',
+    '^react-native-reanimated/mock$': 'react-native-reanimated',
+  },
+});
+
+module.exports = { testTimeout: 120_000, projects: ['ios', 'android'].map(project) };

@@ -1,0 +1,35 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="color-scheme" content="dark light" />
+    <title>Powerlog</title>
+    <link rel="manifest" href="/manifest.json" />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      body {
+        overflow: hidden;
+        background: #000;
+        -webkit-tap-highlight-color: transparent;
+      }
+      #root {
+        display: flex;
+      }
+      @media (prefers-color-scheme: light) {
+        body {
+          background: #f4f4f6;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Powerlog needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,4 @@
+export { AppRoot as default } from '@/features/shell/AppRoot';
+
+// A deep link opens above the tabs, so Back has somewhere to go.
+export const unstable_settings = { anchor: '(tabs)' };

@@ -1,0 +1,85 @@
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import { useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Easing } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { corner, duration, space, themedStyles } from '@/theme';
+import { Scrim } from './Dialog';
+import { Overlay, type OverlayProps } from './Overlay';
+
+const HANDLE_HEIGHT = 20;
+const SLIDE = { duration: duration.content, easing: Easing.out(Easing.cubic) };
+
+type SlidingPanelProps = OverlayProps & { tall?: boolean };
+
+/** A panel on the bottom edge, which its handle drags away. */
+export function SlidingPanel({ label, onClose, ...panel }: SlidingPanelProps): ReactNode {
+  return (
+    <Overlay label={label} onClose={onClose}>
+      <Panel onClose={onClose} {...panel} />
+    </Overlay>
+  );
+}
+
+function Panel({ onClose, tall, children }: Omit<SlidingPanelProps, 'label'>): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  // Measured, because the keyboard takes its share of the window.
+  const [room, setRoom] = useState(useWindowDimensions().height);
+  const fullHeight = room - insets.top - space.xxl - HANDLE_HEIGHT;
+  return (
+    <GestureHandlerRootView
+      style={styles.root}
+      onLayout={(event) => setRoom(event.nativeEvent.layout.height)}
+    >
+      <Scrim onPress={onClose} />
+      <BottomSheet
+        enablePanDownToClose
+        enableContentPanningGesture={false}
+        enableOverDrag={false}
+        animationConfigs={SLIDE}
+        onClose={onClose}
+        // The library would present the whole sheet to screen readers as one slider.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        backgroundComponent={null}
+        handleComponent={Handle}
+      >
+        <BottomSheetView
+          style={[
+            styles.body,
+            { paddingBottom: insets.bottom },
+            tall ? { height: fullHeight } : { maxHeight: fullHeight },
+          ]}
+        >
+          {children}
+        </BottomSheetView>
+      </BottomSheet>
+    </GestureHandlerRootView>
+  );
+}
+
+function Handle(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.handle}>
+      <View style={styles.grip} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  root: { flex: 1, overflow: 'hidden' },
+  handle: {
+    height: HANDLE_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderTopLeftRadius: corner.sheet,
+    borderTopRightRadius: corner.sheet,
+    backgroundColor: colors.raised,
+  },
+  grip: { width: 36, height: 4, borderRadius: 2, backgroundColor: colors.outline },
+  body: { backgroundColor: colors.raised },
+}));

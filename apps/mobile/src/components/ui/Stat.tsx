@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '@/theme';
+import { Text } from './Text';
+
+type StatProps = { label: string; value: string; unit?: string; tone?: Tone };
+
+/** A labelled figure. Several share a wrapping `Inline`. */
+export function Stat({ label, value, unit, tone }: StatProps): ReactNode {
+  return (
+    <View style={styles.stat}>
+      <Text variant="overline" tone="muted">
+        {label}
+      </Text>
+      <Text variant="title" tone={tone} style={styles.value}>
+        {value}
+        {!!unit && <Text variant="label" tone="muted">{` ${unit}`}</Text>}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stat: { flexGrow: 1, gap: 2 },
+  value: { fontVariant: ['tabular-nums'] },
+});

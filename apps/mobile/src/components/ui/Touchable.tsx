@@ -1,0 +1,38 @@
+import type { ReactNode, Ref } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
+import { themedStyles } from '@/theme';
+
+export type TouchableProps = Omit<PressableProps, 'style' | 'children'> & {
+  children?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+  /** Rows fill when pressed; free-standing controls shrink. */
+  feedback?: 'fill' | 'shrink';
+  ref?: Ref<View>;
+};
+
+export function Touchable({ feedback = 'shrink', style, ...rest }: TouchableProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="button"
+      {...rest}
+      style={({ pressed }) => [
+        style,
+        pressed && styles[feedback],
+        rest.disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  fill: { backgroundColor: colors.pressed },
+  shrink: { opacity: 0.7, transform: [{ scale: 0.97 }] },
+  disabled: { opacity: 0.45 },
+}));

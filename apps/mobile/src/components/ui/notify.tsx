@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { create } from 'zustand';
+import { reasonOf } from './reason';
+import { Toasts, type Toast } from './Toasts';
+
+const useLatest = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+/** A passing message, with at most one action such as Undo. */
+export function notify(message: string, action?: Toast['action']): void {
+  useLatest.setState({ toast: { message, action } });
+}
+
+/** `what` is what did not happen: "The set was not saved". */
+export function notifyFailure(what: string, error: unknown): void {
+  useLatest.setState({ toast: { message: what, reason: reasonOf(error) } });
+}
+
+/** Runs work that a tap began. Says so if it fails, and gives whether it succeeded. */
+export async function attempt(whatFailed: string, work: () => Promise<unknown>): Promise<boolean> {
+  try {
+    await work();
+    return true;
+  } catch (error) {
+    notifyFailure(whatFailed, error);
+    return false;
+  }
+}
+
+/** Loads the toast library, and the animation library under it, at the first message. */
+export function ToastHost(): ReactNode {
+  const { toast } = useLatest();
+  return toast && <Toasts latest={toast} />;
+}

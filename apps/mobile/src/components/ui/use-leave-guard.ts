@@ -1,0 +1,24 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef } from 'react';
+import { confirm } from './confirm';
+
+/** Asks before Back drops unsaved edits. Call what it returns just before leaving after a save. */
+export function useLeaveGuard(hasEdits: boolean): () => void {
+  const navigation = useNavigation();
+  const isSaved = useRef(false);
+  usePreventRemove(hasEdits, async ({ data }) => {
+    const mayLeave =
+      isSaved.current ||
+      (await confirm({
+        title: 'Discard your changes?',
+        action: 'Discard',
+        cancel: 'Keep editing',
+        destructive: true,
+      }));
+    if (mayLeave) navigation.dispatch(data.action);
+  });
+  return () => {
+    isSaved.current = true;
+  };
+}

@@ -1,0 +1,73 @@
+import { deleteDatabaseAsync } from 'expo-sqlite';
+import { claimDatabaseFile } from '@/platform/database-slots';
+import { openExpoConnection } from './expo-connection';
+import { migrate } from './migrate';
+import bundled from './migrations/migrations';
+import { createStore, type ChangeListener, type LocalStore } from './store';
+import type { Orm, Transaction } from './transaction';
+
+let current: LocalStore | null = null;
+const listeners = new Set<ChangeListener>();
+
+/** Hears which tables changed, after each commit. Returns the way to stop. */
+export function onTablesChanged(listener: ChangeListener): () => void {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}
+
+/** The open account's store. Hold on to it for work that must never reach the next account's. */
+export function currentStore(): LocalStore {
+  if (!current) throw new Error('No account is signed in.');
+  return current;
+}
+
+export async function read<Result>(query: (orm: Orm) => PromiseLike<Result>): Promise<Result> {
+  return currentStore().read(query);
+}
+
+export async function write<Result>(change: (tx: Transaction) => Promise<Result>): Promise<Result> {
+  return currentStore().write(change);
+}
+
+export async function openDatabase(accountId: string): Promise<void> {
+  await closeDatabase();
+  await claimDatabaseFile(databaseFileOf(accountId), isAllOnServer);
+  const connection = await openExpoConnection(databaseFileOf(accountId));
+  try {
+    await migrate(connection, Object.values(bundled.migrations));
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+  current = createStore(connection, (changed) => listeners.forEach((hear) => hear(changed)));
+}
+
+export async function closeDatabase(): Promise<void> {
+  const closing = current;
+  current = null;
+  await closing?.close();
+}
+
+export async function eraseDatabase(accountId: string): Promise<void> {
+  await closeDatabase();
+  await deleteDatabaseAsync(databaseFileOf(accountId));
+}
+
+async function isAllOnServer(fileName: string): Promise<boolean> {
+  const connection = await openExpoConnection(fileName);
+  try {
+    const unsent = await connection.rows(
+      `select 1 from RowVersion where unsent = 1
+       union all select 1 from Video where uploadState != 'uploaded' limit 1`,
+      [],
+    );
+    return unsent.length === 0;
+  } finally {
+    await connection.close();
+  }
+}
+
+/** An account's id comes from a server, so it is made safe to stand in a path. */
+function databaseFileOf(accountId: string): string {
+  return `log-${accountId.replace(/[^\w-]/g, '_')}.db`;
+}

@@ -1,0 +1,21 @@
+export {
+  closeDatabase,
+  currentStore,
+  eraseDatabase,
+  onTablesChanged,
+  openDatabase,
+  read,
+  write,
+} from './current';
+export { isAmong } from './rows';
+export * from './schema';
+export type { LocalStore } from './store';
+export {
+  completeRow,
+  readLocal,
+  readRow,
+  type Orm,
+  type TableName,
+  type Transaction,
+} from './transaction';
+export { queryClient, useLocalQuery } from './use-local-query';

@@ -1,0 +1,17 @@
+import { atomically } from './atomically';
+import type { SqlConnection } from './connection';
+
+/** Applies the migrations that the file lacks, all or nothing. Its version is their count. */
+export async function migrate(connection: SqlConnection, migrations: string[]): Promise<void> {
+  const [row] = await connection.rows('pragma user_version', []);
+  const version = Number(row?.[0]);
+  if (version > migrations.length) {
+    throw new Error('It was saved by a newer version of the app. Update the app to open it.');
+  }
+  if (version === migrations.length) return;
+  await atomically(connection, () =>
+    connection.script(
+      [...migrations.slice(version), `pragma user_version = ${migrations.length}`].join(';\n'),
+    ),
+  );
+}

@@ -1,0 +1,1 @@
+export { loadPreferences, preferences, savePreferences, usePreferences } from './preferences';

@@ -1,0 +1,79 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Platform, useColorScheme, View } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { Button, ConfirmHost, FailedState, ToastHost } from '@/components/ui';
+import { queryClient } from '@/db';
+import { signOut, Welcome } from '@/features/auth';
+import { startCrashReports } from '@/platform/crash-reports';
+import { keepAppOffline } from '@/platform/offline-app';
+import { loadFonts, paperTheme, SchemeContext, themedStyles } from '@/theme';
+import { SignedInApp } from './SignedInApp';
+import { followSignIn, openAccount, useStage } from './stage';
+
+void preventAutoHideAsync();
+
+export function AppRoot(): ReactNode {
+  const scheme = useColorScheme() === 'light' ? 'light' : 'dark';
+  useEffect(() => {
+    startCrashReports();
+    keepAppOffline();
+    return followSignIn();
+  }, []);
+  return (
+    <SchemeContext value={scheme}>
+      <QueryClientProvider client={queryClient}>
+        <PaperProvider theme={paperTheme(scheme)}>
+          <StatusBar style="auto" />
+          <CurrentStage />
+          <ConfirmHost />
+        </PaperProvider>
+        <ToastHost />
+      </QueryClientProvider>
+    </SchemeContext>
+  );
+}
+
+function CurrentStage(): ReactNode {
+  const styles = useStyles();
+  const stage = useStage();
+  const isShown = useFontsSettled() && stage.name !== 'opening';
+  useEffect(() => {
+    if (isShown) void hideAsync();
+  }, [isShown]);
+
+  if (!isShown) return <View style={styles.canvas} />;
+  if (stage.name === 'ready') return <SignedInApp />;
+  if (stage.name !== 'failed') return <Welcome />;
+  return (
+    <View style={styles.canvas}>
+      <FailedState
+        title="Your log did not open. Nothing was erased."
+        error={stage.error}
+        onRetry={openAccount}
+      />
+      <Button kind="quiet" label="Sign out" onPress={signOut} />
+    </View>
+  );
+}
+
+/** A phone cannot redraw text when its font arrives; a browser does so by itself. */
+function useFontsSettled(): boolean {
+  const [areSettled, setAreSettled] = useState(Platform.OS === 'web');
+  useEffect(() => {
+    const settle = (): void => setAreSettled(true);
+    loadFonts().then(settle, settle);
+  }, []);
+  return areSettled;
+}
+
+const useStyles = themedStyles((colors) => ({
+  canvas: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.canvas,
+  },
+}));

@@ -1,0 +1,2 @@
+export const MinimisedBar = (): null => null;
+export const restoreWorkout = async (): Promise<void> => undefined;

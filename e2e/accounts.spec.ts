@@ -1,0 +1,47 @@
+import {
+  button,
+  expect,
+  field,
+  RemoteAccount,
+  shown,
+  signUp,
+  test,
+  untilKeptOffline,
+} from './support';
+
+test('a taken email, a wrong password and a stopped server each say so', async ({
+  page,
+  ownServer,
+}) => {
+  const { url } = await ownServer.start();
+  const { signedIn } = await RemoteAccount.signUp(url);
+  await page.goto(url);
+  await button(page, 'Kilograms (kg)').click();
+  await field(page, 'Email').fill(signedIn.user.email);
+  await field(page, 'Password').fill('not the password');
+  await button(page, 'Sign up').click();
+  await expect(page.getByRole('alert')).toContainText(/already/);
+
+  await button(page, 'I already have an account').click();
+  await button(page, 'Sign in').click();
+  await expect(page.getByRole('alert')).toContainText(/password/);
+
+  await ownServer.stop();
+  await button(page, 'Sign in').click();
+  await expect(page.getByRole('alert')).toContainText(/cannot be reached/);
+});
+
+test('a second tab says where the log is open, and takes over once that closes', async ({
+  page,
+  context,
+  server,
+}) => {
+  await signUp(page, server.url);
+  await untilKeptOffline(page);
+  const second = await context.newPage();
+  await second.goto(server.url);
+  await expect(shown(second, /open in another tab/)).toBeVisible();
+  await page.close();
+  await button(second, 'Try again').click();
+  await expect(second.getByRole('tab', { name: 'Train' })).toBeVisible();
+});
