@@ -1,5 +1,5 @@
 import type { DraftWeek, ProgramDraft } from './draft';
-import { editWeek, moved } from './edits';
+import { editWeek, inOrder } from './edits';
 import { runsOf } from './set-rows';
 
 export type BlockMark = NonNullable<DraftWeek['block']>;
@@ -31,8 +31,8 @@ export function markBlock(draft: ProgramDraft, week: number, block?: BlockMark):
   return editWeek(draft, week, (current) => ({ ...current, block }));
 }
 
-export function moveBlock(draft: ProgramDraft, from: number, to: number): ProgramDraft {
-  return { ...draft, weeks: weeksOfBlocks(moved(blocksOf(draft), from, to)) };
+export function reorderBlocks(draft: ProgramDraft, order: readonly number[]): ProgramDraft {
+  return { ...draft, weeks: weeksOfBlocks(inOrder(blocksOf(draft), order)) };
 }
 
 /**

@@ -13,8 +13,8 @@ import {
   EMPTY_PLAN,
   listDoubts,
   markBlock,
-  moveAt,
-  moveBlock,
+  reorderAt,
+  reorderBlocks,
   originsAt,
   planOfDraft,
   readCell,
@@ -97,10 +97,13 @@ test('an edit leaves other weeks as the same objects', () => {
 });
 
 test('blocks survive their first week being moved, repeated or removed', () => {
-  expect(outline(moveAt(twoBlocks, { week: 0 }, 2))).toEqual(['Base: bc', 'Peak: ad']);
+  expect(outline(reorderAt(twoBlocks, { week: 0 }, [1, 2, 0, 3]))).toEqual([
+    'Base: bc',
+    'Peak: ad',
+  ]);
   expect(outline(repeatAt(twoBlocks, { week: 2 }))).toEqual(['Base: ab', 'Peak: ccd']);
   expect(outline(removeAt(twoBlocks, { week: 2 }))).toEqual(['Base: ab', 'Peak: d']);
-  expect(outline(moveBlock(twoBlocks, 1, 0))).toEqual(['Peak: cd', 'Base: ab']);
+  expect(outline(reorderBlocks(twoBlocks, [1, 0]))).toEqual(['Peak: cd', 'Base: ab']);
   expect(outline(markBlock(twoBlocks, 2))).toEqual(['Base: abcd']);
 });
 
@@ -161,7 +164,13 @@ test('after any run of edits, no two stored rows share an id', () => {
   const place = fc
     .array(index, { minLength: 1, maxLength: 4 })
     .map(([week, day, exercise, row]) => ({ week, day, exercise, row }));
-  const edits = fc.array(fc.tuple(fc.constantFrom(moveAt, removeAt, repeatAt), place, index));
+  const edits = fc.array(
+    fc.tuple(
+      fc.constantFrom(reorderAt, removeAt, repeatAt),
+      place,
+      fc.uniqueArray(index, { minLength: 4 }),
+    ),
+  );
   const plan = stored(templateDraft('531'));
   fc.assert(
     fc.property(edits, (run) => {

@@ -78,13 +78,22 @@ function untrained(day: DraftDay): DraftDay {
   return { ...day, plannedSessionId: undefined };
 }
 
-export function copyOfWeek({ block, days }: DraftWeek): DraftWeek {
-  return { block: block && { name: block.name, type: block.type }, days: days.map(untrained) };
+function copyOfWeek({ days }: DraftWeek): DraftWeek {
+  return { days: days.map(untrained) };
 }
 
-export function moved<T>(items: readonly T[], from: number, to: number): T[] {
-  const rest = items.filter((_, index) => index !== from);
-  return [...rest.slice(0, to), ...items.slice(from, from + 1), ...rest.slice(to)];
+/** The same program with no tie to its stored rows. */
+export function copyOfDraft(draft: ProgramDraft): ProgramDraft {
+  const weeks = draft.weeks.map((week) => ({
+    ...copyOfWeek(week),
+    block: week.block && { ...week.block, id: undefined },
+  }));
+  return { ...draft, weeks };
+}
+
+/** `order` lists the present indexes in their new order. */
+export function inOrder<T>(items: readonly T[], order: readonly number[]): T[] {
+  return order.flatMap((index) => items.slice(index, index + 1));
 }
 
 type ListEdit = <T>(items: T[], index: number, copy: Change<T>) => T[];
@@ -120,27 +129,30 @@ export function removeAt(draft: ProgramDraft, place: DraftPlace): ProgramDraft {
 export function repeatAt(draft: ProgramDraft, place: DraftPlace): ProgramDraft {
   const twice: ListEdit = (items, index, copy) =>
     items.flatMap((item, at) => (at === index ? [item, copy(item)] : [item]));
-  const inSameBlock: Change<DraftWeek> = (week) => ({ days: copyOfWeek(week).days });
   return (
     editSiblings(draft, place, twice) ?? {
       ...draft,
-      weeks: twice(draft.weeks, place.week, inSameBlock),
+      weeks: twice(draft.weeks, place.week, copyOfWeek),
     }
   );
 }
 
 /** Blocks keep their lengths while weeks move through them. */
-function moveWeek(draft: ProgramDraft, from: number, to: number): ProgramDraft {
-  const weeks = moved(draft.weeks, from, to).map((week, index) => ({
+function reorderWeeks(draft: ProgramDraft, order: readonly number[]): ProgramDraft {
+  const weeks = inOrder(draft.weeks, order).map((week, index) => ({
     ...week,
     block: draft.weeks[index]?.block,
   }));
   return { ...draft, weeks };
 }
 
-export function moveAt(draft: ProgramDraft, place: DraftPlace, to: number): ProgramDraft {
-  const shifted: ListEdit = (items, index) => moved(items, index, to);
-  return editSiblings(draft, place, shifted) ?? moveWeek(draft, place.week, to);
+/** Reorders the list that `place` stands in. */
+export function reorderAt(
+  draft: ProgramDraft,
+  place: DraftPlace,
+  order: readonly number[],
+): ProgramDraft {
+  return editSiblings(draft, place, (items) => inOrder(items, order)) ?? reorderWeeks(draft, order);
 }
 
 export function addWeek(draft: ProgramDraft): ProgramDraft {

@@ -8,5 +8,6 @@ export * from './places';
 export * from './plan';
 export * from './schedule';
 export * from './set-rows';
+export * from './setup';
 export * from './targets';
 export * from './templates';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { nextSession, startFromWeek, usualTrainingDays, withDates } from '.';
+import { nextSession, startFromWeek, trainedWeeks, usualTrainingDays, withDates } from '.';
 
 const program = (...lengths) =>
   lengths.flatMap((length, week) =>
@@ -54,4 +54,12 @@ test('the next workout is the first one left, even after a later one was trained
 test('the usual training days fit the fullest week', () => {
   expect(usualTrainingDays(program(3, 4, 1))).toEqual([1, 2, 4, 5]);
   expect(usualTrainingDays(program(9))).toHaveLength(7);
+});
+
+test('a week counts as trained once begun or skipped whole, but not for a day skipped ahead', () => {
+  const skipping = (...ids) =>
+    program(2, 2, 2).map((s) => ({ ...s, isSkipped: ids.includes(s.id) }));
+  expect(trainedWeeks(skipping('3.1'), none)).toBe(0);
+  expect(trainedWeeks(skipping('1.1', '1.2'), none)).toBe(1);
+  expect(trainedWeeks(skipping(), new Set(['2.1']))).toBe(2);
 });

@@ -24,6 +24,19 @@ export function nextSession(
   return sessions.find((session) => !session.isSkipped && !finishedIds.has(session.id));
 }
 
+/** How many weeks lie behind the lifter: up to the last with a logged workout, or skipped whole. */
+export function trainedWeeks(
+  sessions: readonly Pick<PlannedSession, 'id' | 'week' | 'isSkipped'>[],
+  loggedIds: ReadonlySet<string>,
+): number {
+  const weeks = weeksOf(sessions);
+  const lastLogged = weeks
+    .map((week) => week.some(({ id }) => loggedIds.has(id)))
+    .lastIndexOf(true);
+  const firstOpen = weeks.findIndex((week) => week.some(({ isSkipped }) => !isSkipped));
+  return Math.max(lastLogged + 1, firstOpen < 0 ? weeks.length : firstOpen);
+}
+
 /** Each call gives the next training date. */
 function trainingDates({ startDate, trainingDays }: Calendar): () => string {
   let date = addDays(parseISO(startDate), -1);

@@ -1,5 +1,6 @@
 import { roundTo } from '../../units';
 import type { ProgramDraft } from '../draft';
+import type { Maxes } from '../setup';
 import { candito } from './candito';
 import { fiveThreeOne } from './five-three-one';
 import { rippler } from './rippler';
@@ -19,11 +20,6 @@ export const TEMPLATE_KEYS = Object.keys(TEMPLATES) as TemplateKey[];
 export function templateDraft(key: TemplateKey): ProgramDraft {
   return { name: TEMPLATES[key].name, weeks: TEMPLATES[key].weeks() };
 }
-
-export type Maxes = {
-  trainingMaxes: Record<string, number>;
-  maxKind: 'oneRepMax' | 'trainingMax';
-};
 
 /** What a template's percentages refer to. Only 1RMs given to a training-max template are reduced. */
 export function templateMaxes(key: TemplateKey, entered: Maxes): Maxes {
