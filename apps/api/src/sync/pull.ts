@@ -3,7 +3,6 @@ import type { Database } from '../db/database';
 import { NO_COMMIT, type Commit, type Cursor } from './cursor';
 import type { Write } from './settle';
 
-const PAGE_ROWS = 2_000;
 const PAGE_BYTES = 4_000_000;
 
 export interface Page {
@@ -33,14 +32,19 @@ async function readHistory(
  * The next rows after the cursor. It needs no snapshot: all up to the head has committed, and a row
  * written meanwhile moves beyond the head, where the next pull finds it.
  */
-export async function pull(db: Database, userId: string, cursor: Cursor): Promise<Page> {
+export async function pull(
+  db: Database,
+  userId: string,
+  cursor: Cursor,
+  limit: number,
+): Promise<Page> {
   const { head, restored } = await readHistory(db, userId, cursor.commit);
   const after = restored ? 0 : cursor.read;
   if (after >= head.position) {
     return { rows: [], cursor: { read: head.position, commit: head }, remaining: 0, restored };
   }
   // The page is a range of positions, so its cost is bounded whichever plan the database picks.
-  const end = Math.min(after + PAGE_ROWS, head.position);
+  const end = Math.min(after + limit, head.position);
   const { rows } = await db.execute<Write & { position: number }>(sql`
     select entity as "table", row_id as "rowId", payload, updated_at::float8 as "updatedAt",
       position::float8

@@ -5,10 +5,12 @@ import type { Write } from './settle';
 
 /** Keeps a page of rows bounded, and any one row small enough for a phone's outbox. */
 const MAX_PAYLOAD_LENGTH = 200_000;
+const MAX_PAGE_ROWS = 2_000;
 
 /** Only what a refusal needs is asked of a change here, so that a bad one is refused alone. */
 export const requestSchema = z.object({
   cursor: z.string().nullish(),
+  limit: z.int().min(1).max(MAX_PAGE_ROWS).default(MAX_PAGE_ROWS),
   changes: z
     .array(z.looseObject({ id: z.union([z.string(), z.number()], 'Each change needs an id') }))
     .max(MAX_CHANGES_PER_REQUEST, `A request holds up to ${MAX_CHANGES_PER_REQUEST} changes`)

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { clampStamp, compareVersions, keyOf, type RowKey } from '@powerlog/shared/sync';
+import { compareVersions, keyOf, type RowKey } from '@powerlog/shared/sync';
 
 /** One version of a row. Its payload is JSON, or null for a delete. */
 export type Write = RowKey & { updatedAt: number; payload: string | null };
@@ -30,6 +30,11 @@ function compareWrites(a: Write, b: Write): number {
       { updatedAt: b.updatedAt, deleted: b.payload === null },
     ) || Number(first > second) - Number(first < second)
   );
+}
+
+/** A write dated in the future counts as made now, so a wrong clock cannot block later edits. */
+function clampStamp(claimed: number, now: number, standing = 0): number {
+  return Math.min(claimed, Math.max(now, standing + 1));
 }
 
 function latestOfEachRow(writes: Write[]): Map<string, Write> {

@@ -23,9 +23,9 @@ export class SyncController {
   @HttpCode(200)
   @Header('Content-Type', 'application/json')
   async exchange(@UserId() userId: string, @Body() body: unknown): Promise<string> {
-    const { cursor, changes } = parseInput(requestSchema, body);
+    const { cursor, changes, limit } = parseInput(requestSchema, body);
     return formatReply(
-      await this.sync.exchange(userId, parseCursor(cursor), checkChanges(changes)),
+      await this.sync.exchange(userId, parseCursor(cursor), checkChanges(changes), limit),
     );
   }
 }

@@ -17,9 +17,14 @@ export class SyncService {
     @Inject(Deletions) private readonly deletions: Deletions,
   ) {}
 
-  async exchange(userId: string, cursor: Cursor, changes: CheckedChanges): Promise<Outcome> {
+  async exchange(
+    userId: string,
+    cursor: Cursor,
+    changes: CheckedChanges,
+    limit: number,
+  ): Promise<Outcome> {
     const unbeaten = changes.writes.length > 0 ? await this.apply(userId, changes.writes) : [];
-    const page = await pull(this.db, userId, cursor);
+    const page = await pull(this.db, userId, cursor, limit);
     const paged = new Set(unbeaten.length > 0 ? page.rows.map(keyOf) : []);
     return {
       accepted: changes.accepted,

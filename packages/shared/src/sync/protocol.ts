@@ -16,6 +16,8 @@ export interface Change extends RowKey {
 export interface SyncRequest {
   cursor: string | null;
   changes: Change[];
+  /** How many changed rows the reply may hold. */
+  limit?: number;
 }
 
 export interface SyncedRow extends RowKey {
