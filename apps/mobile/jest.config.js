@@ -1,5 +1,5 @@
 const UNCOMPILED = [
-  '\\.pnpm',
+  'zod',
   '(jest-)?react-native',
   '@react-native',
   'expo',
@@ -9,7 +9,6 @@ const UNCOMPILED = [
   'sonner-native',
   'standard-navigation',
   'gifted-charts-core',
-  'axios',
 ];
 
 const project = (platform) => ({
@@ -25,7 +24,7 @@ const project = (platform) => ({
     '^@/(.*)$': '<rootDir>/src/$1',
     '^~testing$': '<rootDir>/testing/app.ts',
     '^expo-sqlite$': '<rootDir>/testing/expo-sqlite.js',
-    '^react-native-reanimated/mock$': 'react-native-reanimated',
+    '^react-native-reanimated/mock$': '<rootDir>/testing/reanimated.js',
   },
 });
 

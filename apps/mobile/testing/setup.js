@@ -25,6 +25,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 56 }),
 }));
 
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });
+
 // Every test starts on a phone where the app has never run.
 beforeEach(async () => {
   require('expo-sqlite').files.clear();

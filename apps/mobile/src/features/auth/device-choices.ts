@@ -11,7 +11,7 @@ type DeviceChoices = { firstUnit?: Unit; server?: string };
 export const useDeviceChoices = create<DeviceChoices>(() => ({}));
 
 export async function loadDeviceChoices(): Promise<void> {
-  useDeviceChoices.setState(JSON.parse((await AsyncStorage.getItem(KEY)) ?? '{}'));
+  useDeviceChoices.setState(JSON.parse((await AsyncStorage.getItem(KEY)) ?? '{}'), true);
 }
 
 export async function saveDeviceChoices(choices: DeviceChoices): Promise<void> {

@@ -1,0 +1,2 @@
+// expo-router's test library swaps Reanimated for its mock, which lacks what sheets and toasts use.
+module.exports = jest.requireActual('react-native-reanimated');
