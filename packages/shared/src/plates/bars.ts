@@ -53,8 +53,7 @@ export function barFor(
   gym: Pick<Payload<'GymProfile'>, 'bars' | 'barByExercise'>,
   exercise: { id: string; barKind: BarKind | null },
 ): Bar | null {
-  const chosen = gym.bars.find((bar) => bar.name === gym.barByExercise[exercise.id]);
-  if (chosen) return chosen;
   if (exercise.barKind === null) return null;
-  return gym.bars.find((bar) => bar.kind === exercise.barKind) ?? everydayBar(gym);
+  const chosen = gym.bars.find((bar) => bar.name === gym.barByExercise[exercise.id]);
+  return chosen ?? gym.bars.find((bar) => bar.kind === exercise.barKind) ?? everydayBar(gym);
 }

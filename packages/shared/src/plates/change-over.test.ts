@@ -75,18 +75,28 @@ test.each([
   [405, [45, 135, 225, 315, 365]],
 ])('the ramp to %d lb is the one lifters know', (work, weights) => {
   const gym = starterGym('lb');
-  const ramp = warmUpRamp(lb(work), gym, gym.bars[0]!);
+  const ramp = warmUpRamp(lb(work), [], gym, gym.bars[0]!);
   expect(ramp.map(({ weight }) => fromKg(weight, 'lb'))).toEqual(weights);
 });
 
+test('a ramp carries on from the sets already lifted', () => {
+  const gym = starterGym('lb');
+  const after = (...lifted: number[]) =>
+    warmUpRamp(lb(405), lifted.map(lb), gym, gym.bars[0]!).map(({ weight }) =>
+      fromKg(weight, 'lb'),
+    );
+  expect(after(45, 135, 225)).toEqual([315, 365]);
+  expect(after(405)).toEqual([]);
+});
+
 test('the empty bar has no ramp', () => {
-  expect(warmUpRamp(20, metric.gym, metric.bar)).toEqual([]);
+  expect(warmUpRamp(20, [], metric.gym, metric.bar)).toEqual([]);
 });
 
 test('a ramp climbs below the work weight, and the workout will load it the same way', () => {
   fc.assert(
     fc.property(anySetup, anyKg, ({ gym, bar }, kg) => {
-      const ramp = warmUpRamp(kg, gym, bar);
+      const ramp = warmUpRamp(kg, [], gym, bar);
       const weights = ramp.map(({ weight }) => weight);
       ramp.forEach(({ weight, reps, loading }, index) => {
         expect(weight).toBeLessThan(weights[index + 1] ?? kg);

@@ -9,6 +9,8 @@ import {
   gymFields,
   presetBar,
   presetGym,
+  withBar,
+  withoutBar,
 } from '.';
 
 const commercial = presetGym('commercial', 'kg');
@@ -63,4 +65,11 @@ test('a plate size takes a decimal comma, and is refused when it is doubled or t
 test('names clash whatever their case or spacing', () => {
   expect(gymFields.name('bar', ['Power bar']).safeParse(' power  BAR').success).toBe(false);
   expect(freeName('Home gym', ['home gym', 'Home gym 2'])).toBe('Home gym 3');
+});
+
+test('a renamed bar keeps its exercises, and a removed one lets them go', () => {
+  const gym = { ...commercial, barByExercise: { shrug: 'Trap bar' } };
+  const renamed = withBar(gym, { ...presetBar('trap', 'kg'), name: 'Hex bar' }, 'Trap bar');
+  expect(barFor(renamed, { id: 'shrug', barKind: 'power' })?.name).toBe('Hex bar');
+  expect(withoutBar(renamed, 'Hex bar').barByExercise).toEqual({});
 });

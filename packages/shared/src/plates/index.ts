@@ -1,5 +1,6 @@
 export * from './bars';
 export * from './change-over';
+export * from './gym-edits';
 export * from './gym-form';
 export * from './gym-presets';
 export * from './gym-unit';

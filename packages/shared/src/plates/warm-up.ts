@@ -1,7 +1,7 @@
 import type { Bar } from '../entities';
 import { toKg, type Unit } from '../units';
 import { barWeight, type Equipment } from './bars';
-import { changeTo, moveCount, type PlannedLoading } from './change-over';
+import { changeTo, moveCount, type PlannedLoading, platesLeftBy } from './change-over';
 import { type Loading, loadBar, stackKg } from './loading';
 
 export type WarmUpSet = { weight: number; reps: number; loading: PlannedLoading };
@@ -33,16 +33,28 @@ const SMALLEST_JUMP = 0.085;
 const COST_OUT_OF_ORDER = 4;
 const COST_OF_EXTRA_PLATE = 1.5;
 
-/** From the empty bar up to, but not including, the work weight. Weights are in kg. */
-export function warmUpRamp(workKg: number, gym: Equipment, bar: Bar): WarmUpSet[] {
+/**
+ * Up to, but not including, the work weight: from the empty bar, or from above the heaviest of
+ * the sets already lifted. Weights are in kg.
+ */
+export function warmUpRamp(
+  workKg: number,
+  previousKg: readonly number[],
+  gym: Equipment,
+  bar: Bar,
+): WarmUpSet[] {
   const work = loadBar(workKg, gym, bar);
   if (work.perSide.length === 0) return [];
   const shareOf = (loading: Loading): number => loading.totalKg / work.totalKg;
-  const emptyBar = loadBar(stackKg({ perSide: [], hasCollars: false }, gym, bar), gym, bar);
+  const isWarm = previousKg.length > 0;
+  const start = isWarm
+    ? { ...loadBar(Math.max(...previousKg), gym, bar), perSide: platesLeftBy(previousKg, gym, bar) }
+    : loadBar(stackKg({ perSide: [], hasCollars: false }, gym, bar), gym, bar);
 
   // A beam search: the cheapest next rung often leaves plates that the later ones cannot use.
-  let climbs: Climb[] = [{ rungs: [{ ...emptyBar, changeOver: null }], cost: 0 }];
-  for (const share of LADDERS.find(({ upToKg }) => work.totalKg <= upToKg)!.shares) {
+  let climbs: Climb[] = [{ rungs: [{ ...start, changeOver: null }], cost: 0 }];
+  const { shares } = LADDERS.find(({ upToKg }) => work.totalKg <= upToKg)!;
+  for (const share of shares.filter((each) => each >= shareOf(start) + SMALLEST_JUMP)) {
     const options = coarseWeightsNear(share, work.totalKg, gym, bar)
       .map((kg) => loadBar(kg, gym, bar))
       .filter((option) => shareOf(option) <= HEAVIEST_RUNG);
@@ -55,7 +67,7 @@ export function warmUpRamp(workKg: number, gym: Equipment, bar: Bar): WarmUpSet[
   }
 
   const [best] = cheapest(climbs.map((climb) => withRung(climb, work, 0, gym, bar)));
-  const warmUps = best!.rungs.slice(0, -1).map((loading) => ({
+  const warmUps = best!.rungs.slice(isWarm ? 1 : 0, -1).map((loading) => ({
     weight: loading.totalKg,
     reps: loading.changeOver ? repsAt(shareOf(loading)) : EMPTY_BAR_REPS,
     loading,

@@ -1,8 +1,9 @@
 import type { Bar } from '../entities';
 import { formatNumber, formatWeight } from '../units';
-import { type Equipment, formatBarWeight } from './bars';
+import { type Equipment, everydayBar, formatBarWeight } from './bars';
 import type { ChangeOver } from './change-over';
-import { type Stack, stackKg } from './loading';
+import { type Loading, type Stack, stackKg } from './loading';
+import { heaviestLoad, smallestStep } from './rounding';
 
 /** Equal plates side by side. `start` is the index of the first. */
 export type PlateRun = { weight: number; count: number; start: number };
@@ -29,6 +30,22 @@ export function listPlates(weights: readonly number[]): string {
       count > 3 ? `${plateText(weight)} × ${count}` : Array(count).fill(plateText(weight)),
     )
     .join(', ');
+}
+
+/** The loading in one short line. */
+export function describeSide(loading: Loading, { unit }: Equipment): string {
+  if (loading.outcome === 'belowBar') return 'Below bar weight';
+  if (loading.perSide.length === 0) return loading.hasCollars ? 'Bar and collars' : 'Empty bar';
+  return `${listPlates(loading.perSide)} ${unit} per side${loading.hasCollars ? ', collars on' : ''}`;
+}
+
+export function describeGym(gym: Equipment & { bars: Bar[] }): string {
+  const bar = everydayBar(gym);
+  if (!bar) return `No bar · plates in ${gym.unit}`;
+  const bars = gym.bars.length === 1 ? '1 bar' : `${gym.bars.length} bars`;
+  if (!gym.plates.some(({ pairs }) => pairs > 0)) return `${bars} · no plates`;
+  const top = `${formatNumber(heaviestLoad(gym, bar))} ${gym.unit}`;
+  return `${bars} · up to ${top} in jumps of ${plateText(smallestStep(gym))}`;
 }
 
 export function describeChangeOver({ strip, add }: ChangeOver): string {

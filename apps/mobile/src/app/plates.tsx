@@ -1,0 +1,1 @@
+export { PlateCalculatorScreen as default } from '@/features/plates/PlateCalculatorScreen';

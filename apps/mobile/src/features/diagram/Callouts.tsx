@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Svg, { Path, Text, TSpan } from 'react-native-svg';
+import { fonts, useColors } from '@/theme';
+import { type Callout, layOutCallouts } from './callout-layout';
+import type { Drawing } from './geometry';
+
+/** The band under the plates that the labels take. */
+export const CALLOUT_HEIGHT = 38;
+const LEADER_DROP = 18;
+
+/** A line from under the plates to their label, with a bracket under a run of several. */
+function leader({ left, right, bottom, labelX, times }: Callout, floor: number): string {
+  const middle = (left + right) / 2;
+  const bracket = times ? `M${left + 2} ${bottom + 2}v2H${right - 2}v-2` : '';
+  const end = floor + LEADER_DROP;
+  const bend = `C${middle} ${end - 5} ${labelX} ${end - 9} ${labelX} ${end}`;
+  return `${bracket}M${middle} ${bottom + 4}V${floor + 4}${bend}`;
+}
+
+/** Names every plate, however thin, so that colour is never the only cue. */
+export function Callouts({ drawing: { plates, width, height } }: { drawing: Drawing }): ReactNode {
+  const colors = useColors();
+  const { callouts, fontSize } = layOutCallouts(plates, width);
+  return (
+    <Svg width={width} height={height + CALLOUT_HEIGHT} style={StyleSheet.absoluteFill}>
+      <Path
+        d={callouts.map((callout) => leader(callout, height)).join('')}
+        fill="none"
+        stroke={colors.faint}
+        strokeOpacity={0.7}
+      />
+      {callouts.map(({ weight, times, labelX }, index) => (
+        <Text
+          key={index}
+          x={labelX}
+          y={height + LEADER_DROP + fontSize}
+          textAnchor="middle"
+          fontFamily={fonts.heavy}
+          fontSize={fontSize}
+          fill={colors.text}
+        >
+          {weight}
+          {!!times && <TSpan fill={colors.muted}>{times}</TSpan>}
+        </Text>
+      ))}
+    </Svg>
+  );
+}

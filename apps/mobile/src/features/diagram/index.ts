@@ -1,0 +1,3 @@
+export { PlateDiagram } from './PlateDiagram';
+export { PlateFace } from './PlateFace';
+export { SmallDiagram } from './SmallDiagram';

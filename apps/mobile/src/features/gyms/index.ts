@@ -1,0 +1,3 @@
+export { rememberBar } from './commands';
+export { GymPicker } from './GymPicker';
+export { type Gym, readDefaultGym, readGyms, useDefaultGym, useGyms } from './queries';

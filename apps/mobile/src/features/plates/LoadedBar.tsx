@@ -1,0 +1,116 @@
+import type { Bar } from '@powerlog/shared/entities';
+import {
+  describeChangeOver,
+  type Equipment,
+  formatBarWeight,
+  listPlates,
+  type PlannedLoading,
+  plateText,
+  type Stack,
+  stackKg,
+} from '@powerlog/shared/plates';
+import { formatWeight, otherUnit, type Unit } from '@powerlog/shared/units';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card, Icon, Inline, Text } from '@/components/ui';
+import { PlateDiagram } from '@/features/diagram';
+import { space, typography } from '@/theme';
+
+type LoadedBarProps = { stack: Stack; gym: Equipment; bar: Bar; children: ReactNode };
+
+/** A read-out, the diagram, and what it all adds up to. */
+export function LoadedBar({ stack, gym, bar, children }: LoadedBarProps): ReactNode {
+  const kg = stackKg(stack, gym, bar);
+  const collars = stack.hasCollars
+    ? `2 × ${plateText(gym.collarWeight)} ${gym.unit} collars`
+    : 'no collars';
+  return (
+    <Card style={styles.card}>
+      <View aria-live="polite" style={styles.margins}>
+        {children}
+      </View>
+      <PlateDiagram stack={stack} gym={gym} bar={bar} />
+      <Inline wrap style={[styles.margins, styles.sum]}>
+        <Text variant="figure">
+          {formatWeight(kg, gym.unit)}
+          <Text
+            variant="label"
+            tone="muted"
+          >{` · ${formatWeight(kg, otherUnit(gym.unit), 1)}`}</Text>
+        </Text>
+        <Text variant="label" tone="muted">{`${formatBarWeight(gym, bar)} bar, ${collars}`}</Text>
+      </Inline>
+    </Card>
+  );
+}
+
+/** Past this many characters the largest type would wrap on a phone, and the diagram would jump. */
+const LONG_READOUT = 18;
+
+function Readout({
+  label,
+  text,
+  tone,
+}: {
+  label: string;
+  text: string;
+  tone?: 'faint' | 'warning';
+}): ReactNode {
+  return (
+    <>
+      <Text variant="overline" tone="muted">
+        {label}
+      </Text>
+      <Text
+        variant={text.length > LONG_READOUT ? 'title' : 'readout'}
+        tone={tone}
+        maxFontSizeMultiplier={1.4}
+        style={styles.readout}
+      >
+        {text}
+      </Text>
+    </>
+  );
+}
+
+export function SideReadout({
+  loading,
+  unit,
+}: {
+  loading: PlannedLoading | null;
+  unit: Unit;
+}): ReactNode {
+  const label = `Per side · ${unit}`;
+  if (!loading) return <Readout label={label} text="Enter a weight" tone="faint" />;
+  if (loading.outcome === 'belowBar')
+    return <Readout label={label} text="Below bar weight" tone="warning" />;
+  const bare = loading.hasCollars ? 'Collars only' : 'Empty bar';
+  return (
+    <>
+      <Readout label={label} text={listPlates(loading.perSide) || bare} />
+      {loading.changeOver && (
+        <Inline gap="xs">
+          <Icon name="swap-horizontal" size={16} tone="accent" />
+          <Text variant="strong" style={styles.shrink}>
+            {describeChangeOver(loading.changeOver)}
+            <Text variant="label" tone="muted">
+              {' from the last set'}
+            </Text>
+          </Text>
+        </Inline>
+      )}
+    </>
+  );
+}
+
+export function TotalReadout({ kg, unit }: { kg: number; unit: Unit }): ReactNode {
+  return <Readout label="On the bar" text={formatWeight(kg, unit)} />;
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 0, paddingVertical: space.md, gap: space.sm },
+  margins: { paddingHorizontal: space.lg },
+  sum: { justifyContent: 'space-between', alignItems: 'baseline', rowGap: 0 },
+  readout: { lineHeight: typography.readout.lineHeight },
+  shrink: { flexShrink: 1 },
+});

@@ -1,0 +1,2 @@
+export { NextSetPlates } from './NextSetPlates';
+export { openPlateCalculator } from './request';
