@@ -15,7 +15,7 @@ const HEAVIEST: Record<'plate' | 'collar' | 'bar', Record<Unit, number>> = {
 };
 
 /** A typed figure. Each refusal says what would be taken. */
-function typedNumber({ min, max, unit }: Range, decimals: number) {
+function typedNumber({ min, max, unit }: Range, decimals: number): z.ZodMiniType<number, string> {
   const wanted = `${decimals === 0 ? 'a whole number' : 'a number'} from ${min} to ${max} ${unit}`;
   const isInRange = (value: number | null): boolean =>
     value !== null && value >= min && value <= max;

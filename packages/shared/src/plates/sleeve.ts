@@ -23,7 +23,9 @@ const HEAVIEST_CLAMP_KG = 1;
 /** Where everything sits on one sleeve, in real millimetres. */
 export function layOutSleeve(stack: Stack, gym: Equipment, bar: Bar): SleeveLayout {
   let usedMm = 0;
-  const seat = <Piece extends { thicknessMm: number }>(piece: Piece) => {
+  const seat = <Piece extends { thicknessMm: number }>(
+    piece: Piece,
+  ): Piece & { offsetMm: number } => {
     const offsetMm = usedMm;
     usedMm += piece.thicknessMm;
     return { ...piece, offsetMm };

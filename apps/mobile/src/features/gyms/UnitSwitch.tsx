@@ -2,7 +2,7 @@ import { changeGymUnit, plateText, type UnitChange } from '@powerlog/shared/plat
 import { otherUnit } from '@powerlog/shared/units';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Field, MenuSheet, Segmented } from '@/components/ui';
+import { Field, type MenuItem, MenuSheet, Segmented } from '@/components/ui';
 import { UNIT_CHOICES } from './choices';
 import { editGym, editGymWithUndo } from './commands';
 import type { Gym } from './queries';
@@ -13,7 +13,7 @@ export function UnitSwitch({ gym }: { gym: Gym }): ReactNode {
   const unit = otherUnit(gym.unit);
   const [example] = gym.plates;
 
-  const option = (how: UnitChange, title: string) => {
+  const option = (how: UnitChange, title: string): MenuItem => {
     const [after] = changeGymUnit(gym, how).plates;
     const edit = (stored: Gym): Gym => changeGymUnit(stored, how);
     return {
