@@ -1,4 +1,4 @@
-export { BUILT_IN_EXERCISES, type BuiltInExercise } from './catalogue';
+export { BUILT_IN_EXERCISES } from './catalogue';
 export { guessTraits, type ExerciseTraits } from './guess';
 export { findNameMatch, matchExercise } from './match';
 export type { NamedExercise } from './names';
