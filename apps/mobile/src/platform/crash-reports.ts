@@ -5,7 +5,6 @@ import { scrubError } from './scrub-error';
 /** Null in a build without Firebase, where the package has no native half and must not load. */
 function loadCrashlytics(): typeof Crashlytics | null {
   if (Constants.expoConfig?.extra?.hasCrashReports !== true) return null;
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
   return require('@react-native-firebase/crashlytics');
 }
 

@@ -1,0 +1,3 @@
+export { readBests, readSessionRecords } from './queries';
+export { refreshRecords } from './refresh';
+export { isInKeptSession, isWorkingSetRow, sessionDate } from './working-sets';
