@@ -1,8 +1,8 @@
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
 import { palettes, type Scheme } from './colors';
 import { typography } from './typography';
 
-export function paperTheme(scheme: Scheme): MD3Theme {
+export function paperTheme(scheme: Scheme): typeof MD3DarkTheme {
   const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const colors = palettes[scheme];
   const face = { fontWeight: 'normal', letterSpacing: 0 } as const;

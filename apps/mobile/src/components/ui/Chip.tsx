@@ -60,7 +60,13 @@ export function ChipRow({ children }: { children: ReactNode }): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-  target: { minHeight: size.touch, minWidth: size.touch, maxWidth: 280, justifyContent: 'center' },
+  target: {
+    minHeight: size.touch,
+    minWidth: size.touch,
+    maxWidth: 280,
+    justifyContent: 'center',
+    borderRadius: corner.pill,
+  },
   pill: {
     minHeight: 36,
     flexDirection: 'row',

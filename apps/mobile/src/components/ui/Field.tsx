@@ -42,7 +42,7 @@ export function Field({
 export const useFieldStyles = themedStyles((colors) => ({
   field: { gap: space.xs, minWidth: 0 },
   box: {
-    minHeight: size.touch,
+    minHeight: size.field,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

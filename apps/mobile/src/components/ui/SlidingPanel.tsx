@@ -48,10 +48,10 @@ function Panel({ onClose, tall, children }: Omit<SlidingPanelProps, 'label'>): R
         handleComponent={Handle}
       >
         <BottomSheetView
+          // The library keeps only the first two styles of a list.
           style={[
             styles.body,
-            { paddingBottom: insets.bottom },
-            tall ? { height: fullHeight } : { maxHeight: fullHeight },
+            { paddingBottom: insets.bottom, [tall ? 'height' : 'maxHeight']: fullHeight },
           ]}
         >
           {children}

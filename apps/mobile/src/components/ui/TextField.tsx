@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { View, type TextInput as NativeInput, type TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
-import { corner, size, space, themedStyles } from '@/theme';
+import { corner, space, themedStyles } from '@/theme';
 import { Field, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -39,7 +39,12 @@ export function TextField({
           error={!!error}
           outlineColor="transparent"
           outlineStyle={styles.outline}
-          contentStyle={[styles.content, icon && styles.afterIcon, !!suffix && styles.beforeSuffix]}
+          // Inline, or Paper's own inline padding would win on the web.
+          contentStyle={{
+            minWidth: 0,
+            paddingLeft: icon ? 38 : space.md,
+            paddingRight: suffix ? 34 : space.md,
+          }}
           style={styles.input}
           {...input}
         />
@@ -83,9 +88,6 @@ export function SearchField(props: TextFieldProps): ReactNode {
 const useStyles = themedStyles((colors) => ({
   input: { backgroundColor: colors.fill },
   outline: { borderRadius: corner.control },
-  content: { minHeight: size.touch, minWidth: 0, paddingLeft: space.md, paddingRight: space.md },
-  afterIcon: { paddingLeft: 38 },
-  beforeSuffix: { paddingRight: 34 },
   adornment: {
     position: 'absolute',
     top: 0,

@@ -3,10 +3,11 @@ import { AccessibilityInfo, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { toast, Toaster } from 'sonner-native';
 import { corner, maxWidth, size, space, themedStyles } from '@/theme';
-import { Button } from './Button';
 import { Icon } from './Icon';
 import { Column, Inline } from './layout';
 import { Text } from './Text';
+import { TopLayer } from './TopLayer';
+import { Touchable } from './Touchable';
 
 export type Toast = {
   message: string;
@@ -24,9 +25,11 @@ export function Toasts({ latest }: { latest: Toast }): ReactNode {
     return () => void toast.dismiss(id);
   }, [latest]);
   return (
-    <GestureHandlerRootView style={styles.layer}>
-      <Toaster position="top-center" offset={size.row} />
-    </GestureHandlerRootView>
+    <TopLayer>
+      <GestureHandlerRootView style={styles.layer}>
+        <Toaster position="top-center" offset={size.row} />
+      </GestureHandlerRootView>
+    </TopLayer>
   );
 }
 
@@ -45,14 +48,17 @@ function ToastCard({ message, reason, action, onDone }: Toast & { onDone(): void
           )}
         </Column>
         {action && (
-          <Button
-            kind="quiet"
-            label={action.label}
+          <Touchable
+            style={styles.action}
             onPress={() => {
               onDone();
               action.onPress();
             }}
-          />
+          >
+            <Text variant="strong" tone="accent">
+              {action.label}
+            </Text>
+          </Touchable>
         )}
       </Inline>
     </View>
@@ -73,5 +79,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.raised,
     boxShadow: `0 4px 16px ${colors.shadow}`,
   },
+  action: { minHeight: size.touch, justifyContent: 'center', paddingHorizontal: space.md },
   words: { paddingVertical: space.md },
 }));
