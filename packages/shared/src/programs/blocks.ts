@@ -19,6 +19,11 @@ export function blocksOf(draft: ProgramDraft): DraftBlock[] {
   });
 }
 
+export function blockAt(draft: ProgramDraft, week: number): DraftBlock {
+  const begun = blocksOf(draft).filter(({ firstWeek }) => firstWeek <= week);
+  return begun.at(-1) ?? { mark: numberedBlock(1), firstWeek: 0, weeks: [] };
+}
+
 /** The inverse of `blocksOf`. A block with no week left disappears. */
 export function weeksOfBlocks(blocks: readonly Omit<DraftBlock, 'firstWeek'>[]): DraftWeek[] {
   return blocks.flatMap(({ mark, weeks }) =>

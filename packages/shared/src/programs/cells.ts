@@ -61,6 +61,15 @@ export function cellText(row: SetRow, column: Column, unit: Unit): string {
   }
 }
 
+/** "5 × 5 @ 75%, RPE 8". */
+export function describeRow(row: SetRow, unit: Unit): string {
+  const [sets, reps, percent, rpe, load] = COLUMNS.map((column) => cellText(row, column, unit));
+  const effort = [percent && `${percent}%`, rpe && `RPE ${rpe}`, load && `${load} ${unit}`];
+  return [`${sets} × ${reps || '?'}`, effort.filter(Boolean).join(', ')]
+    .filter(Boolean)
+    .join(' @ ');
+}
+
 function setting(patch: Partial<DraftSet>): CellEdit {
   return { apply: (row) => patchRow(row, patch) };
 }

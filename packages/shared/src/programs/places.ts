@@ -1,6 +1,14 @@
 import type { DraftDay, DraftExercise, DraftPlace, ProgramDraft } from './draft';
 import { setRows, type SetRow } from './set-rows';
 
+export type Level = keyof DraftPlace;
+
+export function levelOf(place: DraftPlace): Level {
+  return (
+    (['row', 'exercise', 'day'] as const).find((level) => place[level] !== undefined) ?? 'week'
+  );
+}
+
 export function dayAt(draft: ProgramDraft, { week, day }: DraftPlace): DraftDay | undefined {
   return day === undefined ? undefined : draft.weeks[week]?.days[day];
 }

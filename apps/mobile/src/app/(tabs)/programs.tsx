@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui';
-
-export default function Programs(): ReactNode {
-  return <Screen isTab title="Programs" />;
-}
+export { ProgramsScreen as default } from '@/features/programs/ProgramsScreen';

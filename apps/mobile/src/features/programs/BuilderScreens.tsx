@@ -1,0 +1,87 @@
+import { blankDraft, type ProgramDraft } from '@powerlog/shared/programs';
+import { MAX_NAME_LENGTH } from '@powerlog/shared/vocabulary';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { attempt, Button, goBack, Screen, TextField, useLeaveGuard } from '@/components/ui';
+import { write } from '@/db';
+import { preferences } from '@/features/preferences';
+import { draftOfProgram, type StoredProgram } from './data/read-program';
+import { saveDraft, saveEdits } from './data/save-draft';
+import { ProgramEditor } from './editor/ProgramEditor';
+import { WithProgram } from './WithProgram';
+
+type BuilderProps = {
+  title: string;
+  opened(): ProgramDraft;
+  /** Gives the way to leave the screen. */
+  save(draft: ProgramDraft): Promise<() => void>;
+};
+
+function Builder({ title, opened, save }: BuilderProps): ReactNode {
+  const [initial] = useState(opened);
+  const [draft, setDraft] = useState(initial);
+  const [isSaving, setSaving] = useState(false);
+  const allowLeaving = useLeaveGuard(draft !== initial);
+  const insets = useSafeAreaInsets();
+
+  async function saveAndLeave(): Promise<void> {
+    setSaving(true);
+    const isSaved = await attempt('The program was not saved', async () => {
+      const leave = await save(draft);
+      allowLeaving();
+      leave();
+    });
+    if (!isSaved) setSaving(false);
+  }
+
+  return (
+    <Screen
+      title={title}
+      scrolls={false}
+      actions={<Button kind="primary" label="Save" busy={isSaving} onPress={saveAndLeave} />}
+    >
+      <ProgramEditor
+        draft={draft}
+        onChange={setDraft}
+        header={
+          <TextField
+            label="Program name"
+            placeholder="My program"
+            maxLength={MAX_NAME_LENGTH}
+            value={draft.name ?? ''}
+            onChangeText={(name) => setDraft((before) => ({ ...before, name }))}
+          />
+        }
+      />
+      <View style={{ height: insets.bottom }} />
+    </Screen>
+  );
+}
+
+export function NewProgramScreen(): ReactNode {
+  async function save(draft: ProgramDraft): Promise<() => void> {
+    const id = await write((tx) =>
+      saveDraft(tx, draft, { source: 'custom', unit: preferences().unit }),
+    );
+    return () => router.replace(`/program/${id}`);
+  }
+  return <Builder title="New program" opened={blankDraft} save={save} />;
+}
+
+function EditProgram({ stored }: { stored: StoredProgram }): ReactNode {
+  async function save(draft: ProgramDraft): Promise<() => void> {
+    await write((tx) => saveEdits(tx, stored.program.id, draft, preferences().unit));
+    return goBack;
+  }
+  const opened = (): ProgramDraft =>
+    stored.sessions.length > 0
+      ? draftOfProgram(stored)
+      : { ...blankDraft(), name: stored.program.name };
+  return <Builder title="Edit program" opened={opened} save={save} />;
+}
+
+export function EditProgramScreen(): ReactNode {
+  return <WithProgram page={EditProgram} />;
+}

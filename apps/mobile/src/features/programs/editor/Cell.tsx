@@ -1,0 +1,155 @@
+import { COLUMNS, type Column, type DraftPlace } from '@powerlog/shared/programs';
+import type { Unit } from '@powerlog/shared/units';
+import { useState, type ReactNode } from 'react';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  type TextInputKeyPressEvent,
+  type TextInputProps,
+} from 'react-native';
+import { Text, Touchable } from '@/components/ui';
+import { corner, fonts, size, themedStyles, useColors } from '@/theme';
+import { useEditor, useEditorState } from './editor-context';
+
+type CellProps = {
+  place: DraftPlace;
+  column: Column;
+  text: string;
+  rowName: string;
+  isDoubted: boolean;
+};
+
+const NAMES = { sets: 'Sets', reps: 'Reps', percent: '%', rpe: 'RPE' };
+
+export function columnName(column: Column, unit: Unit): string {
+  return column === 'load' ? unit : NAMES[column];
+}
+
+function spokenName(rowName: string, column: Column): string {
+  return `${rowName} ${column === 'rpe' ? 'RPE' : column}`;
+}
+
+/** Marks that say what a figure is once the column headings have scrolled away. */
+const MARKS: Partial<Record<Column, [before: string, after: string]>> = {
+  sets: ['', ' ×'],
+  percent: ['', '%'],
+  rpe: ['@', ''],
+};
+
+/** Text until it is tapped: a week has hundreds of cells, and an input costs far more to draw. */
+export function Cell({ place, column, text, rowName, isDoubted }: CellProps): ReactNode {
+  const { editor, unit } = useEditor();
+  const styles = useStyles();
+  const [before, after] = MARKS[column] ?? ['', ''];
+  const shown = `${before}${text}${after}`;
+  return (
+    <Touchable
+      feedback="fill"
+      aria-label={`${spokenName(rowName, column)}: ${text || 'blank'}`}
+      onPress={() => editor.select(place, column)}
+      style={[gridStyles.column, styles.cell, !text && styles.blank, isDoubted && styles.doubted]}
+    >
+      <Text
+        variant={!text ? 'caption' : shown.length > 4 ? 'labelStrong' : 'strong'}
+        tone={text ? 'text' : 'faint'}
+        centered
+        adjustsFontSizeToFit
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
+      >
+        {text ? shown : columnName(column, unit)}
+      </Text>
+    </Touchable>
+  );
+}
+
+// Reps and back-offs need "-" and "+", which a phone's number pad lacks.
+const WITH_SIGNS: TextInputProps = Platform.select({
+  ios: { keyboardType: 'numbers-and-punctuation' },
+  android: { keyboardType: 'phone-pad' },
+  default: {},
+});
+const KEYBOARDS: Record<Column, TextInputProps> = {
+  sets: { inputMode: 'numeric' },
+  reps: WITH_SIGNS,
+  percent: WITH_SIGNS,
+  rpe: { inputMode: 'decimal' },
+  load: { inputMode: 'decimal' },
+};
+
+export function CellInput({ place, column, text, rowName }: CellProps): ReactNode {
+  const { editor } = useEditor();
+  const styles = useStyles();
+  const isRefused = useEditorState(({ fault }) => fault !== null);
+  const [typed, setTyped] = useState(text);
+  const neighbour = (step: number): Column | undefined => COLUMNS[COLUMNS.indexOf(column) + step];
+
+  function submit(): void {
+    if (isRefused) return;
+    const next = neighbour(1);
+    if (next) editor.select(place, next);
+    else editor.close();
+  }
+
+  function tab(event: TextInputKeyPressEvent): void {
+    const { key, shiftKey } = event.nativeEvent as { key: string; shiftKey?: boolean };
+    const next = key === 'Tab' && neighbour(shiftKey ? -1 : 1);
+    if (!next) return;
+    event.preventDefault();
+    if (!isRefused) editor.select(place, next);
+  }
+
+  return (
+    <TextInput
+      {...KEYBOARDS[column]}
+      aria-label={spokenName(rowName, column)}
+      autoFocus
+      selectTextOnFocus
+      autoCorrect={false}
+      maxLength={12}
+      maxFontSizeMultiplier={1.3}
+      enterKeyHint={neighbour(1) ? 'next' : 'done'}
+      submitBehavior="submit"
+      blurOnSubmit={false}
+      selectionColor={useColors().accent}
+      value={typed}
+      onChangeText={(next) => {
+        setTyped(next);
+        editor.type(next);
+      }}
+      onSubmitEditing={submit}
+      onKeyPress={tab}
+      style={[gridStyles.column, styles.cell, styles.input, isRefused && styles.refused]}
+    />
+  );
+}
+
+export const gridStyles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 2, marginBottom: 2 },
+  column: { flex: 1, minWidth: 0 },
+});
+
+const useStyles = themedStyles((colors) => ({
+  cell: {
+    minHeight: size.touch,
+    justifyContent: 'center',
+    borderRadius: corner.cell,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    backgroundColor: colors.fill,
+  },
+  blank: { backgroundColor: colors.card },
+  doubted: { backgroundColor: colors.warningTint },
+  input: {
+    padding: 0,
+    textAlign: 'center',
+    fontFamily: fonts.bold,
+    // Under 16, Safari zooms the page when the field takes focus.
+    fontSize: 16,
+    color: colors.text,
+    borderColor: colors.accent,
+    outlineWidth: 0,
+  },
+  refused: { borderColor: colors.danger },
+}));

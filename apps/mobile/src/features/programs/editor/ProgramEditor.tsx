@@ -1,0 +1,95 @@
+import {
+  addWeek,
+  blockAt,
+  blocksOf,
+  weekHasDoubt,
+  type DraftPlace,
+  type ProgramDraft,
+} from '@powerlog/shared/programs';
+import { useEffect, useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { IconButton } from '@/components/ui';
+import { useExercises } from '@/features/exercises';
+import { usePreferences } from '@/features/preferences';
+import { space } from '@/theme';
+import { WeekStrip } from '../WeekStrip';
+import { ChangeBar } from './ChangeBar';
+import { EditorContext, ExercisesContext } from './editor-context';
+import { createEditor } from './editor-store';
+import { Panels } from './Panels';
+import { useReveal } from './use-reveal';
+import { WeekGrid, WeekHeading } from './WeekGrid';
+
+type ProgramEditorProps = {
+  draft: ProgramDraft;
+  /** Called at every valid keystroke. Weeks and days that did not change keep their identity. */
+  onChange(draft: ProgramDraft): void;
+  /** Above the weeks; it scrolls with them. */
+  header?: ReactNode;
+  /** Each new object is jumped to. */
+  focus?: DraftPlace | null;
+};
+
+/** The grid of the builder and of the import preview. It fills its parent and draws one week. */
+export function ProgramEditor({ draft, onChange, header, focus }: ProgramEditorProps): ReactNode {
+  const preferences = usePreferences();
+  const exercises = useExercises();
+  const unit = draft.unit ?? preferences.unit;
+  const { scroller, content, scrollProps, reveal } = useReveal();
+  const [editor] = useState(() => createEditor({ draft, unit, onChange }));
+  // Every cell reads this, so it must keep its identity from one keystroke to the next.
+  const shared = useMemo(() => ({ editor, unit, reveal }), [editor, unit, reveal]);
+  useLayoutEffect(() => editor.receive({ draft, unit, onChange }));
+  useEffect(() => {
+    if (focus) editor.jumpTo(focus);
+  }, [editor, focus]);
+
+  const week = Math.min(
+    useStore(editor.store, (state) => state.week),
+    draft.weeks.length - 1,
+  );
+  const blocks = blocksOf(draft);
+  const { mark: block } = blockAt(draft, week);
+  const days = draft.weeks[week]?.days;
+
+  function appendWeek(): void {
+    editor.change({ week }, { summary: 'Week added', apply: addWeek });
+    editor.showWeek(draft.weeks.length);
+  }
+
+  return (
+    <EditorContext value={shared}>
+      <ExercisesContext value={exercises}>
+        <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" {...scrollProps}>
+          <View ref={content} collapsable={false} style={styles.content}>
+            {header}
+            <WeekStrip
+              blocks={blocks.map(({ mark, weeks }) => ({
+                name: mark.name,
+                weeks: weeks.map((each) => (weekHasDoubt(each) ? 'doubt' : undefined)),
+              }))}
+              selected={week}
+              onSelect={editor.showWeek}
+            >
+              <IconButton filled icon="add" label="Add week" onPress={appendWeek} />
+            </WeekStrip>
+            <WeekHeading week={week} blockName={block.name} blockType={block.type} />
+            {days && <WeekGrid key={week} week={week} days={days} />}
+          </View>
+        </ScrollView>
+        <ChangeBar draft={draft} />
+        <Panels draft={draft} />
+      </ExercisesContext>
+    </EditorContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+    paddingBottom: space.huge,
+    gap: space.lg,
+  },
+});

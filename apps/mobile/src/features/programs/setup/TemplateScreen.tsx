@@ -1,0 +1,149 @@
+import type { Row } from '@powerlog/shared/entities';
+import {
+  EMPTY_PLAN,
+  planOfDraft,
+  readMaxes,
+  TEMPLATE_KEYS,
+  templateDraft,
+  templateMaxes,
+  TEMPLATES,
+  usualTrainingDays,
+  type MaxLift,
+  type Plan,
+  type Setup,
+  type TemplateKey,
+} from '@powerlog/shared/programs';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { attempt, Button, Screen, Section, Text, useLeaveGuard } from '@/components/ui';
+import { write } from '@/db';
+import { useExercises } from '@/features/exercises';
+import { useDefaultGym } from '@/features/gyms';
+import { preferences, usePreferences } from '@/features/preferences';
+import { activateProgram } from '../data/program-status';
+import { saveDraft } from '../data/save-draft';
+import { ProgramWeeks } from '../ProgramWeeks';
+import { NoSuchProgram } from '../WithProgram';
+import { maxLiftsOf } from './max-lifts';
+import { confirmActivation, useSetupForm, type SetupForm } from './setup-form';
+import { CalendarFields, MaxFields } from './SetupFields';
+
+type Exercises = readonly Row<'Exercise'>[];
+
+/** The rows that the template would be stored as, to show its loads before anything is saved. */
+function previewPlan(key: TemplateKey, exercises: Exercises): Plan {
+  let count = 0;
+  return planOfDraft(templateDraft(key), EMPTY_PLAN, {
+    programId: key,
+    unit: 'kg',
+    newId: () => String((count += 1)),
+    maxLiftFor: (id) => exercises.find((known) => known.id === id)?.maxExerciseId ?? id,
+  });
+}
+
+function startTemplate(key: TemplateKey, setup: Setup): Promise<void> {
+  const { trainingMaxes: maxes, maxKind } = templateMaxes(key, setup);
+  const options = {
+    templateKey: key,
+    note: TEMPLATES[key].description,
+    unit: preferences().unit,
+    maxes,
+    maxKind,
+  };
+  return write(async (tx) => {
+    const id = await saveDraft(tx, templateDraft(key), { source: 'template', ...options });
+    await activateProgram(tx, id, 1, setup);
+  });
+}
+
+type TemplateProps = { templateKey: TemplateKey; exercises: Exercises };
+
+function TemplateForm({ templateKey, exercises }: TemplateProps): ReactNode {
+  const { name, summary, description } = TEMPLATES[templateKey];
+  const [plan] = useState(() => previewPlan(templateKey, exercises));
+  const lifts = maxLiftsOf(plan.sets, { trainingMaxes: {}, loadSource: 'maxes' }, exercises);
+  const form = useSetupForm(lifts, {
+    maxKind: 'oneRepMax',
+    trainingDays: usualTrainingDays(plan.sessions),
+  });
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const allowLeaving = useLeaveGuard(isDirty);
+
+  const start = (setup: Setup): Promise<boolean> =>
+    attempt('The program was not saved', async () => {
+      if (!(await confirmActivation())) return;
+      await startTemplate(templateKey, setup);
+      allowLeaving();
+      router.dismissTo('/');
+    });
+
+  return (
+    <Screen
+      title={name}
+      subtitle={summary}
+      width="form"
+      footer={
+        <Button
+          large
+          kind="primary"
+          label="Start program"
+          busy={isSubmitting}
+          onPress={form.handleSubmit(start)}
+        />
+      }
+    >
+      <Text tone="muted">{description}</Text>
+      <Section title="Your maxes">
+        <MaxFields control={form.control} lifts={lifts} />
+      </Section>
+      <Section title="Schedule">
+        <CalendarFields control={form.control} />
+      </Section>
+      <Section title="Your loads">
+        <LoadsPreview
+          templateKey={templateKey}
+          exercises={exercises}
+          plan={plan}
+          lifts={lifts}
+          control={form.control}
+        />
+      </Section>
+    </Screen>
+  );
+}
+
+type LoadsPreviewProps = TemplateProps &
+  Pick<SetupForm, 'control'> & { plan: Plan; lifts: MaxLift[] };
+
+function LoadsPreview({
+  templateKey,
+  exercises,
+  plan,
+  lifts,
+  control,
+}: LoadsPreviewProps): ReactNode {
+  const { unit } = usePreferences();
+  const gym = useDefaultGym();
+  const [texts, maxKind] = useDeferredValue(useWatch({ control, name: ['maxes', 'maxKind'] }));
+  const { trainingMaxes } = templateMaxes(templateKey, {
+    trainingMaxes: readMaxes(texts, lifts, unit),
+    maxKind,
+  });
+  return (
+    <ProgramWeeks
+      plan={plan}
+      loads={{ program: { trainingMaxes, loadSource: 'maxes' }, exercises, gym }}
+    />
+  );
+}
+
+export function TemplateScreen(): ReactNode {
+  const { template } = useLocalSearchParams<{ template: string }>();
+  const exercises = useExercises();
+  const key = TEMPLATE_KEYS.find((known) => known === template);
+  if (key && exercises) return <TemplateForm templateKey={key} exercises={exercises} />;
+  return (
+    <Screen title={key ? TEMPLATES[key].name : 'Template'}>{!key && <NoSuchProgram />}</Screen>
+  );
+}
