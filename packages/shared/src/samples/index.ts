@@ -1,0 +1,3 @@
+export { sampleLog } from './log';
+export { sampleProgram } from './program';
+export { seededRandom, type Random } from './random';
