@@ -14,8 +14,8 @@ const UNCOMPILED = [
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
-  roots: ['<rootDir>/src'],
   // Files named *.node.test.ts need no phone, and run under Vitest.
+  modulePathIgnorePatterns: ['<rootDir>/(android|ios|dist)/'],
   testPathIgnorePatterns: ['\\.node\\.test\\.ts$'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
