@@ -26,10 +26,9 @@ export function withPairs<G extends Gym>(
   });
 }
 
+/** Its exercises fall back to their usual bars, and find it again if it is put back. */
 export function withoutBar<G extends Gym>(gym: G, name: string): G {
-  const remembered = Object.entries(gym.barByExercise).filter(([, chosen]) => chosen !== name);
-  const bars = gym.bars.filter((bar) => bar.name !== name);
-  return { ...gym, bars, barByExercise: Object.fromEntries(remembered) };
+  return { ...gym, bars: gym.bars.filter((bar) => bar.name !== name) };
 }
 
 /** Adds the bar, or puts it in place of the one named `replaces`, whose exercises it takes over. */

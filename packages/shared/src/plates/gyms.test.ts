@@ -71,5 +71,7 @@ test('a renamed bar keeps its exercises, and a removed one lets them go', () => 
   const gym = { ...commercial, barByExercise: { shrug: 'Trap bar' } };
   const renamed = withBar(gym, { ...presetBar('trap', 'kg'), name: 'Hex bar' }, 'Trap bar');
   expect(barFor(renamed, { id: 'shrug', barKind: 'power' })?.name).toBe('Hex bar');
-  expect(withoutBar(renamed, 'Hex bar').barByExercise).toEqual({});
+  expect(barFor(withoutBar(renamed, 'Hex bar'), { id: 'shrug', barKind: 'power' })?.name).toBe(
+    'Power bar',
+  );
 });

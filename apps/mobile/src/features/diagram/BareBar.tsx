@@ -1,12 +1,12 @@
 import { memo, type ReactNode, useId } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Path, Rect, Text } from 'react-native-svg';
-import { fonts, useColors } from '@/theme';
+import Svg, { Path, Rect } from 'react-native-svg';
+
 import type { Box, Drawing } from './geometry';
 import { edgeOf, STEEL, steelShades } from './paint';
 import { Shading } from './Shading';
 
-type BareBarProps = { drawing: Drawing; label: string };
+type BareBarProps = { drawing: Drawing };
 
 const KNURL_PITCH = 4;
 const SMOOTH_END = 10;
@@ -20,9 +20,9 @@ function knurling({ y, width, height }: Box): string {
   }).join('');
 }
 
-function Steel({ drawing, label }: BareBarProps): ReactNode {
+function Steel({ drawing }: BareBarProps): ReactNode {
   const id = useId();
-  const colors = useColors();
+
   const { width, height, shaft, shoulder, sleeve } = drawing;
   const steel = { fill: `url(#${id})`, stroke: edgeOf(STEEL, 'light'), strokeWidth: 0.75 };
   return (
@@ -37,22 +37,12 @@ function Steel({ drawing, label }: BareBarProps): ReactNode {
         strokeOpacity={0.35}
       />
       <Rect {...shoulder} {...steel} rx={2.5} />
-      <Text
-        x={sleeve.x - 6}
-        y={shoulder.y - 8}
-        textAnchor="end"
-        fontFamily={fonts.bold}
-        fontSize={13}
-        fill={colors.muted}
-      >
-        {label}
-      </Text>
     </Svg>
   );
 }
 
-function signature({ drawing: { width, shaft, sleeve }, label }: BareBarProps): string {
-  return [width, shaft.width, shaft.height, sleeve.width, label].join();
+function signature({ drawing: { width, shaft, sleeve } }: BareBarProps): string {
+  return [width, shaft.width, shaft.height, sleeve.width].join();
 }
 
 /** Shaft, shoulder and sleeve. A key press changes the plates and leaves these undrawn. */

@@ -3,7 +3,6 @@ import {
   BAR_PRESETS,
   describeStack,
   type Equipment,
-  formatBarWeight,
   layOutSleeve,
   type Stack,
 } from '@powerlog/shared/plates';
@@ -40,7 +39,7 @@ export function PlateDiagram({ stack, gym, bar }: DiagramProps): ReactNode {
         aria-label={describeStack(stack, gym, bar)}
         style={[styles.picture, { height: drawing.height + CALLOUT_HEIGHT }]}
       >
-        <BareBar drawing={drawing} label={formatBarWeight(gym, bar)} />
+        <BareBar drawing={drawing} />
         <Callouts drawing={drawing} />
         <SlidingPieces drawing={drawing} />
       </View>

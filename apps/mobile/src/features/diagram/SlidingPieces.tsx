@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useEffect, useState } from 'react';
+import { memo, type ReactNode, useEffect, useRef, useState } from 'react';
 import { Animated, Easing, Platform, StyleSheet } from 'react-native';
 import { duration, useReducedMotion } from '@/theme';
 import type { Box, Drawing } from './geometry';
@@ -53,17 +53,18 @@ const SlidingPiece = memo(function SlidingPiece(piece: SlidingPieceProps): React
     transform: [{ translateX: away.interpolate({ inputRange: [0, 1], outputRange: [0, TRAVEL] }) }],
   }));
 
+  const headingFor = useRef(slidesOn ? 1 : 0);
   useEffect(() => {
-    if (!slidesOn) return;
-    const slide = Animated.timing(away, {
-      toValue: isOn ? 0 : 1,
+    const toValue = isOn ? 0 : 1;
+    if (headingFor.current === toValue) return;
+    headingFor.current = toValue;
+    Animated.timing(away, {
+      toValue,
       duration: isOn ? duration.screen : duration.state,
       easing: Easing.out(Easing.cubic),
       useNativeDriver: Platform.OS !== 'web',
-    });
-    slide.start();
-    return () => slide.stop();
-  }, [away, isOn, slidesOn]);
+    }).start();
+  }, [away, isOn]);
 
   return (
     <Animated.View style={[styles.piece, { left: x, top: y }, motion]}>

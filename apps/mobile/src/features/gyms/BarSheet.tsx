@@ -70,9 +70,14 @@ export function BarSheet({ gym, bar, onClose }: BarSheetProps): ReactNode {
     const saved = { ...typed, kind, unit };
     if (await editGym(gym.id, (stored) => withBar(stored, saved, bar?.name))) onClose();
   });
-  const remove = ({ name }: Bar): void => {
+  const remove = (removed: Bar): void => {
     onClose();
-    void editGymWithUndo(gym, `${name} removed`, (stored) => withoutBar(stored, name));
+    void editGymWithUndo(
+      gym.id,
+      `${removed.name} removed`,
+      (stored) => withoutBar(stored, removed.name),
+      (stored) => withBar(stored, removed),
+    );
   };
 
   return (

@@ -8,8 +8,10 @@ import {
 import { formatNumber } from '@powerlog/shared/units';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   Button,
+  Card,
   Column,
   EmptyState,
   FailedState,
@@ -22,6 +24,7 @@ import {
   Stat,
   TextField,
 } from '@/components/ui';
+import { space } from '@/theme';
 import { BarList } from './BarList';
 import { deleteGym, editGym, makeDefault } from './commands';
 import { PlateList } from './PlateList';
@@ -113,13 +116,13 @@ function Basics({ gym, otherNames }: { gym: Gym; otherNames: string[] }): ReactN
   return (
     <Column>
       <TextField label="Name" autoCapitalize="words" {...name} />
-      <Inline gap="md" style={{ alignItems: 'flex-start' }}>
+      <Inline gap="md" style={styles.pair}>
         <UnitSwitch gym={gym} />
         <NumberField
           label="One collar"
           hint="0 for light clips"
           suffix={gym.unit}
-          style={{ flex: 1 }}
+          style={styles.half}
           {...collar}
         />
       </Inline>
@@ -132,19 +135,23 @@ function Range({ gym }: { gym: Gym }): ReactNode {
   const bar = everydayBar(gym);
   const hasPlates = gym.plates.some(({ pairs }) => pairs > 0);
   return (
-    <Inline wrap aria-live="polite">
+    <Card aria-live="polite" style={styles.range}>
       <Stat
         label="Smallest jump"
-        {...(hasPlates
-          ? { value: plateText(smallestStep(gym)), unit: gym.unit }
-          : { value: 'No plates' })}
+        value={hasPlates ? plateText(smallestStep(gym)) : 'No plates'}
+        unit={hasPlates ? gym.unit : undefined}
       />
       <Stat
         label="Heaviest load"
-        {...(bar
-          ? { value: formatNumber(heaviestLoad(gym, bar)), unit: gym.unit }
-          : { value: 'No bar' })}
+        value={bar ? formatNumber(heaviestLoad(gym, bar)) : 'No bar'}
+        unit={bar ? gym.unit : undefined}
       />
-    </Inline>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  pair: { alignItems: 'flex-start' },
+  half: { flex: 1 },
+  range: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: space.sm },
+});

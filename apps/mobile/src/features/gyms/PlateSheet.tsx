@@ -53,10 +53,14 @@ export function PlateSheet({ gym, plate, usualKind, onClose }: PlateSheetProps):
     const saved = { weight, kind, color, pairs: plate?.pairs ?? 1 };
     if (await editGym(gym.id, (stored) => withPlate(stored, saved, plate?.weight))) onClose();
   });
-  const remove = ({ weight }: Plate): void => {
+  const remove = (removed: Plate): void => {
     onClose();
-    const done = `${plateText(weight)} ${gym.unit} plates removed`;
-    void editGymWithUndo(gym, done, (stored) => withoutPlate(stored, weight));
+    void editGymWithUndo(
+      gym.id,
+      `${plateText(removed.weight)} ${gym.unit} plates removed`,
+      (stored) => withoutPlate(stored, removed.weight),
+      (stored) => withPlate(stored, removed),
+    );
   };
 
   return (

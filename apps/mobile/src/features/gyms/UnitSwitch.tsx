@@ -19,7 +19,7 @@ export function UnitSwitch({ gym }: { gym: Gym }): ReactNode {
     return {
       title,
       detail: `${plateText(example!.weight)} ${gym.unit} plates become ${plateText(after!.weight)} ${unit} plates`,
-      onPress: () => void editGymWithUndo(gym, `${gym.name} is now in ${unit}`, edit),
+      onPress: () => void editGymWithUndo(gym.id, `${gym.name} is now in ${unit}`, edit, () => gym),
     };
   };
   const choose = (chosen: Gym['unit']): void => {

@@ -7,8 +7,10 @@ import { preferences, savePreferences } from '@/features/preferences';
 import { newId } from '@/platform/ids';
 import { type Gym, readDefaultGym, readGyms } from './queries';
 
+type GymEdit = (gym: Gym) => Gym;
+
 /** Applies the edit to the row as it is stored, so quick taps and arriving syncs all count. */
-export function editGym(id: string, edit: (gym: Gym) => Gym): Promise<boolean> {
+export function editGym(id: string, edit: GymEdit): Promise<boolean> {
   return attempt('The gym was not saved', () =>
     write(async (tx) => {
       const gym = await readRow(tx.orm, 'GymProfile', id);
@@ -17,14 +19,15 @@ export function editGym(id: string, edit: (gym: Gym) => Gym): Promise<boolean> {
   );
 }
 
-/** For an edit that loses something. Undo puts back the gym as it was before it. */
+/** For an edit that loses something. */
 export async function editGymWithUndo(
-  gym: Gym,
+  id: string,
   done: string,
-  edit: (gym: Gym) => Gym,
+  edit: GymEdit,
+  undo: GymEdit,
 ): Promise<void> {
-  if (!(await editGym(gym.id, edit))) return;
-  notify(done, { label: 'Undo', onPress: () => void editGym(gym.id, () => gym) });
+  if (await editGym(id, edit))
+    notify(done, { label: 'Undo', onPress: () => void editGym(id, undo) });
 }
 
 export function rememberBar(gymId: string, exerciseId: string, barName: string): Promise<boolean> {

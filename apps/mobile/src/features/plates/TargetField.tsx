@@ -1,7 +1,7 @@
 import type { Bar } from '@powerlog/shared/entities';
 import { type Equipment, nextLoadable } from '@powerlog/shared/plates';
 import { otherUnit } from '@powerlog/shared/units';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { Field, Icon, IconButton, Inline, Text, Touchable } from '@/components/ui';
 import { corner, size, space, themedStyles, typography, useColors } from '@/theme';
@@ -15,6 +15,7 @@ const HEIGHT = 60;
 export function TargetField({ target, gym, bar }: TargetFieldProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
   const step = (direction: 1 | -1): void =>
     target.set(nextLoadable(target.kg ?? 0, direction, gym, bar));
   return (
@@ -28,12 +29,14 @@ export function TargetField({ target, gym, bar }: TargetFieldProps): ReactNode {
           onPress={() => step(-1)}
           style={styles.step}
         />
-        <View style={[styles.box, !!target.error && styles.refused]}>
+        <View style={[styles.box, isFocused && styles.focused, !!target.error && styles.refused]}>
           <TextInput
             aria-label={`Target weight in ${target.unit}`}
             aria-invalid={!!target.error}
             value={target.text}
             onChangeText={target.type}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
             placeholder="0"
             placeholderTextColor={colors.faint}
             selectionColor={colors.accent}
@@ -75,17 +78,20 @@ const useStyles = themedStyles((colors) => ({
     height: HEIGHT,
     flexDirection: 'row',
     borderRadius: corner.control,
-    borderWidth: 1,
+    borderWidth: 2,
     borderColor: colors.fill,
     backgroundColor: colors.fill,
   },
+  focused: { borderColor: colors.accent },
   refused: { borderColor: colors.danger },
   input: {
     ...typography.readout,
     flex: 1,
     minWidth: 0,
     paddingVertical: 0,
-    borderRadius: corner.control,
+    // The box around it shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     textAlign: 'center',
     color: colors.text,
   },
