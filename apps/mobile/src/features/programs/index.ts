@@ -8,12 +8,12 @@ export {
   readSets,
   type Outline,
 } from './data/read-program';
-export { saveDraft } from './data/save-draft';
-export { usePrograms } from './data/use-programs';
+export { saveDraft, type SaveOptions } from './data/save-draft';
+export { usePrograms, type ProgramSummary } from './data/use-programs';
 export { ProgramEditor } from './editor/ProgramEditor';
 export { NewProgramButtons } from './NewProgramWays';
 export { PlannedExercises } from './PlannedExercises';
 export { DayStatus, dayTitle, StoredWeekStrip } from './ProgramWeeks';
 export { maxLiftsOf } from './setup/max-lifts';
 export { MaxesSheet } from './setup/SetupSheets';
-export { counted, dateText, today } from './words';
+export { counted, dateText, STATUS_NAMES, today, weekSpan } from './words';
