@@ -1,7 +1,6 @@
+import * as z from 'zod/mini';
+import { OPEN_RANGE, type Range } from '../ranges';
 import { parseTypedNumber, toKg, type Unit } from '../units';
-
-/** Both ends count, and either may be open. */
-export type Range<T> = { from: T | null; to: T | null };
 
 export type ClipFilter = {
   search: string;
@@ -11,8 +10,6 @@ export type ClipFilter = {
   dates: Range<string>;
 };
 
-export const OPEN_RANGE: Range<never> = { from: null, to: null };
-
 export const NO_CLIP_FILTER: ClipFilter = {
   search: '',
   exerciseId: null,
@@ -21,24 +18,19 @@ export const NO_CLIP_FILTER: ClipFilter = {
   dates: OPEN_RANGE,
 };
 
-export function isOpenRange(range: Range<unknown>): boolean {
-  return range.from === null && range.to === null;
+function isBlankOrAmount(text: string): boolean {
+  return text.trim() === '' || (parseTypedNumber(text) ?? -1) >= 0;
 }
 
-/** Ends given the wrong way round mean the same range. */
-export function orderedRange<T extends number | string>({ from, to }: Range<T>): Range<T> {
-  return from !== null && to !== null && from > to ? { from: to, to: from } : { from, to };
-}
+const typedEnd = z.pipe(
+  z.string().check(z.refine(isBlankOrAmount, 'Enter a number, or leave it empty.')),
+  z.transform(parseTypedNumber),
+);
 
-/** One typed end of a range: null when left blank, undefined when it is no amount. */
-export function parseRangeEnd(text: string): number | null | undefined {
-  if (text.trim() === '') return null;
-  const value = parseTypedNumber(text);
-  return value === null || value < 0 ? undefined : value;
-}
+export const typedRangeSchema = z.object({ from: typedEnd, to: typedEnd });
 
 /** Widened by the rounding of the display, so that 100 kg, shown as 220.46 lb, is within 220.46. */
 export function storedWeightRange({ from, to }: Range<number>, unit: Unit): Range<number> {
-  const slack = toKg(0.005, unit);
+  const slack = toKg(0.0051, unit);
   return { from: from === null ? null : from - slack, to: to === null ? null : to + slack };
 }

@@ -4,10 +4,9 @@ import {
   clipTypeOf,
   describeFigures,
   formatContentRange,
-  orderedRange,
   parseContentRange,
-  parseRangeEnd,
   storedWeightRange,
+  typedRangeSchema,
 } from '.';
 import { toKg, UNITS, weightText } from '../units';
 
@@ -48,14 +47,9 @@ test('filtering by the weight that a clip shows finds it, in either unit', () =>
   );
 });
 
-test('a range takes a decimal comma, blank ends and ends in the wrong order', () => {
-  expect(['102,5', ' ', 'abc', '-5'].map(parseRangeEnd)).toEqual([
-    102.5,
-    null,
-    undefined,
-    undefined,
-  ]);
-  expect(orderedRange({ from: 200, to: 100 })).toEqual({ from: 100, to: 200 });
+test('a typed range takes a decimal comma and a blank end, and refuses what is no amount', () => {
+  expect(typedRangeSchema.parse({ from: '102,5', to: ' ' })).toEqual({ from: 102.5, to: null });
+  expect(typedRangeSchema.safeParse({ from: 'abc', to: '-5' }).error?.issues).toHaveLength(2);
 });
 
 test.each([
