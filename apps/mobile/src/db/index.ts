@@ -10,6 +10,8 @@ export {
 export { isAmong } from './rows';
 export * from './schema';
 export type { LocalStore } from './store';
+export { createSyncLedger, readSyncState, type SyncLedger } from './sync-ledger';
+export { countUnsentRows } from './sync-unsent';
 export {
   completeRow,
   readLocal,

@@ -1,1 +1,4 @@
-export const SyncRunner = (): null => null;
+export { countUnsent, eraseOutbox, syncNow } from './run-sync';
+export { SyncNotice } from './SyncNotice';
+export { SyncRows } from './SyncRows';
+export { SyncRunner } from './SyncRunner';

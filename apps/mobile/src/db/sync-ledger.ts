@@ -1,0 +1,62 @@
+import { keyOf, type Change, type SyncedRow, type SyncReply } from '@powerlog/shared/sync';
+import { SYNC_STATE_KEY } from './stamps';
+import type { LocalStore } from './store';
+import { acknowledge, applyPulled, markAllUnsent } from './sync-apply';
+import { keepCurrent, readUnsent } from './sync-unsent';
+import { readLocal, type Orm } from './transaction';
+
+export type SyncState = {
+  cursor: string | null;
+  /** The server's clock minus this device's. */
+  clockOffset: number;
+  /** When the device last had all that the server had, by its own clock. */
+  syncedAt: number | null;
+};
+
+/** What the sync engine asks of one account's database. */
+export type SyncLedger = {
+  cursor(): Promise<string | null>;
+  unsent(limit: number, exceptIds: string[]): Promise<Change[]>;
+  keepCurrent<Kept extends Omit<Change, 'payload'>>(changes: Kept[]): Promise<Kept[]>;
+  /** Marks, rows and cursor commit together, so a kill at any moment leaves them in step. */
+  settle(accepted: Change[], reply: SyncReply, receivedAt: number): Promise<void>;
+};
+
+export async function readSyncState(orm: Orm): Promise<SyncState> {
+  const state = await readLocal<SyncState>(orm, SYNC_STATE_KEY);
+  return state ?? { cursor: null, clockOffset: 0, syncedAt: null };
+}
+
+/** The server returns what it was just sent. Writing that again would only redraw the screens. */
+function withoutEchoes(rows: SyncedRow[], accepted: Change[]): SyncedRow[] {
+  const sentByKey = new Map(accepted.map((change) => [keyOf(change), change]));
+  return rows.filter((row) => {
+    const sent = sentByKey.get(keyOf(row));
+    return sent?.updatedAt !== row.updatedAt || !isSameJson(sent.payload, row.payload);
+  });
+}
+
+function isSameJson(a: object | null, b: object | null): boolean {
+  const fields = (payload: object | null): string =>
+    JSON.stringify(payload && Object.entries(payload).sort(([x], [y]) => (x < y ? -1 : 1)));
+  return fields(a) === fields(b);
+}
+
+export function createSyncLedger(store: LocalStore): SyncLedger {
+  return {
+    cursor: async () => (await store.read(readSyncState)).cursor,
+    unsent: (limit, exceptIds) => store.read((orm) => readUnsent(orm, limit, exceptIds)),
+    keepCurrent: (changes) => store.read((orm) => keepCurrent(orm, changes)),
+    settle: (accepted, reply, receivedAt) =>
+      store.write(async (tx) => {
+        if (reply.restored) await markAllUnsent(tx);
+        await acknowledge(tx, accepted);
+        await applyPulled(tx, withoutEchoes(reply.rows, accepted));
+        await tx.setLocal(SYNC_STATE_KEY, {
+          cursor: reply.cursor,
+          clockOffset: Math.round(reply.serverTime - receivedAt),
+          syncedAt: reply.more ? (await readSyncState(tx.orm)).syncedAt : receivedAt,
+        } satisfies SyncState);
+      }),
+  };
+}

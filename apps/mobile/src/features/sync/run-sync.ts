@@ -1,0 +1,68 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { reasonOf } from '@/components/ui';
+import { countUnsentRows, createSyncLedger, currentStore, read } from '@/db';
+import { api, serverAccess } from '@/features/auth';
+import { SyncEngine } from './engine';
+import { outboxKey } from './outbox';
+import { createScheduler, type Scheduler } from './scheduler';
+import { IDLE, useSyncActivity, type Activity } from './status';
+import { createTransport, ServerUnavailable } from './transport';
+
+let running: { engine: SyncEngine; scheduler: Scheduler } | null = null;
+
+/** Binds to the open database and its token, so a late reply never reaches the next account. */
+export function startSync(accountId: string): Scheduler {
+  const abort = new AbortController();
+  const report = (activity: Partial<Activity>): void => {
+    if (!abort.signal.aborted) useSyncActivity.setState(activity);
+  };
+  const engine = new SyncEngine({
+    accountId,
+    ledger: createSyncLedger(currentStore()),
+    storage: AsyncStorage,
+    transport: createTransport(api, { ...serverAccess(), signal: abort.signal }),
+    now: Date.now,
+    onDownload: (downloaded) => report({ downloaded }),
+    onFailed: (failed) => report({ failed }),
+  });
+  const scheduler = createScheduler(async () => {
+    report({ isSyncing: true });
+    const problem = await engine.cycle().then(
+      () => null,
+      (error: unknown) => ({
+        reason: reasonOf(error),
+        isLasting: !(error instanceof ServerUnavailable),
+      }),
+    );
+    report({ isSyncing: false, problem, ...(!problem && { downloaded: null }) });
+    return !problem;
+  });
+  running = { engine, scheduler };
+  return {
+    ...scheduler,
+    stop() {
+      scheduler.stop();
+      abort.abort();
+      running = null;
+      useSyncActivity.setState(IDLE);
+    },
+  };
+}
+
+/** Resolves once a whole cycle has run. It never rejects: a failure is retried by itself. */
+export async function syncNow(): Promise<void> {
+  await running?.scheduler.now();
+}
+
+export function retryFailed(): Promise<void> {
+  running?.engine.retryFailed();
+  return syncNow();
+}
+
+export function countUnsent(): Promise<number> {
+  return read(countUnsentRows);
+}
+
+export function eraseOutbox(accountId: string): Promise<void> {
+  return AsyncStorage.removeItem(outboxKey(accountId));
+}
