@@ -1,0 +1,40 @@
+import { afterAll, beforeAll, expect, it } from 'vitest';
+import { users } from '../apps/api/src/accounts/schema';
+import { startStandIn, type StandIn } from '../apps/api/src/testing/stand-in';
+import { pullAll } from '../apps/api/src/testing/sync-client';
+import { World } from './world';
+
+const SEEDS = Number(process.env.SIMULATION_SEEDS ?? 12);
+const FIRST_SEED = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
+const STEPS = 80;
+
+let api: StandIn;
+beforeAll(async () => {
+  api = await startStandIn();
+});
+afterAll(() => api.close());
+
+it.each(Array.from({ length: SEEDS }, (_, index) => FIRST_SEED + index))(
+  'three devices agree after faults, kills and a restore, and lose no set (seed %i)',
+  async (seed) => {
+    await api.db.delete(users);
+    const account = await api.signUp();
+    const world = await World.create(api, account, seed);
+    await world.run(STEPS);
+    await world.calmDown();
+
+    const { rows } = await pullAll(account);
+    const onServer = new Map(rows.map((row) => [row.rowId, row.payload?.note ?? null]));
+    for (const [id, note] of world.expected) expect([id, onServer.get(id)]).toEqual([id, note]);
+    const singlyWritten = [...onServer.keys()].filter((id) => !id.startsWith('shared'));
+    expect(singlyWritten.sort()).toEqual([...world.expected.keys()].sort());
+
+    const standing = [...onServer].filter(([, note]) => note !== null);
+    for (const device of world.devices) {
+      const onDevice = device.rows('LoggedSet').map(({ id, note }) => [id, note]);
+      expect(new Map(onDevice)).toEqual(new Map(standing));
+      expect(device.rows('RowVersion').filter((version) => version.unsent)).toEqual([]);
+      expect(await device.outbox()).toEqual({ batch: [], failed: [] });
+    }
+  },
+);
