@@ -49,5 +49,5 @@ export async function signIn(page: Page, account: RemoteAccount): Promise<void> 
 
 /** Waits until the app would open with no server. */
 export async function untilKeptOffline(page: Page): Promise<void> {
-  await page.waitForFunction('navigator.serviceWorker.controller !== null');
+  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
 }

@@ -1,13 +1,14 @@
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { DefaultTheme as base } from 'react-native-paper';
 import { palettes, type Scheme } from './colors';
 import { typography } from './typography';
 
-export function paperTheme(scheme: Scheme): typeof MD3DarkTheme {
-  const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
+// Paper's named dark theme is reachable only through its index, which loads every component.
+export function paperTheme(scheme: Scheme): typeof base {
   const colors = palettes[scheme];
   const face = { fontWeight: 'normal', letterSpacing: 0 } as const;
   return {
     ...base,
+    dark: scheme === 'dark',
     fonts: {
       ...base.fonts,
       labelLarge: { ...typography.strong, ...face },
