@@ -32,7 +32,7 @@ function withoutEchoes(rows: SyncedRow[], accepted: Change[]): SyncedRow[] {
   const sentByKey = new Map(accepted.map((change) => [keyOf(change), change]));
   return rows.filter((row) => {
     const sent = sentByKey.get(keyOf(row));
-    return sent?.updatedAt !== row.updatedAt || !isSameJson(sent.payload, row.payload);
+    return !sent || sent.updatedAt !== row.updatedAt || !isSameJson(sent.payload, row.payload);
   });
 }
 
