@@ -1,3 +1,4 @@
+import type { Plate } from '@powerlog/shared/entities';
 import { changeGymUnit, plateText, type UnitChange } from '@powerlog/shared/plates';
 import { otherUnit } from '@powerlog/shared/units';
 import { type ReactNode, useState } from 'react';
@@ -13,12 +14,12 @@ export function UnitSwitch({ gym }: { gym: Gym }): ReactNode {
   const unit = otherUnit(gym.unit);
   const [example] = gym.plates;
 
-  const option = (how: UnitChange, title: string): MenuItem => {
-    const [after] = changeGymUnit(gym, how).plates;
+  const option = (how: UnitChange, title: string, plate: Plate): MenuItem => {
     const edit = (stored: Gym): Gym => changeGymUnit(stored, how);
+    const [after = plate] = edit({ ...gym, plates: [plate] }).plates;
     return {
       title,
-      detail: `${plateText(example!.weight)} ${gym.unit} plates become ${plateText(after!.weight)} ${unit} plates`,
+      detail: `${plateText(plate.weight)} ${gym.unit} plates become ${plateText(after.weight)} ${unit} plates`,
       onPress: () => void editGymWithUndo(gym.id, `${gym.name} is now in ${unit}`, edit, () => gym),
     };
   };
@@ -45,9 +46,12 @@ export function UnitSwitch({ gym }: { gym: Gym }): ReactNode {
           subtitle="To only read weights in the other unit, change Units in Settings."
           onClose={() => setIsAsking(false)}
           items={[
-            { ...option('swap', `Swap for the nearest ${unit} plates`), icon: 'swap-horizontal' },
             {
-              ...option('relabel', `Keep the figures: they were ${unit} all along`),
+              ...option('swap', `Swap for the nearest ${unit} plates`, example),
+              icon: 'swap-horizontal',
+            },
+            {
+              ...option('relabel', `Keep the figures: they were ${unit} all along`, example),
               icon: 'pricetag-outline',
             },
           ]}
