@@ -3,10 +3,14 @@ export const IMPORT_LIMITS = {
   fileBytes: 10 * 1024 * 1024,
   unpackedBytes: 150 * 1024 * 1024,
   sheets: 200,
-  cells: 2_000_000,
+  /** A longer sheet is a log, and is passed over. */
+  rows: 20_000,
+  columns: 1000,
+  cells: 1_000_000,
   pages: 300,
   weeks: 260,
   sets: 30_000,
+  setsInARow: 50,
 } as const;
 
 export const IMPORT_EXTENSIONS = ['pdf', 'xlsx', 'xls', 'ods', 'csv', 'tsv', 'txt', 'md'] as const;

@@ -3,13 +3,12 @@ import type { Unit } from '../units';
 
 /** What a workbook knows of a cell beyond the text that it shows. */
 export type CellFacts = {
-  isDate?: boolean;
+  /** YYYY-MM-DD, when the cell holds a date. */
+  date?: string;
   /** The percent of a max that the cell's formula computes. */
   percent?: number;
   /** The weight that the formula adds to that. */
   added?: number;
-  /** The max that the percent was taken of, and the label beside it. */
-  max?: { weight: number; label: string };
 };
 
 export type Merge = { row: number; column: number; rows: number; columns: number };
@@ -100,6 +99,8 @@ export type ImportedDraft = ProgramDraft & {
   program: number;
   /** Names of the sheets that this draft was read from. */
   sheetsRead: string[];
+  /** By sheet name, the roles that its first table's columns were read in. */
+  mappings: Record<string, SheetMapping>;
   /** The grids, to show and to read again with other options. */
   sheets: Sheet[];
   /** Sheets too large to send along. If one is in `sheetsRead`, reading again would lose it. */

@@ -1,0 +1,107 @@
+import type { Unit } from '../../units';
+import type { ColumnRole } from '../types';
+import { parseHeading } from './headings';
+import { fold, lazy, mentions, otherWords, saysOnly, wordsOf } from './match';
+import { keyOf, unitIn } from './names';
+
+/** `series` is a column under "Week 2" or "Set 3" alone, whose cells must speak for themselves. */
+export type Role = ColumnRole | 'repsMax' | 'series' | 'session' | 'date';
+
+export type ColumnTitle = {
+  role: Role;
+  /** Equal for titles that repeat from one week or set to the next. */
+  key: string;
+  unit?: Unit;
+  /** The title numbers a set, as "Set 2" does. */
+  isOfOneSet?: boolean;
+  /** "Target reps" is preferred to "Reps". */
+  isPlanned?: boolean;
+  /** "Reps x sets". */
+  isRepsFirst?: boolean;
+};
+
+const LONGEST_TITLE = 48;
+const patterns = lazy(() => ({
+  numberedSet: new RegExp(
+    `${wordsOf('sets')} ?#?\\d\\d?(?![\\d:])|^s\\d\\b|^第?\\d\\d?(?:st|nd|rd|th|[ªºa]|-?й) ?${wordsOf('sets')}|^第?\\d(?:组|세트)`,
+  ),
+  repsFirst: new RegExp(`${wordsOf('reps')}.*${wordsOf('sets')}`),
+}));
+
+function valueRole(text: string): Role | undefined {
+  const has = mentions.bind(null, text);
+  if (has('rir')) return has('rpe') ? 'rpe' : 'rir';
+  if (has('sets') && has('reps')) return /\bper\b|\/ ?set$/.test(text) ? 'reps' : 'scheme';
+  if (has('reps')) {
+    if (has('load') || /\d rep/.test(text)) return has('load') ? 'scheme' : 'ignore';
+    return has('highest') ? 'repsMax' : 'reps';
+  }
+  if (has('scheme')) return 'scheme';
+  if (has('load', 'kg', 'lb') && !/^%|% ?$|percent/.test(text)) return 'load';
+  if (text.includes('%') || has('percent')) return 'percent';
+  if (has('rpe') || text === '@') return 'rpe';
+  if (has('sets')) return /set ?(#|no|num|nr|order|index)/.test(text) ? 'setNumber' : 'sets';
+  return undefined;
+}
+
+function roleOf(text: string): Role | undefined {
+  const head = text.replace(/(?<=\S)\s*[([].*/, '');
+  const isTotalLoad = mentions(head, 'load') && /^total/.test(head);
+  if (mentions(text, 'logged') || (mentions(head, 'unplanned') && !isTotalLoad)) {
+    return /set order/.test(text) ? 'setNumber' : 'ignore';
+  }
+  if (mentions(head, 'note', 'rest', 'tempo')) return 'note';
+  const value = valueRole(head);
+  if (value) return value === 'load' && /\(%/.test(text) ? 'percent' : value;
+  if (mentions(head, 'day') || /^weekday|^wochentag/.test(head)) return 'day';
+  if (mentions(head, 'week')) return 'week';
+  if (mentions(head, 'date')) return 'date';
+  if (saysOnly(head.replace('name', ''), 'block')) return 'block';
+  if (saysOnly(head.replace(/name|title|focus/, ''), 'session')) return 'session';
+  return mentions(head, 'exercise') ? 'exercise' : undefined;
+}
+
+/** A title is made of known words, with room for one or two of the author's own. */
+function isTitleLike(text: string): boolean {
+  const head = text.replace(/(?<=\S)\s*[([].*/, '').replace(/[1e]+ ?rm|1 rep/g, '');
+  const strangers = otherWords(
+    head,
+    ...(['exercise', 'sets', 'reps', 'load', 'percent', 'rpe', 'rir', 'scheme', 'note'] as const),
+    ...(['rest', 'tempo', 'planned', 'logged', 'unplanned', 'kg', 'lb', 'max', 'trainingMax'] as const),
+    ...(['week', 'day', 'date', 'block', 'session', 'lowest', 'highest'] as const),
+  );
+  return strangers.length <= (/[/%]/.test(head) ? 2 : 1) && !/\d/.test(head) && !mentions(head, 'lift', 'mainLift');
+}
+
+export function parseColumnTitle(cell: string): ColumnTitle | undefined {
+  if (cell.length > LONGEST_TITLE) return undefined;
+  const spaced = cell.replace(/([a-z])([A-Z][a-z])/g, '$1 $2').replace(/[_\s]+/g, ' ');
+  const heading = parseHeading(spaced);
+  const whole = fold(heading ? heading.rest : spaced);
+  const unnumbered = whole.replace(patterns().numberedSet, '').trim();
+  const isOfOneSet = unnumbered !== whole.trim();
+  const text = unnumbered.replace(/(?<=[a-z]) ?\d$/, '');
+  const role = isTitleLike(text) ? roleOf(text) : undefined;
+  if ((heading || isOfOneSet) && (!role || /day|week|session|block|date/.test(role) || /^\(/.test(text))) {
+    return heading || !/\d/.test(text) ? { role: 'series', key: 'series', isOfOneSet } : undefined;
+  }
+  if (!role) return undefined;
+  return {
+    role,
+    key: keyOf(text) || role,
+    unit: unitIn(text),
+    isOfOneSet,
+    isPlanned: /target|prescribed|planned|goal|working/.test(text),
+    isRepsFirst: role === 'scheme' && patterns().repsFirst.test(text),
+  };
+}
+
+/** Whether these titles, side by side, head a table of sets. */
+export function headsTable(titles: (ColumnTitle | undefined)[]): boolean {
+  const count = (...roles: Role[]): number => titles.filter((title) => title && roles.includes(title.role)).length;
+  const counts = count('sets', 'reps', 'scheme', 'setNumber');
+  const targets = count('load', 'percent', 'rpe', 'rir');
+  const sets = titles.filter((title) => title?.isOfOneSet).length;
+  if (counts > 0) return counts + targets + count('exercise', 'series', 'day', 'week', 'session') >= 2;
+  return sets >= 2 || (count('exercise') > 0 && targets + count('series') > 0);
+}

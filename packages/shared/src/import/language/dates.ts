@@ -1,0 +1,43 @@
+import { fold } from './match';
+import { MONTHS } from './words';
+
+const DAY_MS = 86_400_000;
+const ISO = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)(?![\d.])/;
+const NUMERIC = /^(\d\d?)([-/.])(\d\d?)\2(\d{4}|[12]\d)$/;
+const NAMED = /^(?:(\d\d?)[ -])?([a-z]{3})[a-z]{0,6}\.?(?:[ -](\d\d?)(?!\d))?(?:,?[ -](\d{2,4}))?$/;
+
+/** A date as written. Where the month may be either figure, `isAmbiguous` says so. */
+export type WrittenDate = { year: number; month: number; day: number; isAmbiguous?: boolean };
+
+export function parseDate(text: string): WrittenDate | undefined {
+  const iso = ISO.exec(text);
+  if (iso) return { year: Number(iso[1]), month: Number(iso[2]), day: Number(iso[3]) };
+
+  const numeric = NUMERIC.exec(text);
+  if (numeric) {
+    const [day, month] = [Number(numeric[1]), Number(numeric[3])];
+    // 12/10/10 is a pyramid of reps; dates with a short year pad or pass the years of reps.
+    const isReps = numeric[4]?.length === 2 && !/(^|\D)0/.test(text) && Number(numeric[4]) <= 15;
+    if (isReps || Math.min(day, month) > 12 || Math.max(day, month) > 31) return undefined;
+    return { year: 2000 + (Number(numeric[4]) % 100), month, day, isAmbiguous: true };
+  }
+
+  const named = NAMED.exec(fold(text));
+  const month = MONTHS.indexOf(named?.[2] ?? '') + 1;
+  const day = Number(named?.[1] ?? named?.[3]);
+  return month && day ? { year: 2000 + (Number(named?.[4] ?? 0) % 100), month, day } : undefined;
+}
+
+/** Days since 1970. Day and month are taken in whichever order keeps the dates closest together. */
+export function dayNumbers(dates: WrittenDate[]): number[] {
+  const readings = [false, true].map((swap) =>
+    dates.map(({ year, month, day, isAmbiguous }) => {
+      const [m, d] = swap && isAmbiguous ? [day, month] : [month, day];
+      return m > 12 ? Infinity : Date.UTC(year, m - 1, d) / DAY_MS;
+    }),
+  );
+  const [asWritten = [], swapped = []] = readings;
+  const spread = (days: number[]): number =>
+    days.reduce((sum, day, i) => sum + Math.abs(day - (days[i - 1] ?? day)), 0);
+  return spread(swapped) < spread(asWritten) || !asWritten.every(Number.isFinite) ? swapped : asWritten;
+}

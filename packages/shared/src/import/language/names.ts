@@ -1,0 +1,68 @@
+import type { Unit } from '../../units';
+import type { BlockType } from '../../vocabulary';
+import { fold, mentions, mentionsIn, saysOnly } from './match';
+
+const LONGEST_NAME = 90;
+const BULLET = /^(?:[^\p{L}\d#([@%.+-]+|[-+.](?![\d.])|\[[ xX]?\])\s*/u;
+/** "1.", "2a)", "A1)", "B:" or "A1 " before a name. */
+const LIST_NUMBER = /^(?:\(?\d{1,2}[a-e]?[.)](?!\d)|[A-H]\d?[.)]|[A-H]\d[: ]|\d{1,2}[a-e]:)\s*/i;
+
+/** Takes off the bullets, check boxes and numbering before a line's own words. */
+export function withoutBullet(text: string): string {
+  const shorter = text.replace(BULLET, '').replace(LIST_NUMBER, '');
+  return shorter === text ? text : withoutBullet(shorter);
+}
+
+/** Takes off the punctuation that joined a piece of a line to the rest. */
+export function trimJoints(text: string): string {
+  const trimmed = text.replace(/^[\s\-–—:;,.=|/>)\]]+|[\s\-–—:;,.=|/@>→([*]+$/g, '');
+  return /^\([^()]*\)?$/.test(trimmed) ? trimmed.replace(/[()]/g, '') : trimmed;
+}
+
+export function hasLetters(text: string): boolean {
+  return /\p{L}{2}|[\u3040-\ud7af]/u.test(text);
+}
+
+export function isProse(text: string): boolean {
+  const outsideBrackets = text.replace(/\([^()]*\)?/g, '');
+  const words = outsideBrackets.split(/\s+/).filter(hasLetters).length;
+  if (words > 10 || outsideBrackets.length > LONGEST_NAME || /[。，]/.test(outsideBrackets)) return true;
+  const sentenceWords = mentionsIn(outsideBrackets, 'prose').filter((word) => !/^(the|i)$/i.test(word));
+  return sentenceWords.length >= (words > 3 ? 1 : 2);
+}
+
+export function couldBeName(text: string): boolean {
+  return hasLetters(text) && !isProse(text);
+}
+
+export function looksLikeLift(text: string): boolean {
+  return mentions(text, 'mainLift', 'lift') && !isProse(text);
+}
+
+/** "Top set", "Back-off" or "Set 2": a part of the lift above, not a lift. */
+export function isSetLabel(text: string): boolean {
+  return saysOnly(text.replace(/\([^()]*\)/g, ''), 'setLabel', 'sets', 'reps', 'warmup', 'load', 'rpe');
+}
+
+/** "Upper A", "Push" or "Squat day", but not "Push press". */
+export function looksLikeDayTitle(text: string): boolean {
+  if (mentions(text, 'day', 'session')) return true;
+  const head = text.split(/[(:]| [-–—] /)[0] ?? '';
+  return mentions(head, 'split') && !mentions(head.replace(/[bt]r?iceps?|abs|calves/gi, ''), 'mainLift', 'lift');
+}
+
+export function blockTypeOf(text: string): BlockType | undefined {
+  const types = ['deload', 'peak', 'intensification', 'accumulation'] as const;
+  return types.find((type) => mentions(text, type));
+}
+
+export function unitIn(text: string): Unit | undefined {
+  const [kg, lb] = [mentions(text, 'kg'), mentions(text, 'lb')];
+  if (kg === lb) return undefined;
+  return kg ? 'kg' : 'lb';
+}
+
+/** Equal for two spellings that differ only in case, accents or punctuation. */
+export function keyOf(text: string): string {
+  return fold(text).replace(/[^\p{L}\d]+/gu, '');
+}

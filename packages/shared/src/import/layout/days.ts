@@ -1,0 +1,72 @@
+import { parseColumnTitle } from '../language/column-titles';
+import { mentions, saysOnly } from '../language/match';
+import { isSetLabel, keyOf, looksLikeDayTitle, looksLikeLift, trimJoints } from '../language/names';
+import { inReadingOrder, type Entry, type Heading, type Label } from './entry';
+import { isRule, textAt, type Grid } from './grid';
+import { headingsOver, type SectionStart } from './scope';
+
+type Days = Map<Entry, Heading>;
+
+function asDay({ row, column, text, level }: Label): Heading {
+  return { kind: 'day', row, column, level, key: keyOf(text), text: trimJoints(text) };
+}
+
+/** Set apart as a title is: by markup, a colon, space above it, or a column or header of its own. */
+function standsOut(grid: Grid, label: Label, entryRows: Set<number>): boolean {
+  if (label.level !== undefined || label.text.endsWith(':') || !grid.isText) return true;
+  const above = grid.rows[label.row - 1];
+  const isUnderRule = isRule(above) && entryRows.has(label.row - 2);
+  return !isUnderRule && (!entryRows.has(label.row - 1) || !looksLikeLift(label.text));
+}
+
+/** The ways that a sheet may mark its days without calling them days, the likeliest first. */
+function titleSets(grid: Grid, labels: Label[], entries: Entry[]): Heading[][] {
+  const entryRows = new Set(entries.map(({ row }) => row));
+  const leftmost = new Map<number, number>();
+  for (const { row, column } of entries) leftmost.set(row, Math.min(column, leftmost.get(row) ?? Infinity));
+  const titles = labels.filter((label) => {
+    const { row, column, text, isOfHeading } = label;
+    if (isOfHeading || column > (leftmost.get(row) ?? Infinity) || isSetLabel(text) || text.length > 70) return false;
+    return looksLikeDayTitle(text) ? !saysOnly(text, 'day', 'session') : !mentions(text, 'section') && !parseColumnTitle(text) && standsOut(grid, label, entryRows);
+  });
+  const dayLike = titles.filter(({ text }) => looksLikeDayTitle(text));
+  const isPeer = (label: Label): boolean =>
+    dayLike.some(({ level, column }) => level === label.level && column === label.column) && !looksLikeLift(label.text) && !dayLike.some(({ row }) => row < label.row && label.row - row <= 2 && !entryRows.has(label.row - 1));
+  const levels = [...new Set(titles.flatMap(({ level }) => level ?? []))].sort();
+  const byLevel = (candidates: Label[]): Label[][] => [...levels.map((level) => candidates.filter((label) => label.level === level)), candidates];
+  return [
+    ...byLevel(dayLike.length > 1 ? titles.filter((label) => dayLike.includes(label) || isPeer(label)) : []),
+    ...byLevel(titles.filter(({ isInNameColumn, text }) => !isInNameColumn || !looksLikeLift(text))),
+  ].map((set) => set.map(asDay).sort(inReadingOrder));
+}
+
+/** Each table with its own column of names is a day. */
+function tableHeadings(grid: Grid, entries: Entry[]): Heading[] {
+  const tables = new Map<string, Heading>();
+  for (const { headerRow: row, column, continues } of entries) {
+    if (row === undefined || continues) continue;
+    const title = textAt(grid, row, column);
+    tables.set(`${row}:${column}`, { kind: 'day', row, column, key: `table ${row}:${column}`, text: parseColumnTitle(title) ? '' : title });
+  }
+  return [...tables.values()].sort(inReadingOrder);
+}
+
+/** Finds each entry's day, by the first kind of heading that parts the sheet into several. */
+export function findDays(
+  grid: Grid,
+  entries: Entry[],
+  found: { days: Heading[]; dates: Heading[]; labels: Label[]; sections: SectionStart[] },
+  isOneDay: boolean,
+): Days {
+  const named = headingsOver(entries, found.days, found.sections);
+  const count = (days: Days): number => new Set(days.values()).size;
+  const covers = (days: Days, share: number): boolean => days.size >= entries.length * share;
+  if (isOneDay) return count(named) > 1 ? named : new Map();
+  if (count(named) > 1 && covers(named, 0.25)) return named;
+  for (const headings of [found.dates, ...titleSets(grid, found.labels.slice(0, 2000), entries), tableHeadings(grid, entries)]) {
+    const days = headingsOver(entries, headings, found.sections);
+    const isFineGrained = count(days) * 1.5 > days.size && headings !== found.dates;
+    if (count(days) > 1 && covers(days, 0.6) && !isFineGrained) return days;
+  }
+  return named;
+}

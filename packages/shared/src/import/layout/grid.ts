@@ -1,0 +1,106 @@
+import type { Origin } from '../../programs';
+import type { CellFacts, Sheet } from '../types';
+
+/** A sheet's text without its markup, as the layout readers see it. */
+export type Grid = {
+  sheet: Sheet;
+  rows: string[][];
+  /** For each row, the depth of a Markdown heading, or `BOLD_LEVEL` for a line that starts bold. */
+  levels: (number | undefined)[];
+  /** Lines of a text or PDF, which hold one thing each, rather than the rows of a spreadsheet. */
+  isText: boolean;
+};
+
+export type Position = { row: number; column: number };
+
+export const BOLD_LEVEL = 7;
+const LONGEST_QUOTE = 300;
+const PLAIN = /^[\w%.+-]*$/;
+
+function withoutMarkup(cell: string): string {
+  if (cell.length < 12 && PLAIN.test(cell) && !cell.startsWith('_')) return cell;
+  return cell
+    .slice(0, 5000)
+    .replace(/º/g, '°')
+    .normalize('NFKC')
+    .replace(/[\u00ad\u2010\u2011]/g, '-')
+    .replace(/[\u200b-\u200f\ufe0f\ufeff]/g, '')
+    .replace(/<br ?\/?>/gi, '\n')
+    .replace(/!?\[([^[\]]*)\]\([^()]*\)/g, '$1')
+    .replace(/<\/?[a-z][^<>]*>|https?:\/\/\S+|\*\*+|`+|~~|^#{1,6} |\\(?=\W)/gi, '')
+    .replace(/(?<![\p{L}\d%] ?)[*_]+(?=\S)|(?<=\S)[*_]+(?! ?[\p{L}\d])/gu, '')
+    .replace(/[^\S\n]+/g, ' ')
+    .trim();
+}
+
+function levelOf([first = '']: string[]): number | undefined {
+  return /^(#{1,6}) /.exec(first)?.[1]?.length ?? (/^(\*\*|__)/.test(first) ? BOLD_LEVEL : undefined);
+}
+
+/** A figure merged down several rows, such as a superset's sets, holds for each of them. */
+function fillMerges(rows: string[][], sheet: Sheet): void {
+  for (const { row, column, rows: height } of sheet.merges ?? []) {
+    const text = rows[row]?.[column] ?? '';
+    if (!/^\d+(?:\s?[-x×]\s?\d+)?$/.test(text)) continue;
+    for (const below of rows.slice(row + 1, row + height)) {
+      while (below.length < column) below.push('');
+      below[column] = text;
+    }
+  }
+}
+
+export function buildGrid(sheet: Sheet): Grid {
+  const hidden = new Set(sheet.hiddenColumns);
+  const rows = sheet.rows.map((cells) => cells.map((cell, column) => (hidden.has(column) ? '' : withoutMarkup(cell))));
+  fillMerges(rows, sheet);
+  const isText = sheet.places !== undefined;
+  return { sheet, rows, isText, levels: isText ? sheet.rows.map((cells) => (cells.length > 2 ? undefined : levelOf(cells))) : [] };
+}
+
+export function textAt(grid: Grid, row: number, column: number): string {
+  return grid.rows[row]?.[column] ?? '';
+}
+
+export function factsAt(grid: Grid, row: number, column: number): CellFacts {
+  return grid.sheet.facts?.[`${row}:${column}`] ?? {};
+}
+
+export function isRule(cells: string[] = []): boolean {
+  return cells.some((cell) => cell.length > 1) && cells.every((cell) => /^[-=_:+─═┼ ]*$/.test(cell));
+}
+
+/** A, B … Z, AA. */
+export function columnLetters(column: number): string {
+  const letter = String.fromCharCode(65 + (column % 26));
+  return column < 26 ? letter : columnLetters(Math.floor(column / 26) - 1) + letter;
+}
+
+/** Where the cells from `column` to `lastColumn` stand, and what they say. */
+export function originAt(grid: Grid, { row, column }: Position, lastColumn = column): Origin {
+  const { name, places } = grid.sheet;
+  const cells = (grid.rows[row] ?? []).slice(column, lastColumn + 1).filter(Boolean);
+  const range = [...new Set([column, lastColumn])].map((end) => columnLetters(end) + (row + 1)).join(':');
+  return { place: places?.[row] ?? (name ? `${name}!${range}` : range), text: cells.join(' | ').slice(0, LONGEST_QUOTE) };
+}
+
+/** A set of cells, such as those that a reader has explained. */
+export class Cells {
+  private readonly keys = new Set<number>();
+
+  add(row: number, column: number): void {
+    this.keys.add(row * 16_384 + column);
+  }
+
+  has(row: number, column: number): boolean {
+    return this.keys.has(row * 16_384 + column);
+  }
+}
+
+/** Remembers a pure function's answers. Sheets repeat the same few texts thousands of times. */
+export function remembering<T>(read: (text: string) => T): (text: string) => T {
+  const answers = new Map<string, T>();
+  return (text) => {
+    if (!answers.has(text)) answers.set(text, read(text));
+    return answers.get(text) as T;
+  };
+}

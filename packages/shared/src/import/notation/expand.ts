@@ -1,0 +1,65 @@
+import type { DraftSet, Origin } from '../../programs';
+import { MAX_WEIGHT_KG, toKg, type Unit } from '../../units';
+import { MAX_NOTE_LENGTH } from '../../vocabulary';
+import { IMPORT_LIMITS } from '../limits';
+import { joinNotes, type SetGroup, type Value } from './group';
+
+const MOST_REPS = 1000;
+const MOST_PERCENT = 150;
+const STEP: Record<Unit, number> = { kg: 2.5, lb: 5 };
+
+function rangeNote(label: string, value: Value | undefined, suffix = ''): string | undefined {
+  return value?.high === undefined ? undefined : `${label}${value.low}–${value.high}${suffix}`;
+}
+
+export function countSets({ sets, reps, percent, load, rpe }: SetGroup): number {
+  const listed = Math.max(...[reps, percent, load, rpe].map((values) => values?.length ?? 1));
+  // "0-2 sets" is optional work, which still needs a set to stand in the program.
+  const stated = sets?.low === 0 && sets.high ? 1 : Math.floor(sets?.low ?? 1);
+  return stated === 0 ? 0 : Math.min(Math.max(stated, listed), IMPORT_LIMITS.setsInARow);
+}
+
+/** One set for each that the group stands for. A figure out of range is left blank, with a doubt. */
+export function expandGroup(group: SetGroup, origin: Origin, fileUnit?: Unit): DraftSet[] {
+  const count = countSets(group);
+  const unit = group.unit ?? fileUnit;
+  return Array.from({ length: count }, (_, i) => {
+    const own = (values?: Value[]): Value | undefined => values?.[Math.min(i, values.length - 1)];
+    const [reps, percent, rpe, load] = [group.reps, group.percent, group.rpe, group.load].map(own);
+    let doubt = group.doubt ?? origin.doubt;
+    const within = (figure: number | undefined, isPossible: (figure: number) => boolean, what: string): number | undefined => {
+      if (!figure || isPossible(figure)) return figure || undefined;
+      doubt = `${figure} cannot be ${what}, so it was left blank.`;
+      return undefined;
+    };
+    if ((group.sets?.low ?? 0) > count) doubt = `${group.sets?.low} sets were cut to ${count}.`;
+    const isRepCount = (figure: number): boolean => Number.isInteger(figure) && figure <= MOST_REPS;
+    const isOwnAmrap = reps?.isOpen && (reps.low === undefined || (group.reps?.length ?? 0) === count);
+    const isLastAmrap = i === count - 1 && (reps?.isOpen || group.sets?.isOpen || group.endsInAmrap);
+    const set: DraftSet = {
+      reps: within(reps?.low, isRepCount, 'a number of reps'),
+      repsMax: within(reps?.high, isRepCount, 'a number of reps'),
+      isAmrap: Boolean(isOwnAmrap || isLastAmrap),
+      targetPercent: within(percent?.low, (figure) => figure <= MOST_PERCENT, 'a percent of a max'),
+      targetRpe: within(rpe?.low, (figure) => figure >= 1 && figure <= 10, 'an RPE'),
+      targetLoad: within(load?.low, (figure) => toKg(figure, unit ?? 'lb') <= MAX_WEIGHT_KG, 'a load'),
+      stepOffset: Math.round((group.added ?? 0) / STEP[unit ?? 'kg']) || undefined,
+      backoffPercent: own(group.backoff)?.low,
+      isWarmup: group.isWarmup,
+      note: joinNotes(
+        group.note,
+        rangeNote('', group.sets, ' sets'),
+        rangeNote('', percent, '%'),
+        rangeNote('RPE ', rpe),
+        rangeNote('Load ', load),
+      )?.slice(0, MAX_NOTE_LENGTH),
+    };
+    if (set.targetLoad) set.unit = group.unit;
+    set.origin = doubt ? { ...origin, doubt } : origin;
+    return withoutBlanks(set);
+  });
+}
+
+export function withoutBlanks<T extends object>(record: T): T {
+  return Object.fromEntries(Object.entries(record).filter(([, value]) => value !== undefined)) as T;
+}

@@ -1,0 +1,70 @@
+import { mentions } from '../language/match';
+import { couldBeName, hasLetters, isSetLabel, looksLikeLift, trimJoints, withoutBullet } from '../language/names';
+import { isCounted, joinNotes, type SetGroup } from './group';
+import { parsePrescription } from './prescription';
+
+/** One exercise's worth of a line: a name, sets, or both. */
+export type Item = {
+  text: string;
+  name?: string;
+  groups: SetGroup[];
+  note?: string;
+  isExplicit: boolean;
+  /** Its figures stand in a sentence, so they are not taken for sets. */
+  isInProse?: boolean;
+};
+
+const JOINTS = /(;|,\s|\s(?:[+/&|•·]|and|then)\s|\.\s(?=\p{Lu}))/u;
+
+function readItem(piece: string): Item {
+  const text = withoutBullet(piece.trim());
+  const { groups, before, after, isExplicit } = parsePrescription(text);
+  if (groups.length === 0) return { text, name: couldBeName(before) ? before : undefined, groups, isExplicit };
+  const item = { text, groups, isExplicit, note: after || undefined };
+  if (!hasLetters(before)) {
+    // "5x5 squat" and "3 sets of 10 push-ups" name the lift last.
+    const [words = '', ...rest] = after.split(' · ');
+    const name = trimJoints(words.replace(/^(of|on|de) /i, ''));
+    const isName = looksLikeLift(name) && !/^of /i.test(words.slice(0, groups[0]?.percent ? 3 : 0));
+    return isName ? { ...item, name, note: joinNotes(...rest) } : item;
+  }
+  if (isSetLabel(before)) {
+    const isWarmup = mentions(before, 'warmup') || undefined;
+    const note = /\d/.test(before) || isWarmup ? undefined : before;
+    return { ...item, groups: groups.map((group) => ({ ...group, isWarmup, note })) };
+  }
+  const name = trimJoints(before.replace(/[\s:–—-]+(work(ing)? up to( an?)?|top set|for|do)$/i, ''));
+  return couldBeName(name) ? { ...item, name } : { ...item, groups: [], isInProse: isExplicit };
+}
+
+function standsAlone({ name, groups, isExplicit }: Item): boolean {
+  return name !== undefined && groups.some(isCounted) && isExplicit;
+}
+
+/** Splits "Squat 5x5, bench 3x8" at the joints that another named exercise follows. */
+function splitLine(line: string): string[] {
+  const pieces = line.split(JOINTS);
+  const items = [pieces[0] ?? ''];
+  for (let i = 1; i < pieces.length; i += 2) {
+    const [joint = '', piece = ''] = [pieces[i], pieces[i + 1]];
+    const open = items.at(-1) ?? '';
+    const next = readItem(piece);
+    const isInBrackets = open.lastIndexOf('(') > open.lastIndexOf(')');
+    const isNext = joint === ';' ? next.name !== undefined && (standsAlone(next) || looksLikeLift(next.name)) : standsAlone(next) && (looksLikeLift(next.name ?? '') || /^\s*\p{Lu}/u.test(piece));
+    if (isNext && !isInBrackets && (joint === ';' || parsePrescription(open).groups.some(isCounted))) items.push(piece);
+    else items[items.length - 1] = open + joint + piece;
+  }
+  return items;
+}
+
+const LONGEST_CELL = 4000;
+
+/** Reads a cell or line that may hold several exercises. */
+export function parseItems(text: string): Item[] {
+  if (text.length > LONGEST_CELL) return [];
+  return text
+    .split('\n')
+    .filter((line) => line.trim() !== '')
+    .flatMap((line) => (/\d/.test(line) ? splitLine(line) : [line]))
+    .map(readItem);
+}

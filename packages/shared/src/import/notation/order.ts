@@ -1,0 +1,32 @@
+import type { PairForm, SetGroup } from './group';
+
+const PAIR_FORMS: PairForm[] = ['plain', 'afterLoad', 'chained'];
+
+/** Above zero when the figures suit the places they were read into, below when swapped suits. */
+function plausibility({ sets, reps, percent, load }: SetGroup): number {
+  const [count, each] = [sets?.low ?? 0, reps?.[0]?.low ?? 0];
+  const isLight = percent ? (percent[0]?.low ?? 0) <= 75 : false;
+  const suits = (asSets: number, asReps: number): boolean =>
+    (asReps > 10 && asSets <= 6) ||
+    (asReps >= 8 && asSets <= 5 && asSets > 1 && !percent && !load && asReps === each) ||
+    (asSets === 1 && asReps >= 3 && (isLight || asReps === each || (load !== undefined && asReps >= 5)));
+  if (suits(count, each) || (reps?.[0]?.high !== undefined && sets?.high === undefined)) return 1;
+  return suits(each, count) || (sets?.high !== undefined && count >= 6) ? -1 : 0;
+}
+
+export function swapSetsAndReps(group: SetGroup): SetGroup {
+  const [reps, another] = group.reps ?? [];
+  return group.sets && reps?.low && !another ? { ...group, sets: reps, reps: [group.sets] } : group;
+}
+
+/**
+ * "5x3" is five sets of three to most authors and three sets of five to some. Returns the forms
+ * that this file, taken as a whole, writes the other way round.
+ */
+export function reversedForms(groups: SetGroup[]): PairForm[] {
+  return PAIR_FORMS.filter((form) => {
+    const votes = groups.filter(({ pair }) => pair === form).map(plausibility);
+    const [against, inFavour] = [votes.filter((vote) => vote < 0), votes.filter((vote) => vote > 0)];
+    return against.length >= 2 && against.length > inFavour.length * 2;
+  });
+}

@@ -1,0 +1,114 @@
+import { headsTable, parseColumnTitle } from '../language/column-titles';
+import { parseHeading } from '../language/headings';
+import { isProse } from '../language/names';
+import type { Sheet } from '../types';
+import { joinWrapped } from './wrapped';
+
+/** A run of text and where it stands across the line, in characters or points. */
+export type Span = { text: string; left: number; right: number };
+
+export type Line = {
+  place: string;
+  spans: Span[];
+  /** Its cells are given, as between pipes, and need no lining up. */
+  isSplit?: boolean;
+  /** How far down the document a PDF's line stands, and the size of its type. */
+  position?: { top: number; size: number };
+};
+
+function wordsOfSpan({ text, left, right }: Span): Span[] {
+  const width = (right - left) / text.length;
+  return [...text.matchAll(/\S+/g)].map(({ 0: word, index }) => ({
+    text: word,
+    left: left + index * width,
+    right: left + (index + word.length) * width,
+  }));
+}
+
+function joinSpans(spans: Span[]): Span {
+  return { text: spans.map(({ text }) => text).join(' '), left: spans[0]?.left ?? 0, right: spans.at(-1)?.right ?? 0 };
+}
+
+/** "Week 1 Sets Reps Weight" is four titles that only single spaces part. */
+function splitTitles(span: Span): Span[] {
+  const titles: Span[][] = [];
+  for (const word of span.text.length > 80 ? [] : wordsOfSpan(span)) {
+    const open = titles.at(-1);
+    const startsTitle = parseColumnTitle(word.text) && !/^[(%]|^(kg|lbs?)$/i.test(word.text);
+    if (open && !startsTitle) open.push(word);
+    else titles.push([word]);
+  }
+  const spans = titles.map(joinSpans);
+  const isPlain = spans.every(({ text }) => /^\S+(?: \d+| ?\(.*\)| ?%)?$/.test(text) && parseColumnTitle(text));
+  return spans.length > 1 && isPlain ? spans : [span];
+}
+
+function columnsOf({ spans }: Line): Span[] | undefined {
+  const split = spans.flatMap(splitTitles);
+  const isTitled = (titles: Span[]): boolean => headsTable(titles.map(({ text }) => parseColumnTitle(text)));
+  const titles = [split, spans].find((candidate) => isTitled(candidate) && (spans.length > 1 || candidate.length > 2));
+  const isAcross = spans.filter(({ text }) => parseHeading(text)).length >= Math.max(2, spans.length - 1);
+  const isOneHeading = spans.length === 2 && Boolean(parseHeading(spans[0]?.text ?? '')?.week) !== Boolean(parseHeading(spans[1]?.text ?? '')?.week);
+  const columns = titles ?? (isAcross && !isOneHeading ? spans : undefined);
+  const [first] = columns ?? [];
+  if (!columns || !first) return undefined;
+  // Names often stand in a first column that has no title.
+  const role = parseColumnTitle(first.text)?.role ?? 'exercise';
+  const hasNameColumn = titles ? /exercise|day|week|session|date|ignore|block/.test(role) || (role === 'series' && !parseColumnTitle(first.text)?.isOfOneSet) : true;
+  return hasNameColumn ? columns : [{ text: '', left: 0, right: first.left / 2 }, ...columns];
+}
+
+function overlap(a: Span, b: Span): number {
+  return Math.min(a.right, b.right) - Math.max(a.left, b.left);
+}
+
+function nearestColumn(span: Span, columns: Span[]): number {
+  const overlaps = columns.map((column) => overlap(span, column));
+  return overlaps.indexOf(Math.max(...overlaps));
+}
+
+/** "Squat 3 5 100" under four titles, where nothing but single spaces part the cells. */
+function splitFigures(spans: Span[], columns: Span[]): Span[] | undefined {
+  const words = spans.flatMap(wordsOfSpan);
+  const figures = words.slice(1 - columns.length);
+  const isFigure = ({ text }: Span): boolean => /^[\d@-][\d.,%+-]*(kg|lbs?)?$/i.test(text);
+  const fits = words.length >= columns.length && columns.length > 2 && figures.every(isFigure);
+  return fits ? [joinSpans(words.slice(0, 1 - columns.length)), ...figures] : undefined;
+}
+
+function snap(spans: Span[], columns: Span[]): string[] {
+  const inOrder = spans.length === columns.length ? spans : spans.length < columns.length && splitFigures(spans, columns);
+  if (inOrder) return inOrder.map(({ text }) => text);
+  const cells = columns.map(() => '');
+  for (const span of spans) {
+    const column = nearestColumn(span, columns);
+    const earlier = cells[column];
+    cells[column] = earlier ? earlier + (/\d\s?[x×]/.test(earlier) && /\d\s?[x×]/.test(span.text) ? ', ' : ' ') + span.text : span.text;
+  }
+  return cells;
+}
+
+/** Lines the text under a row of titles up with them, so that a table in a text becomes a grid. */
+export function alignLines(lines: Line[]): Sheet {
+  let columns: Span[] | undefined;
+  let isAcross = false;
+  const aligned = lines.map((line) => {
+    const texts = line.spans.map(({ text }) => text);
+    if (line.isSplit || texts[0]?.startsWith('#') && texts[0] !== '#') columns = undefined;
+    const titles = line.isSplit ? undefined : columnsOf(line);
+    if (titles) {
+      columns = titles;
+      isAcross = !headsTable(titles.map(({ text }) => parseColumnTitle(text)));
+      return { line, cells: titles.map(({ text }) => text), isHeader: true };
+    }
+    const [only, second] = line.spans;
+    if (!columns || !only) return { line, cells: texts };
+    const crossed = columns.filter((column) => overlap(only, column) > 0).length;
+    const heading = parseHeading(only.text);
+    const standsApart = !second && (heading ? !isAcross || heading.week : crossed > 1 && !splitFigures([only], columns));
+    if (standsApart && isProse(only.text)) columns = undefined;
+    return standsApart || !columns ? { line, cells: texts } : { line, cells: snap(line.spans, columns), isInTable: !isAcross };
+  });
+  const rows = joinWrapped(aligned);
+  return { name: '', rows: rows.map(({ cells }) => cells), places: rows.map(({ line }) => line.place) };
+}
