@@ -1,6 +1,7 @@
 import { createWriteStream } from 'node:fs';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import { seededRandom } from '@powerlog/shared/samples';
 
 export type SampleOptions = {
   /** Results lie in the weeks before this day, and upcoming meets in the weeks after. */
@@ -50,7 +51,7 @@ function* upcomingLines({ today, upcomingMeets = 6 }: SampleOptions): Generator<
 
 function* resultLines(options: SampleOptions): Generator<string> {
   const { today, completedMeets = 6, entriesPerMeet = 60, seed = 1 } = options;
-  const random = seeded(seed);
+  const random = seededRandom(seed);
   const daysApart = Math.min(23, (YEARS_OF_RESULTS * 365) / completedMeets);
   yield `${RESULT_COLUMNS}\n`;
   for (let number = 1; number <= completedMeets; number++) {
@@ -104,10 +105,4 @@ function attempts(max: number, random: Random): number[] {
 
 function pick(choices: string[], random: Random): string {
   return choices[Math.floor(random() * choices.length)] ?? '';
-}
-
-/** The Park–Miller generator. */
-function seeded(seed: number): Random {
-  let state = seed;
-  return () => (state = (state * 48_271) % 2_147_483_647) / 2_147_483_647;
 }

@@ -1,6 +1,5 @@
 import { createHash } from 'node:crypto';
-
-const SIGN_IN_KEY = 'signIn';
+import { SIGN_IN_KEY } from '@powerlog/shared/vocabulary';
 
 export type Caption = { exercise: string | undefined; figures: string };
 

@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui';
-
-export default function Videos(): ReactNode {
-  return <Screen isTab title="Videos" />;
-}
+export { VideosScreen as default } from '@/features/videos/library/VideosScreen';

@@ -1,0 +1,36 @@
+import { mediaFiles } from '@/platform/media-files';
+
+/** Ids come from a server, so they are made safe to stand in a path. */
+function pathName(id: string): string {
+  return id.replace(/[^\w-]/g, '_');
+}
+
+function accountFolder(accountId: string): string {
+  return `videos/${pathName(accountId)}`;
+}
+
+/** Holds a clip and its thumbnail. */
+export function clipFolder(accountId: string, clipId: string): string {
+  return `${accountFolder(accountId)}/${pathName(clipId)}`;
+}
+
+export function thumbnailPath(accountId: string, clipId: string): string {
+  return `${clipFolder(accountId, clipId)}/thumbnail.jpg`;
+}
+
+/** Null on the lifter's other devices. A synced path that leaves the clip's folder is not followed. */
+export async function localClipUri(
+  accountId: string,
+  clip: { id: string; localUri: string },
+): Promise<string | null> {
+  const folder = clip.localUri.replace(/\/[\w-]+\.\w+$/, '');
+  return folder === clipFolder(accountId, clip.id) ? mediaFiles.uriOf(clip.localUri) : null;
+}
+
+export function eraseLocalVideos(accountId: string): Promise<void> {
+  return mediaFiles.removeFolder(accountFolder(accountId));
+}
+
+export function clipRoute(clipId: string): string {
+  return `/videos/${encodeURIComponent(clipId)}`;
+}

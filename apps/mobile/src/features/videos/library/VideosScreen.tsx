@@ -1,0 +1,85 @@
+import { NO_CLIP_FILTER } from '@powerlog/shared/videos';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Button, EmptyState, FailedState, Screen } from '@/components/ui';
+import { useLocalQuery, videos } from '@/db';
+import { usePreferences } from '@/features/preferences';
+import { space, useIsWide } from '@/theme';
+import { setClipFilter, useClipFilter } from '../clip-filter';
+import { CLIP_TABLES, conditionOf, readClips } from '../clip-queries';
+import { ClipFilters } from './ClipFilters';
+import { ClipTile, TILE_MARGIN } from './ClipTile';
+
+const CLIPS_A_PAGE = 60;
+/** The width that a tile's caption needs at the ordinary size of text. */
+const TILE_WIDTH = 124;
+const MOST_COLUMNS = 5;
+
+export function VideosScreen(): ReactNode {
+  const filter = useClipFilter();
+  const { unit } = usePreferences();
+  const [paging, setPaging] = useState({ filter, limit: CLIPS_A_PAGE });
+  const limit = paging.filter === filter ? paging.limit : CLIPS_A_PAGE;
+  const { data, error, refetch } = useLocalQuery(
+    ['clips', filter, unit, limit],
+    CLIP_TABLES,
+    async (orm) => {
+      const clips = await readClips(orm, await conditionOf(orm, filter, unit), limit);
+      const hasAny =
+        clips.length > 0 || (await orm.select({ id: videos.id }).from(videos).limit(1)).length > 0;
+      return { clips, hasAny };
+    },
+    { keepPrevious: true },
+  );
+  const { width, fontScale } = useWindowDimensions();
+  const fitting = Math.floor(
+    width / (TILE_WIDTH * Math.max(1, fontScale)) / (useIsWide() ? 1.5 : 1),
+  );
+  const columns = Math.min(MOST_COLUMNS, Math.max(1, fitting));
+
+  return (
+    <Screen title="Videos" isTab scrolls={false} width="dashboard">
+      {error && <FailedState title="Your videos did not load" error={error} onRetry={refetch} />}
+      {data?.hasAny === false && (
+        <EmptyState
+          icon="videocam-outline"
+          title="No videos yet"
+          message="Tap Record on a set during a workout, and the clip is kept here with its weight and reps."
+        />
+      )}
+      {data?.hasAny && (
+        <>
+          <ClipFilters />
+          <FlashList
+            key={columns}
+            data={data.clips}
+            numColumns={columns}
+            keyExtractor={(clip) => clip.id}
+            renderItem={({ item }) => <ClipTile clip={item} />}
+            maintainVisibleContentPosition={{ disabled: true }}
+            onEndReached={() =>
+              data.clips.length === limit && setPaging({ filter, limit: limit + CLIPS_A_PAGE })
+            }
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            contentContainerStyle={styles.grid}
+            ListEmptyComponent={
+              <EmptyState
+                icon="search"
+                title="No videos match"
+                message="Try a wider range or another exercise."
+              >
+                <Button label="Clear filters" onPress={() => setClipFilter(NO_CLIP_FILTER)} />
+              </EmptyState>
+            }
+          />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { paddingHorizontal: space.lg - TILE_MARGIN, paddingBottom: space.lg },
+});

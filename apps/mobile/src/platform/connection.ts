@@ -1,0 +1,16 @@
+import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType } from 'expo-network';
+
+export type Connection = 'none' | 'wifi' | 'metered';
+
+/** A network with no internet still counts: the server may be on it. */
+export async function readConnection(): Promise<Connection> {
+  const { type } = await getNetworkStateAsync();
+  if (type === NetworkStateType.NONE) return 'none';
+  return type === NetworkStateType.WIFI || type === NetworkStateType.ETHERNET ? 'wifi' : 'metered';
+}
+
+/** Returns the way to stop listening. */
+export function onConnectionChange(listener: () => void): () => void {
+  const subscription = addNetworkStateListener(listener);
+  return () => subscription.remove();
+}
