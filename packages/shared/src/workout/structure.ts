@@ -91,11 +91,10 @@ export function restoreSets(sets: Sets, removed: Sets): Sets {
   return inOrder([...removeSets(sets, ids), ...removed]);
 }
 
-export function moveSlot(sets: Sets, key: Slot['key'], direction: 1 | -1): Sets {
-  const slots = slotsOf(sets);
-  const from = slots.findIndex((slot) => slot.key === key);
-  if (from < 0 || !slots[from + direction]) return sets;
-  slots.splice(from + direction, 0, ...slots.splice(from, 1));
+/** An exercise that `keys` does not name, as one just synced in, goes to the end. */
+export function reorderSlots(sets: Sets, keys: readonly Slot['key'][]): Sets {
+  const place = ({ key }: Slot): number => (keys.includes(key) ? keys.indexOf(key) : keys.length);
+  const slots = slotsOf(sets).sort((a, b) => place(a) - place(b));
   return numbered(slots.map((slot) => slot.sets));
 }
 

@@ -1,2 +1,4 @@
-export const MinimisedBar = (): null => null;
-export const restoreWorkout = async (): Promise<void> => undefined;
+export { deleteWorkout } from './commands/end';
+export { startWorkout } from './commands/start';
+export { releaseWorkout, restoreWorkout, useOpenWorkout } from './log/live-workout';
+export { MinimisedBar } from './MinimisedBar';

@@ -1,0 +1,1 @@
+export { PastWorkoutScreen as default } from '@/features/workout/PastWorkoutScreen';

@@ -1,0 +1,72 @@
+import { formatWeight } from '@powerlog/shared/units';
+import {
+  isSameWeight,
+  offerFor,
+  reasonText,
+  suggestLoad,
+  type LoggedSet,
+  type Offer,
+} from '@powerlog/shared/workout';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, Notice, Text } from '@/components/ui';
+import { NextSetPlates } from '@/features/plates';
+import { usePreferences } from '@/features/preferences';
+import { space } from '@/theme';
+import { earlierLoads, openPlates } from '../commands/plates';
+import { takeOffer } from '../commands/sets';
+import { settingOf, useLog, useLogged } from '../log/state';
+
+/** Why the next set has its weight, a better one if there is one, and the plates that make it. */
+export function LoadAdvice({ set }: { set: LoggedSet }): ReactNode {
+  const log = useLog();
+  const { unit } = usePreferences();
+  const sets = useLogged((state) => state.sets);
+  const surroundings = useLogged((state) => state.surroundings);
+  const setting = settingOf(surroundings);
+  const offer = offerFor(sets, set, setting);
+  const suggestion = set.isWeightTyped ? null : suggestLoad(sets, set, setting);
+  const reason =
+    suggestion &&
+    isSameWeight(suggestion.weight, set.weight) &&
+    reasonText(suggestion.reason, unit);
+  return (
+    <>
+      {offer ? (
+        <OfferNotice offer={offer} />
+      ) : (
+        !!reason && (
+          <Text variant="label" tone="accent" style={styles.reason}>
+            {reason}
+          </Text>
+        )
+      )}
+      <NextSetPlates
+        weightKg={set.weight}
+        previousKg={earlierLoads(sets, set)}
+        gym={surroundings.gym}
+        bar={setting.liftOf(set.exerciseId).bar}
+        onPress={() => openPlates(log, set.id)}
+      />
+    </>
+  );
+}
+
+function OfferNotice({ offer }: { offer: Offer }): ReactNode {
+  const log = useLog();
+  const { unit } = usePreferences();
+  const weight = formatWeight(offer.loads[0]?.weight ?? 0, unit);
+  const caution =
+    offer.exceeds &&
+    ` This is above your recent best e1RM of ${formatWeight(offer.exceeds, unit, 1)}.`;
+  return (
+    <Notice
+      tone={caution ? 'warning' : undefined}
+      icon="pulse"
+      message={`${reasonText(offer.reason, unit)}.${caution || ''}`}
+      action={<Button kind="quiet" label={`Use ${weight}`} onPress={() => takeOffer(log, offer)} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ reason: { paddingHorizontal: space.sm } });

@@ -1,0 +1,106 @@
+import { describeTarget } from '@powerlog/shared/programs';
+import { changeText, recordName } from '@powerlog/shared/progress';
+import { e1rmOrNull } from '@powerlog/shared/strength';
+import { weightText } from '@powerlog/shared/units';
+import { lastTimeFor, liftedText, recordsBroken, type LoggedSet } from '@powerlog/shared/workout';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text } from '@/components/ui';
+import { usePreferences } from '@/features/preferences';
+import { space } from '@/theme';
+import { historyOf, useLogged } from '../log/state';
+
+type SetFactsProps = {
+  set: LoggedSet;
+  clips: number;
+  isCurrent: boolean;
+  error: string | null;
+  prompt: string | undefined;
+};
+
+const STATUS_WORDS = { pending: null, done: null, skipped: 'Skipped', missed: 'Missed' };
+
+/** The quiet line under the fields: target, last time and e1RM, or what is wrong with the entry. */
+export function SetFacts({ set, clips, isCurrent, error, prompt }: SetFactsProps): ReactNode {
+  const { unit } = usePreferences();
+  const history = useLogged((state) => historyOf(state.surroundings, set.exerciseId));
+  const lastTime = useLogged((state) => lastTimeFor(state.sets, set, history));
+  const records = useLogged((state) =>
+    recordsBroken(state.sets, set, history.bests).map(recordName).join(' and '),
+  );
+
+  const hasEstimate = !set.isWarmup && (set.status === 'pending' || set.status === 'done');
+  const estimate = hasEstimate ? e1rmOrNull(set) : null;
+  const best = history.bests.e1rm;
+  const isInPlay = isCurrent || set.status === 'done';
+  const distance = estimate && best && isInPlay ? changeText(estimate - best, unit) : null;
+  const context = [
+    STATUS_WORDS[set.status],
+    set.target && describeTarget(set.target, unit),
+    lastTime && `Last ${liftedText(lastTime, unit)}`,
+  ];
+  const note = [set.target?.note, set.note].filter(Boolean).join('\n');
+
+  if (error || prompt) {
+    return (
+      <Text
+        role="alert"
+        variant="labelStrong"
+        tone={error ? 'danger' : 'accent'}
+        style={styles.margins}
+      >
+        {error ?? prompt}
+      </Text>
+    );
+  }
+  return (
+    <>
+      <View style={[styles.margins, styles.line]}>
+        {!!records && <Icon name="trophy" size={13} tone="record" />}
+        <Text
+          variant={records ? 'labelStrong' : 'label'}
+          tone={records ? 'record' : 'muted'}
+          style={styles.context}
+        >
+          {records ? `New ${records} PR` : context.filter(Boolean).join(' · ')}
+        </Text>
+        {clips > 0 && (
+          <Text variant="label" tone="muted">
+            <Icon name="videocam" size={13} /> {clips === 1 ? '1 clip' : `${clips} clips`}
+          </Text>
+        )}
+        {estimate !== null && (
+          <Text variant={isInPlay ? 'labelStrong' : 'label'} tone={isInPlay ? 'text' : 'faint'}>
+            {`e1RM ${weightText(estimate, unit, 1)}`}
+          </Text>
+        )}
+        {!!distance && (
+          <Text
+            accessibilityLabel={`${distance} from your best`}
+            variant="label"
+            tone={distance.startsWith('+') ? 'done' : 'muted'}
+          >
+            {distance}
+          </Text>
+        )}
+      </View>
+      {!!note && (
+        <Text variant="label" tone="muted" style={styles.margins}>
+          {note}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  margins: { marginTop: 2, paddingLeft: space.lg, paddingRight: space.md },
+  line: {
+    minHeight: 18,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+  },
+  context: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,105 @@
+import {
+  FIELDS,
+  fieldText,
+  isAttempted,
+  setNumber,
+  type Field,
+  type LoggedSet,
+} from '@powerlog/shared/workout';
+import { use, type ReactNode, type Ref } from 'react';
+import { View } from 'react-native';
+import { Text, Touchable } from '@/components/ui';
+import { usePreferences } from '@/features/preferences';
+import { size, space, themedStyles } from '@/theme';
+import { readEntry, withEntry } from '../commands/entry';
+import { openSheet, selectSet } from '../commands/sets';
+import { setName } from '../log/names';
+import { currentSet, useLog, useLogged } from '../log/state';
+import { ColumnsContext, spokenField } from './columns';
+import { SetCell } from './SetCell';
+import { SetFacts } from './SetFacts';
+import { SetTick } from './SetTick';
+import { SetTools } from './SetTools';
+
+type SetRowProps = { set: LoggedSet; clips: number; currentRef: Ref<View> };
+
+/** A target is only ever a hint in an empty field: it is never taken as what was felt. */
+function hintFor({ target, status }: LoggedSet, field: Field): string {
+  if (status !== 'pending') return '–';
+  if (field === 'reps' && target?.isAmrap) return `${target.reps ?? 1}+`;
+  return field === 'rpe' && target?.targetRpe ? `@${target.targetRpe}` : '';
+}
+
+export function SetRow({ set, clips, currentRef }: SetRowProps): ReactNode {
+  const styles = useStyles();
+  const columns = use(ColumnsContext);
+  const log = useLog();
+  const { unit } = usePreferences();
+  const entry = useLogged((state) => (state.entry?.setId === set.id ? state.entry : null));
+  const isCurrent = useLogged((state) => currentSet(state)?.id === set.id);
+  const number = useLogged((state) => setNumber(state.sets, set));
+  const name = useLogged((state) => setName(state, set));
+  const shown = withEntry(set, entry);
+  const reading = readEntry(set, entry);
+  const error = reading && 'error' in reading ? reading.error : null;
+  const look = isAttempted(set) ? 'logged' : set.status === 'skipped' ? 'skipped' : 'open';
+
+  return (
+    <View ref={isCurrent ? currentRef : undefined} collapsable={false}>
+      <View style={[styles.row, styles[set.status]]}>
+        <View style={columns.line}>
+          <Touchable
+            aria-label={`Options for ${name}`}
+            aria-expanded={isCurrent}
+            onPress={() =>
+              isCurrent ? openSheet(log, { kind: 'set', setId: set.id }) : selectSet(log, set.id)
+            }
+            style={[columns.edge, styles.number]}
+          >
+            <Text
+              variant="figure"
+              tone={set.isWarmup ? 'warning' : isCurrent ? 'text' : 'muted'}
+              maxFontSizeMultiplier={1.4}
+            >
+              {set.isWarmup ? 'W' : number}
+            </Text>
+          </Touchable>
+          {FIELDS.map((field) => {
+            const own = entry?.field === field ? entry : null;
+            return (
+              <SetCell
+                key={field}
+                setId={set.id}
+                field={field}
+                label={`${spokenField(field, unit)}, ${name}`}
+                text={own?.typed ?? fieldText(shown, field, unit)}
+                placeholder={hintFor(set, field)}
+                look={look}
+                entry={own}
+                isRefused={!!own && !!error}
+              />
+            );
+          })}
+          <SetTick set={set} name={name} isCurrent={isCurrent} />
+        </View>
+        <SetFacts
+          set={shown}
+          clips={clips}
+          isCurrent={isCurrent}
+          error={error}
+          prompt={entry?.typed === null ? entry.prompt : undefined}
+        />
+      </View>
+      {isCurrent && <SetTools set={set} name={name} />}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: { paddingVertical: space.xs },
+  pending: {},
+  skipped: {},
+  done: { backgroundColor: colors.doneTint },
+  missed: { backgroundColor: colors.dangerTint },
+  number: { minHeight: size.touch, alignItems: 'center', justifyContent: 'center' },
+}));

@@ -1,0 +1,49 @@
+import { slotsOf } from '@powerlog/shared/workout';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useShallow } from 'zustand/react/shallow';
+import { Button, EmptyState } from '@/components/ui';
+import { useClipCounts } from '@/features/videos';
+import { space } from '@/theme';
+import { openSheet } from '../commands/sets';
+import { useLog, useLogged } from '../log/state';
+import { ColumnsContext, LARGEST_SCALE_ON_ONE_LINE, oneLine, twoLines } from './columns';
+import { ExerciseTable } from './ExerciseTable';
+import { useKeepInView } from './use-keep-in-view';
+
+/** Every exercise of the workout, under a header that scrolls with them. */
+export function SetTables({ header }: { header: ReactNode }): ReactNode {
+  const log = useLog();
+  const slots = useLogged(useShallow((state) => slotsOf(state.sets).map((slot) => slot.key)));
+  const clipCounts = useClipCounts(useLogged((state) => state.session.id));
+  const { fontScale } = useWindowDimensions();
+  const { bottom } = useSafeAreaInsets();
+  const { scrollRef, contentRef, currentRef, scrollProps } = useKeepInView();
+  const addExercise = (): void => openSheet(log, { kind: 'addExercise' });
+  return (
+    <ColumnsContext value={fontScale > LARGEST_SCALE_ON_ONE_LINE ? twoLines : oneLine}>
+      <ScrollView ref={scrollRef} keyboardShouldPersistTaps="always" {...scrollProps}>
+        <View ref={contentRef} collapsable={false} style={{ paddingBottom: space.xxxl + bottom }}>
+          {header}
+          {slots.map((slot) => (
+            <ExerciseTable key={slot} slot={slot} clipCounts={clipCounts} currentRef={currentRef} />
+          ))}
+          {slots.length > 0 ? (
+            <Button icon="add" label="Add exercise" onPress={addExercise} style={styles.add} />
+          ) : (
+            <EmptyState
+              icon="barbell-outline"
+              title="No exercises yet"
+              message="Add a lift to log its first set."
+            >
+              <Button kind="primary" icon="add" label="Add exercise" onPress={addExercise} />
+            </EmptyState>
+          )}
+        </View>
+      </ScrollView>
+    </ColumnsContext>
+  );
+}
+
+const styles = StyleSheet.create({ add: { marginHorizontal: space.lg, marginTop: space.sm } });

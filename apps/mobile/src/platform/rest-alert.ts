@@ -1,0 +1,40 @@
+import * as Notifications from 'expo-notifications';
+import { createQueue } from '@/db/queue';
+
+export type RestAlert = { at: number; title: string; body: string };
+
+const ALERT_ID = 'rest-over';
+const CHANNEL_ID = 'rest-timer';
+
+// A cancellation must not overtake a request that is still waiting at the permission prompt.
+const inTurn = createQueue();
+
+async function mayNotify(): Promise<boolean> {
+  // Android shows its prompt only once a channel exists. On iOS this does nothing.
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: 'Rest timer',
+    importance: Notifications.AndroidImportance.HIGH,
+    enableVibrate: true,
+  });
+  const { granted, status } = await Notifications.getPermissionsAsync();
+  if (status !== Notifications.PermissionStatus.UNDETERMINED) return granted;
+  return (await Notifications.requestPermissionsAsync()).granted;
+}
+
+/** Replaces the one notification that says rest is over. Null leaves none pending. */
+export function setRestAlert(alert: RestAlert | null): Promise<void> {
+  return inTurn(async () => {
+    await Notifications.cancelScheduledNotificationAsync(ALERT_ID);
+    await Notifications.dismissNotificationAsync(ALERT_ID);
+    if (!alert || !(await mayNotify()) || alert.at <= Date.now()) return;
+    await Notifications.scheduleNotificationAsync({
+      identifier: ALERT_ID,
+      content: { title: alert.title, body: alert.body, sound: true },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date: alert.at,
+        channelId: CHANNEL_ID,
+      },
+    });
+  });
+}
