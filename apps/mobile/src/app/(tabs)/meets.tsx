@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui';
-
-export default function Meets(): ReactNode {
-  return <Screen isTab title="Meets" />;
-}
+export { MeetsScreen as default } from '@/features/meets/MeetsScreen';

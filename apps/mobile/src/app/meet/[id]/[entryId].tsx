@@ -1,0 +1,1 @@
+export { LifterScreen as default } from '@/features/meets/LifterScreen';
