@@ -7,6 +7,7 @@ import {
   toKg,
   type Unit,
 } from '../units';
+import { MAX_REPS } from '../vocabulary';
 import type { DraftSet } from './draft';
 import { patchRow, resizeRow, type SetRow } from './set-rows';
 import { repsText } from './targets';
@@ -18,7 +19,6 @@ export type Column = (typeof COLUMNS)[number];
 export type CellEdit = { apply: (row: SetRow) => SetRow } | { fault: string };
 
 const MAX_ROW_SETS = 50;
-const MAX_PLANNED_REPS = 1000;
 const MAX_PERCENT = 300;
 
 const REP_COUNT = /^(\d+)(?:\s*[-–]\s*(\d+))?\s*(\+)?$/;
@@ -34,7 +34,7 @@ export function parseReps(text: string): RepFields | null {
   const [reps, repsMax] = [count?.[1], count?.[2] ?? open?.[1]].map((digits) =>
     digits === undefined ? undefined : Number(digits),
   );
-  const outOfRange = [reps, repsMax].some((n) => n === 0 || (n ?? 1) > MAX_PLANNED_REPS);
+  const outOfRange = [reps, repsMax].some((n) => n === 0 || (n ?? 1) > MAX_REPS);
   if (outOfRange || (repsMax ?? Infinity) <= (reps ?? 0)) return null;
   return { reps, repsMax, isAmrap: Boolean(open ?? count?.[3]) };
 }
@@ -82,7 +82,9 @@ function readSets(text: string): CellEdit {
 
 function readReps(text: string): CellEdit {
   const reps = parseReps(text);
-  return reps ? setting(reps) : { fault: 'Enter reps as 5, 8-10, 5+ or + alone for max reps.' };
+  return reps
+    ? setting(reps)
+    : { fault: `Enter 1 to ${MAX_REPS} reps, as 5, 8-10 or 5+. A + alone means max reps.` };
 }
 
 function readPercent(text: string): CellEdit {

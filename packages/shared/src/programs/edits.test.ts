@@ -68,6 +68,7 @@ test.each([
   ['sets', '1e9'],
   ['sets', '51'],
   ['reps', '0'],
+  ['reps', '999'],
   ['reps', '10-8'],
   ['reps', '5.5'],
   ['percent', '750'],

@@ -17,7 +17,9 @@ export function stepOffsetText(steps = 0): string {
   return `${steps > 0 ? '+' : '−'}${size} ${size === 1 ? 'step' : 'steps'}`;
 }
 
-function percentText({ targetPercent, stepOffset }: SetTarget): string | null {
+type Intensity = Pick<SetTarget, 'targetPercent' | 'stepOffset' | 'backoffPercent' | 'targetRpe'>;
+
+function percentText({ targetPercent, stepOffset }: Intensity): string | null {
   if (targetPercent === null) return null;
   return `${formatNumber(targetPercent)}% ${stepOffsetText(stepOffset)}`.trim();
 }
@@ -28,7 +30,7 @@ function backoffText(percent: number | null): string | null {
 }
 
 /** How hard a set is meant to be, its load aside: "75%", "RPE 8", "−10%". */
-export function intensityText(target: SetTarget): string {
+export function intensityText(target: Intensity): string {
   const rpe = target.targetRpe === null ? null : `RPE ${formatNumber(target.targetRpe)}`;
   return [percentText(target), backoffText(target.backoffPercent), rpe].filter(Boolean).join(', ');
 }

@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui';
-
-export default function Train(): ReactNode {
-  return <Screen isTab title="Train" />;
-}
+export { TrainScreen as default } from '@/features/train/TrainScreen';

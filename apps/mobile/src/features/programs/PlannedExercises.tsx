@@ -27,6 +27,15 @@ export type LoadContext = {
   gym: Row<'GymProfile'> | undefined;
 };
 
+function schemeText(set: Row<'PlannedSet'>, count: number): string {
+  const reps = repsText(set);
+  return reps ? `${count} × ${reps}` : counted(count, 'set');
+}
+
+function hasRepsAlone(set: Row<'PlannedSet'>): boolean {
+  return !intensityText(set) && set.targetLoad === null && !set.note && !set.isWarmup;
+}
+
 /** One workout, to read: each exercise with its runs of like sets and their loads. */
 export function PlannedExercises({
   sets,
@@ -36,12 +45,17 @@ export function PlannedExercises({
     <Column gap="lg">
       {slotsOf(sets).map((slot) => {
         const name = exerciseName(context.exercises, slot[0].exerciseId);
+        const runs = runsOf(slot, repeatsSet);
         return (
           <Column key={slot[0].id} gap="xs" role="group" aria-label={name}>
             <Text variant="strong">{name}</Text>
-            {runsOf(slot, repeatsSet).map((run) => (
-              <PlannedRun key={run[0].id} set={run[0]} count={run.length} {...context} />
-            ))}
+            {slot.every(hasRepsAlone) ? (
+              <Text>{runs.map((run) => schemeText(run[0], run.length)).join(', ')}</Text>
+            ) : (
+              runs.map((run) => (
+                <PlannedRun key={run[0].id} set={run[0]} count={run.length} {...context} />
+              ))
+            )}
           </Column>
         );
       })}
@@ -56,11 +70,10 @@ function PlannedRun({ set, count, program, exercises, gym }: PlannedRunProps): R
   const target = resolveTarget(set, program);
   const exercise = exercises.find(({ id }) => id === set.exerciseId);
   const load = gym ? plannedLoad(target, gym, exercise ? barFor(gym, exercise) : null) : null;
-  const reps = repsText(target);
   return (
     <>
       <View style={styles.run}>
-        <Text style={styles.scheme}>{reps ? `${count} × ${reps}` : counted(count, 'set')}</Text>
+        <Text style={styles.scheme}>{schemeText(set, count)}</Text>
         <Text variant="label" tone="muted" style={styles.effort}>
           {[intensityText(target), set.isWarmup && 'warm-up'].filter(Boolean).join(', ')}
         </Text>

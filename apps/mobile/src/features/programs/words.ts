@@ -18,11 +18,6 @@ export const STATUS_NAMES: Record<Row<'Program'>['status'], string> = {
   archived: 'Archived',
 };
 
-export const MAX_KIND_NAMES: Record<Row<'Program'>['maxKind'], string> = {
-  oneRepMax: '1RMs',
-  trainingMax: 'Training maxes',
-};
-
 export function counted(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }

@@ -25,7 +25,9 @@ import {
 type Program = Row<'Program'>;
 
 export type SaveOptions = Pick<Program, 'source'> &
-  Partial<Pick<Program, 'templateKey' | 'maxKind' | 'loadSource' | 'note'>> & {
+  Partial<
+    Pick<Program, 'templateKey' | 'maxKind' | 'loadSource' | 'note' | 'startDate' | 'trainingDays'>
+  > & {
     /** For loads that name none. */
     unit: Unit;
     /** Kilograms by exercise id. A program that is added to keeps the maxes it has. */
@@ -71,10 +73,9 @@ async function writePlan(
   const plan = planOfDraft(draft, before, { programId: program.id, unit, newId, maxLiftFor });
   if (plan.sets.length === 0) throw new Error('Add an exercise before saving.');
   const { startDate, trainingDays } = program;
-  const sessions =
-    stored && startDate
-      ? withDates(plan.sessions, stored.finishedIds, { startDate, trainingDays })
-      : plan.sessions;
+  const sessions = startDate
+    ? withDates(plan.sessions, stored?.finishedIds ?? new Set(), { startDate, trainingDays })
+    : plan.sessions;
 
   await writeChanges(tx, 'Block', before.blocks, plan.blocks);
   await writeChanges(tx, 'PlannedSession', before.sessions, sessions);

@@ -9,7 +9,7 @@ import {
   type TextInputProps,
 } from 'react-native';
 import { Text, Touchable } from '@/components/ui';
-import { corner, fonts, size, themedStyles, useColors } from '@/theme';
+import { corner, fonts, size, themedStyles, useColors, type TextVariant } from '@/theme';
 import { useEditor, useEditorState } from './editor-context';
 
 type CellProps = {
@@ -37,6 +37,11 @@ const MARKS: Partial<Record<Column, [before: string, after: string]>> = {
   rpe: ['@', ''],
 };
 
+function variantToFit(shown: string): TextVariant {
+  if (shown.startsWith('AMRAP')) return 'caption';
+  return shown.length > 4 ? 'labelStrong' : 'strong';
+}
+
 /** Text until it is tapped: a week has hundreds of cells, and an input costs far more to draw. */
 export function Cell({ place, column, text, rowName, isDoubted }: CellProps): ReactNode {
   const { editor, unit } = useEditor();
@@ -51,7 +56,7 @@ export function Cell({ place, column, text, rowName, isDoubted }: CellProps): Re
       style={[gridStyles.column, styles.cell, !text && styles.blank, isDoubted && styles.doubted]}
     >
       <Text
-        variant={!text ? 'caption' : shown.length > 4 ? 'labelStrong' : 'strong'}
+        variant={text ? variantToFit(shown) : 'caption'}
         tone={text ? 'text' : 'faint'}
         centered
         adjustsFontSizeToFit
@@ -78,11 +83,17 @@ const KEYBOARDS: Record<Column, TextInputProps> = {
   load: { inputMode: 'decimal' },
 };
 
+/** The web's `selectTextOnFocus` acts a tick late, and would swallow a fast typist's first digit. */
+function selectingAll(text: string | null): TextInputProps {
+  if (Platform.OS !== 'web') return { selectTextOnFocus: true };
+  return text === null ? {} : { selection: { start: 0, end: text.length } };
+}
+
 export function CellInput({ place, column, text, rowName }: CellProps): ReactNode {
   const { editor } = useEditor();
   const styles = useStyles();
   const isRefused = useEditorState(({ fault }) => fault !== null);
-  const [typed, setTyped] = useState(text);
+  const [typed, setTyped] = useState<string | null>(null);
   const neighbour = (step: number): Column | undefined => COLUMNS[COLUMNS.indexOf(column) + step];
 
   function submit(): void {
@@ -105,7 +116,7 @@ export function CellInput({ place, column, text, rowName }: CellProps): ReactNod
       {...KEYBOARDS[column]}
       aria-label={spokenName(rowName, column)}
       autoFocus
-      selectTextOnFocus
+      {...selectingAll(typed === null ? text : null)}
       autoCorrect={false}
       maxLength={12}
       maxFontSizeMultiplier={1.3}
@@ -113,7 +124,7 @@ export function CellInput({ place, column, text, rowName }: CellProps): ReactNod
       submitBehavior="submit"
       blurOnSubmit={false}
       selectionColor={useColors().accent}
-      value={typed}
+      value={typed ?? text}
       onChangeText={(next) => {
         setTyped(next);
         editor.type(next);
@@ -135,8 +146,6 @@ const useStyles = themedStyles((colors) => ({
     minHeight: size.touch,
     justifyContent: 'center',
     borderRadius: corner.cell,
-    borderWidth: 2,
-    borderColor: 'transparent',
     backgroundColor: colors.fill,
   },
   blank: { backgroundColor: colors.card },
@@ -148,7 +157,9 @@ const useStyles = themedStyles((colors) => ({
     // Under 16, Safari zooms the page when the field takes focus.
     fontSize: 16,
     color: colors.text,
+    borderWidth: 2,
     borderColor: colors.accent,
+    outlineStyle: 'solid',
     outlineWidth: 0,
   },
   refused: { borderColor: colors.danger },

@@ -31,14 +31,16 @@ export function ChangeBar({ draft }: { draft: ProgramDraft }): ReactNode {
           <Text role="status" variant="label" style={styles.summary}>
             {summary}
           </Text>
-          {twins > 0 && (
-            <Button
-              kind="quiet"
-              label={`Apply to ${counted(twins, 'other week')}`}
-              onPress={editor.applyToTwins}
-            />
-          )}
-          <Button kind="quiet" label="Undo" onPress={editor.undo} />
+          <Inline gap="none" style={styles.actions}>
+            {twins > 0 && (
+              <Button
+                kind="quiet"
+                label={`Apply to ${counted(twins, 'other week')}`}
+                onPress={editor.applyToTwins}
+              />
+            )}
+            <Button kind="quiet" label="Undo" onPress={editor.undo} />
+          </Inline>
         </Inline>
       )}
     </View>
@@ -54,5 +56,6 @@ const useStyles = themedStyles((colors) => ({
   },
   source: { paddingVertical: space.sm, paddingRight: space.lg },
   change: { minHeight: size.touch, justifyContent: 'flex-end' },
-  summary: { flexGrow: 1, flexBasis: 0, minWidth: 60 },
+  summary: { flexGrow: 1, paddingVertical: space.xs },
+  actions: { flexShrink: 1, flexWrap: 'wrap' },
 }));

@@ -2,7 +2,16 @@ import { addDay, COLUMNS, type DraftDay } from '@powerlog/shared/programs';
 import type { BlockType } from '@powerlog/shared/vocabulary';
 import { memo, useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Chip, Column, Divider, IconButton, Inline, Text } from '@/components/ui';
+import {
+  Button,
+  Column,
+  Divider,
+  Icon,
+  IconButton,
+  Inline,
+  Text,
+  Touchable,
+} from '@/components/ui';
 import { size, space } from '@/theme';
 import { BLOCK_TYPE_NAMES } from '../words';
 import { columnName, gridStyles } from './Cell';
@@ -15,20 +24,26 @@ export function WeekHeading({ week, blockName, blockType }: WeekHeadingProps): R
   const { editor } = useEditor();
   const view = useRevealWhenSelected({ week });
   const typeName = BLOCK_TYPE_NAMES[blockType];
-  const isPlain = blockType === 'custom' || typeName === blockName;
   return (
     <View ref={view} collapsable={false} style={styles.heading}>
       <Text role="heading" aria-level={2} variant="title">
         Week {week + 1}
       </Text>
-      <View style={styles.block}>
-        <Chip
-          icon="layers-outline"
-          label={isPlain ? blockName : `${blockName} · ${typeName}`}
-          spokenLabel={`Block options: ${blockName}, ${typeName}`}
-          onPress={() => editor.open('blockMenu', { week })}
-        />
-      </View>
+      <Touchable
+        aria-label={`Block options: ${blockName}, ${typeName}`}
+        onPress={() => editor.open('blockMenu', { week })}
+        style={styles.block}
+      >
+        <Column gap="none" style={styles.blockWords}>
+          <Text variant="labelStrong" numberOfLines={1}>
+            {blockName}
+          </Text>
+          <Text variant="caption" tone="muted" numberOfLines={1}>
+            {typeName} block
+          </Text>
+        </Column>
+        <Icon name="chevron-down" size={14} tone="faint" />
+      </Touchable>
       <IconButton
         icon="ellipsis-horizontal"
         label={`Week ${week + 1} options`}
@@ -117,7 +132,16 @@ const DayGrid = memo(function DayGrid({ week, day, content }: DayGridProps): Rea
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  block: { flex: 1, minWidth: size.touch, alignItems: 'flex-end' },
+  block: {
+    flex: 1,
+    minWidth: size.touch,
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingLeft: space.sm,
+  },
+  blockWords: { flexShrink: 1 },
   dayHeading: { marginTop: space.sm },
   dayTitle: { flex: 1 },
   note: { marginBottom: space.sm },

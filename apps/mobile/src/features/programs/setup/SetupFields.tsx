@@ -15,15 +15,14 @@ import {
 } from '@/components/ui';
 import { usePreferences } from '@/features/preferences';
 import { space } from '@/theme';
-import { MAX_KIND_NAMES } from '../words';
 import type { SetupForm } from './setup-form';
 
 type Bound = Pick<SetupForm, 'control'>;
 
-const MAX_KINDS = (['oneRepMax', 'trainingMax'] as const).map((value) => ({
-  value,
-  label: MAX_KIND_NAMES[value],
-}));
+const MAX_KINDS = [
+  { value: 'oneRepMax', label: '1RMs' },
+  { value: 'trainingMax', label: 'Training maxes' },
+] as const;
 
 export function MaxFields({
   control,

@@ -13,6 +13,7 @@ import { attempt, Button, confirm, Field, Sheet, Stepper } from '@/components/ui
 import { readRow, write, type Transaction } from '@/db';
 import { activateProgram } from '../data/program-status';
 import type { Outline } from '../data/read-program';
+import { today } from '../words';
 import { confirmActivation, useSetupForm, type SetupForm } from './setup-form';
 import { CalendarFields, MaxFields } from './SetupFields';
 
@@ -110,7 +111,8 @@ export function ActivateSheet({ outline, lifts: all, onClose }: ActivateSheetPro
   const lastWeek = sessions.at(-1)?.week ?? 1;
   const trainingDays =
     program.trainingDays.length > 0 ? program.trainingDays : usualTrainingDays(sessions);
-  const form = useSetupForm(lifts, { maxKind: program.maxKind, trainingDays });
+  const startDate = program.startDate && program.startDate > today() ? program.startDate : today();
+  const form = useSetupForm(lifts, { maxKind: program.maxKind, trainingDays, startDate });
 
   const activate = (setup: Setup): Promise<boolean> =>
     attempt('The program was not activated', async () => {

@@ -16,8 +16,9 @@ import {
 import { router, useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { attempt, Button, Screen, Section, Text, useLeaveGuard } from '@/components/ui';
-import { write } from '@/db';
+import { StyleSheet } from 'react-native';
+import { attempt, Button, Inline, Screen, Section, Text, useLeaveGuard } from '@/components/ui';
+import { write, type Transaction } from '@/db';
 import { useExercises } from '@/features/exercises';
 import { useDefaultGym } from '@/features/gyms';
 import { preferences, usePreferences } from '@/features/preferences';
@@ -42,18 +43,17 @@ function previewPlan(key: TemplateKey, exercises: Exercises): Plan {
   });
 }
 
-function startTemplate(key: TemplateKey, setup: Setup): Promise<void> {
+function saveTemplate(tx: Transaction, key: TemplateKey, setup: Setup): Promise<string> {
   const { trainingMaxes: maxes, maxKind } = templateMaxes(key, setup);
-  const options = {
+  return saveDraft(tx, templateDraft(key), {
+    source: 'template',
     templateKey: key,
     note: TEMPLATES[key].description,
     unit: preferences().unit,
     maxes,
     maxKind,
-  };
-  return write(async (tx) => {
-    const id = await saveDraft(tx, templateDraft(key), { source: 'template', ...options });
-    await activateProgram(tx, id, 1, setup);
+    startDate: setup.startDate,
+    trainingDays: [...setup.trainingDays],
   });
 }
 
@@ -73,9 +73,17 @@ function TemplateForm({ templateKey, exercises }: TemplateProps): ReactNode {
   const start = (setup: Setup): Promise<boolean> =>
     attempt('The program was not saved', async () => {
       if (!(await confirmActivation())) return;
-      await startTemplate(templateKey, setup);
+      await write(async (tx) =>
+        activateProgram(tx, await saveTemplate(tx, templateKey, setup), 1, setup),
+      );
       allowLeaving();
       router.dismissTo('/');
+    });
+  const keep = (setup: Setup): Promise<boolean> =>
+    attempt('The program was not saved', async () => {
+      await write((tx) => saveTemplate(tx, templateKey, setup));
+      allowLeaving();
+      router.dismissTo('/programs');
     });
 
   return (
@@ -84,13 +92,23 @@ function TemplateForm({ templateKey, exercises }: TemplateProps): ReactNode {
       subtitle={summary}
       width="form"
       footer={
-        <Button
-          large
-          kind="primary"
-          label="Start program"
-          busy={isSubmitting}
-          onPress={form.handleSubmit(start)}
-        />
+        <Inline wrap>
+          <Button
+            large
+            label="Save draft"
+            disabled={isSubmitting}
+            onPress={form.handleSubmit(keep)}
+            style={styles.action}
+          />
+          <Button
+            large
+            kind="primary"
+            label="Start program"
+            busy={isSubmitting}
+            onPress={form.handleSubmit(start)}
+            style={styles.action}
+          />
+        </Inline>
       }
     >
       <Text tone="muted">{description}</Text>
@@ -147,3 +165,5 @@ export function TemplateScreen(): ReactNode {
     <Screen title={key ? TEMPLATES[key].name : 'Template'}>{!key && <NoSuchProgram />}</Screen>
   );
 }
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

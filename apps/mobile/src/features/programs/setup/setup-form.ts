@@ -17,14 +17,14 @@ export type SetupForm = UseFormReturn<SetupText, unknown, Setup>;
 
 export function useSetupForm(
   lifts: MaxLift[],
-  initial: Pick<SetupText, 'maxKind' | 'trainingDays'>,
+  initial: Pick<SetupText, 'maxKind' | 'trainingDays'> & { startDate?: string },
 ): SetupForm {
   const { unit } = usePreferences();
   return useForm({
     resolver: zodResolver(setupSchema(lifts, unit, today())),
     defaultValues: {
-      ...initial,
       startDate: today(),
+      ...initial,
       maxes: lifts.map((lift) => maxText(lift, unit)),
     },
   });
