@@ -3,4 +3,4 @@ export { guessTraits, type ExerciseTraits } from './guess';
 export { findNameMatch, matchExercise } from './match';
 export type { NamedExercise } from './names';
 export { searchExercises, similarExercises } from './search';
-export { fold } from './words';
+export { fold, hasRemark, keyOf, liftWords, withoutSupersetPrefix } from './words';

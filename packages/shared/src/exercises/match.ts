@@ -1,7 +1,7 @@
 import { MAX_NAME_LENGTH } from '../vocabulary';
 import { catalogueNames, perList, type NamedExercise } from './names';
 import { correctSlip } from './slips';
-import { fold, keyOf, liftWords } from './words';
+import { fold, keyOf, liftWords, withoutSupersetPrefix } from './words';
 
 export type NameMatch<Exercise> = {
   exercise: Exercise;
@@ -15,7 +15,6 @@ type NameIndex = {
   vocabulary: Set<string>;
 };
 
-const SUPERSET_PREFIX = /^\s*(?:[a-z]\d{1,2}[a-z]?[.):]?|\d{1,2}[a-z]?[.)]|[a-z][.)])\s+/i;
 const PRESCRIPTION_ASIDE = /\([^()]*(?:%|\b(?:rpe|rir|reps?|sets?|side|each)\b)[^()]*\)/gi;
 const MEASURE =
   /\d+(?:[.,]\d+)?[\s-]*(?:(?:seconds?|secs?|s|ct|count|cm|inch(?:es)?|in)\b|["”])(?:\s*paused?(?=\)))?/gi;
@@ -64,7 +63,7 @@ export function findNameMatch<Exercise extends NamedExercise>(
   const index = indexOf(exercises);
   const at = (position?: number): Exercise | undefined => exercises[position ?? -1];
   const written = name.slice(0, MAX_NAME_LENGTH);
-  const bare = written.replace(SUPERSET_PREFIX, '');
+  const bare = withoutSupersetPrefix(written);
 
   const certain = at(
     index.bySpelling.get(fold(written)) ??

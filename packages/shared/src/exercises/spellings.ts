@@ -1,3 +1,6 @@
+/** No folded text holds this, so it cannot be mistaken for a word. */
+export const REMARK = '~';
+
 /**
  * Other ways to write a lift's words: shorthand, then German, Spanish, French, Portuguese, Russian,
  * Chinese and Korean. A closing `*` stands for any ending.
@@ -60,8 +63,10 @@ export const SPELLINGS: Record<string, string> = {
   seated: 'sitting, sitzend, sentado, assis, сидя, 坐姿',
   standing: 'stehend, de pie, debout, стоя, 直立, 站姿',
   'one arm': 'single arm, 1 arm',
-  // Words that say how or why a lift is done that day, and leave it the same lift.
-  '': 'comp, competition, competicion, competicao, wettkampf*, соревновательн*, 比赛, main, heavy, light, medium, moderate, volume, technique, top set*, top single, backoff*, back off*, backdown*, back down*, warmup*, warm up*, work set*, working set*, opener*, deload, amrap, optional, test, new 1rm, 1rm, w belt, with belt, belted, the, and, with, w, mit, con, com, avec, с весом, со, с',
+  // These say how the lift is done that day: worth a note, but still the same lift.
+  [REMARK]:
+    'heavy, light, medium, moderate, volume, technique, top set*, top single, backoff*, back off*, backdown*, back down*, warmup*, warm up*, opener*, deload, amrap, optional, test, new 1rm, 1rm, w belt, with belt, belted, легкий вес',
+  '': 'comp, competition, competicion, competicao, wettkampf*, соревновательн*, 比赛, main, work set*, working set*, the, and, with, w, mit, con, com, avec, с весом, со, с',
 };
 
 /** Real words a letter or two from another lift's, which must never be taken for slips. */

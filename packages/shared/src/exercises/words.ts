@@ -1,6 +1,7 @@
-import { SPELLINGS } from './spellings';
+import { REMARK, SPELLINGS } from './spellings';
 
 const UNSPACED_SCRIPT = /[\u3400-\u9fff\uac00-\ud7af]/;
+const SUPERSET_PREFIX = /^\s*(?:[a-z]\d{1,2}[a-z]?[.):]?|\d{1,2}[a-z]?[.)]|[a-z][.)])\s+/i;
 const SEPARATORS = /[\s!-/:-@[-`{-~\u00a0-\u00bf\u2000-\u206f\u3000-\u303f]+/g;
 
 /** Lower case, without accents or punctuation: the form in which two spellings are compared. */
@@ -35,13 +36,28 @@ function singular(word: string): string {
   return word.replace(/(ss|ch|x)es$/, '$1').replace(/([a-rt-z])s$/, '$1');
 }
 
-/** The words that tell this lift from others, in English and in the singular. */
-export function liftWords(name: string): string[] {
+function inEnglish(name: string): string[] {
   const { pattern, meanings } = (dictionary ??= buildDictionary());
   const english = ` ${fold(name)} `.replace(pattern, (_whole, ...groups: unknown[]) => {
     return ` ${meanings[groups.findIndex((group) => group !== undefined)]} `;
   });
-  return english.split(' ').filter(Boolean).map(singular);
+  return english.split(' ').filter(Boolean);
+}
+
+/** The words that tell this lift from others, in English and in the singular. */
+export function liftWords(name: string): string[] {
+  return inEnglish(name)
+    .filter((word) => word !== REMARK)
+    .map(singular);
+}
+
+/** Whether a name says more than which lift it is: "Light squat", "Pause squat (3 sec)". */
+export function hasRemark(name: string): boolean {
+  return /[\d(]/.test(name) || inEnglish(name).includes(REMARK);
+}
+
+export function withoutSupersetPrefix(name: string): string {
+  return name.replace(SUPERSET_PREFIX, '');
 }
 
 /** Equal for names that differ only in case, order, language or shorthand. */

@@ -1,0 +1,107 @@
+import {
+  confirmAt,
+  listDoubts,
+  placeLabel,
+  type DraftPlace,
+  type Origin,
+  type ProgramDraft,
+} from '@powerlog/shared/programs';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, ListRow, Notice, Sheet } from '@/components/ui';
+import { space } from '@/theme';
+import { changeReview } from '../pending';
+
+type Guess = ReturnType<typeof listDoubts>[number];
+type Kind = { doubt: string; guesses: Guess[] };
+
+/** A file makes the same guess in every week; the first few places are enough to judge it by. */
+const PLACES_SHOWN = 3;
+
+function kindsOfGuess(draft: ProgramDraft): Kind[] {
+  const kinds = new Map<string, Kind>();
+  for (const guess of listDoubts(draft)) {
+    const doubt = guess.origin.doubt ?? '';
+    const kind = kinds.get(doubt) ?? { doubt, guesses: [] };
+    kind.guesses.push(guess);
+    kinds.set(doubt, kind);
+  }
+  return [...kinds.values()];
+}
+
+type GuessesSheetProps = { draft: ProgramDraft; onJump(place: DraftPlace): void; onClose(): void };
+
+export function GuessesSheet({ draft, onJump, onClose }: GuessesSheetProps): ReactNode {
+  const kinds = kindsOfGuess(draft);
+
+  function accept({ guesses }: Kind): void {
+    if (kinds.length === 1) onClose();
+    const accepted = guesses.reduceRight((so, { place }) => confirmAt(so, place), draft);
+    changeReview((review) => ({ ...review, draft: accepted }));
+  }
+
+  const drawKind = ({ item }: { item: Kind }): ReactElement => (
+    <View style={styles.kind}>
+      <View style={styles.inset}>
+        <Notice tone="warning" message={item.doubt} />
+      </View>
+      {item.guesses.slice(0, PLACES_SHOWN).map(({ place, origin }, index) => (
+        <ListRow
+          key={index}
+          title={placeLabel(draft, place)}
+          detail={`${origin.place}: “${origin.text}”`}
+          onPress={() => {
+            onClose();
+            onJump({ ...place });
+          }}
+        />
+      ))}
+      <Button
+        icon="checkmark"
+        label={item.guesses.length > 1 ? `All ${item.guesses.length} look right` : 'Looks right'}
+        onPress={() => accept(item)}
+        style={styles.inset}
+      />
+    </View>
+  );
+
+  return (
+    <Sheet
+      tall
+      flush
+      title="Guesses"
+      subtitle="Tap one to correct it in the grid."
+      onClose={onClose}
+    >
+      <FlashList data={kinds} keyExtractor={({ doubt }) => doubt} renderItem={drawKind} />
+    </Sheet>
+  );
+}
+
+type UnreadSheetProps = { lines: Origin[]; onShowGrid(): void; onClose(): void };
+
+export function UnreadSheet({ lines, onShowGrid, onClose }: UnreadSheetProps): ReactNode {
+  return (
+    <Sheet
+      tall
+      flush
+      title="Lines not read"
+      subtitle="They look like training but are not in the program. Add any that matter in the grid."
+      onClose={onClose}
+      footer={
+        <Button icon="grid-outline" label="Point out the file’s columns" onPress={onShowGrid} />
+      }
+    >
+      <FlashList
+        data={lines}
+        renderItem={({ item }) => <ListRow title={item.text} detail={item.place} />}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  kind: { paddingBottom: space.xxl },
+  inset: { marginHorizontal: space.lg },
+});

@@ -1,0 +1,113 @@
+import { router, useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
+import { Button, IconButton, ListRow, RowGroup, Screen, Section, TextField } from '@/components/ui';
+import { fileDrop } from '@/platform/file-drop';
+import { discardImport } from '../commands';
+import { GridScreen } from '../grid/GridScreen';
+import { titleOf, usePending, type Pending } from '../pending';
+import { sizeText } from '../words';
+import { ChooseFile, FailedFile, ReadingFile } from './FileCard';
+import { useReading } from './use-reading';
+
+const EXAMPLE = 'Week 1\nDay 1\nSquat 5x5 @75%\nBench 3x8 @ RPE 7';
+
+function Unsaved({ pending }: { pending: Pending }): ReactNode {
+  return (
+    <Section title="Not saved yet">
+      <RowGroup>
+        <ListRow
+          icon="create-outline"
+          tone="accent"
+          title={`Continue with ${titleOf(pending.source)}`}
+          detail={sizeText(pending.review.draft)}
+          onPress={() => router.replace('/import/preview')}
+          control={
+            <IconButton
+              icon="trash-outline"
+              tone="muted"
+              label="Discard import"
+              onPress={() => discardImport(pending)}
+            />
+          }
+        />
+      </RowGroup>
+    </Section>
+  );
+}
+
+export function ImportScreen(): ReactNode {
+  const pending = usePending();
+  const { stage, pickFile, readFile, readPasted, cancel, preview } = useReading(pending);
+  const [text, setText] = useState('');
+  const [isPointing, setPointing] = useState(false);
+  const [isDragging, setDragging] = useState(false);
+  const scroller = useRef<ScrollView>(null);
+
+  const isFocused = useIsFocused();
+  const onDrop = useEffectEvent(readFile);
+  useEffect(() => {
+    if (isFocused && !isPointing) return fileDrop.listen((file) => onDrop(file), setDragging);
+  }, [isFocused, isPointing]);
+  useEffect(() => {
+    if (stage.name === 'failed') scroller.current?.scrollTo({ y: 0 });
+  }, [stage]);
+
+  const { file, failure } = stage.name === 'failed' ? stage : {};
+  if (isPointing && failure?.sheets) {
+    const source = { fileName: file?.name, sheets: failure.sheets, sheetsLeftOut: [] };
+    return (
+      <GridScreen
+        source={source}
+        options={{ fileName: file?.name }}
+        onClose={() => setPointing(false)}
+        onUse={(options, result) => preview(source, result, options)}
+      />
+    );
+  }
+
+  const mayRetry = failure?.reason === 'offline' || failure?.reason === 'server';
+  return (
+    <Screen title="Import a program" width="form" scrollRef={scroller}>
+      {pending && stage.name === 'waiting' && <Unsaved pending={pending} />}
+      {stage.name === 'reading' ? (
+        <ReadingFile name={stage.file.name} sent={stage.sent} onCancel={cancel} />
+      ) : failure && !isDragging ? (
+        <FailedFile failure={failure}>
+          {mayRetry && file && (
+            <Button kind="primary" label="Try again" onPress={() => readFile(file)} />
+          )}
+          {!!failure.sheets?.length && (
+            <Button
+              kind="primary"
+              label="Point out its columns"
+              onPress={() => setPointing(true)}
+            />
+          )}
+          <Button label={file ? 'Choose another file' : 'Choose a file'} onPress={pickFile} />
+          <Button label="Enter it by hand" onPress={() => router.push('/program/new')} />
+        </FailedFile>
+      ) : (
+        <ChooseFile isTarget={isDragging} onPick={pickFile} />
+      )}
+      <Section title="Or paste it">
+        <TextField
+          label="Program text"
+          hideLabel
+          hint="A message, or cells copied from a sheet. This works offline."
+          placeholder={EXAMPLE}
+          value={text}
+          onChangeText={setText}
+          multiline
+          numberOfLines={6}
+          autoCorrect={false}
+        />
+        <Button
+          label="Read text"
+          disabled={text.trim() === '' || stage.name === 'reading'}
+          onPress={() => readPasted(text)}
+        />
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import type { NamedExercise } from '../exercises';
+import type { ImportedDraft, ReadOptions } from '../import';
+import { mapExercises, type DraftSet, type ProgramDraft } from '../programs';
+import type { Unit } from '../units';
+import { exercisesIn, matchNames, withNames, type FileName } from './names';
+
+/** A reading and all that the lifter has done to it. Plain data, so that it survives a restart. */
+export type Review = Pick<
+  ImportedDraft,
+  'maxes' | 'unread' | 'doubts' | 'programs' | 'program' | 'sheetsRead' | 'mappings'
+> & {
+  draft: ProgramDraft;
+  names: FileName[];
+  options: ReadOptions;
+  loadSource: 'file' | 'maxes';
+  takesMaxes: boolean;
+  /** The grid has corrections that reading the file again would lose. */
+  isCorrected: boolean;
+};
+
+type ReviewContext = {
+  exercises: readonly NamedExercise[];
+  /** The lifter's own, for a file that names none. */
+  unit: Unit;
+  options: ReadOptions;
+  /** The review that this one replaces, when the same file is read again. */
+  earlier?: Review;
+};
+
+export function setsIn(draft: ProgramDraft): DraftSet[] {
+  return exercisesIn(draft).flatMap(({ sets }) => sets);
+}
+
+export function startReview(result: ImportedDraft, context: ReviewContext): Review {
+  const { exercises, options, earlier } = context;
+  const { weeks, maxes, unread, doubts, programs, program, sheetsRead, mappings } = result;
+  const unit = result.unit ?? setsIn(result).find((set) => set.unit)?.unit ?? context.unit;
+  const name = earlier?.program === program ? earlier.draft.name : result.name;
+  const names = matchNames(result, exercises, earlier?.names);
+  const review: Review = {
+    ...{ maxes, unread, doubts, programs, program, sheetsRead, mappings },
+    draft: withNames({ name, unit, weeks }, names),
+    names,
+    options,
+    // A file's loads are often its last owner's, and a percent is right for anyone.
+    loadSource: earlier?.loadSource ?? 'maxes',
+    takesMaxes: earlier?.takesMaxes ?? false,
+    isCorrected: false,
+  };
+  return options.unit ? withUnit(review, options.unit) : review;
+}
+
+/** Says that the file's figures are in this unit. Nothing is converted, and no correction is lost. */
+export function withUnit(review: Review, unit: Unit): Review {
+  const relabel = <Item extends { unit?: Unit }>(item: Item): Item =>
+    item.unit === review.draft.unit ? { ...item, unit } : item;
+  const draft = mapExercises(review.draft, (exercise) => ({
+    ...exercise,
+    sets: exercise.sets.map(relabel),
+  }));
+  return {
+    ...review,
+    draft: { ...draft, unit },
+    maxes: review.maxes.map(relabel),
+    options: { ...review.options, unit },
+  };
+}
+
+/** Takes the lifter's word for what one of the file's names is. */
+export function withName(review: Review, choice: FileName): Review {
+  const chosen: FileName = { ...choice, basis: 'chosen' };
+  return {
+    ...review,
+    names: review.names.map((entry) =>
+      entry.spellings[0] === chosen.spellings[0] ? chosen : entry,
+    ),
+    draft: withNames(review.draft, [chosen]),
+  };
+}
