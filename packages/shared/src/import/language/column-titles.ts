@@ -67,10 +67,24 @@ function isTitleLike(text: string): boolean {
   const strangers = otherWords(
     head,
     ...(['exercise', 'sets', 'reps', 'load', 'percent', 'rpe', 'rir', 'scheme', 'note'] as const),
-    ...(['rest', 'tempo', 'planned', 'logged', 'unplanned', 'kg', 'lb', 'max', 'trainingMax'] as const),
+    ...([
+      'rest',
+      'tempo',
+      'planned',
+      'logged',
+      'unplanned',
+      'kg',
+      'lb',
+      'max',
+      'trainingMax',
+    ] as const),
     ...(['week', 'day', 'date', 'block', 'session', 'lowest', 'highest'] as const),
   );
-  return strangers.length <= (/[/%]/.test(head) ? 2 : 1) && !/\d/.test(head) && !mentions(head, 'lift', 'mainLift');
+  return (
+    strangers.length <= (/[/%]/.test(head) ? 2 : 1) &&
+    !/\d/.test(head) &&
+    !mentions(head, 'lift', 'mainLift')
+  );
 }
 
 export function parseColumnTitle(cell: string): ColumnTitle | undefined {
@@ -82,7 +96,10 @@ export function parseColumnTitle(cell: string): ColumnTitle | undefined {
   const isOfOneSet = unnumbered !== whole.trim();
   const text = unnumbered.replace(/(?<=[a-z]) ?\d$/, '');
   const role = isTitleLike(text) ? roleOf(text) : undefined;
-  if ((heading || isOfOneSet) && (!role || /day|week|session|block|date/.test(role) || /^\(/.test(text))) {
+  if (
+    (heading || isOfOneSet) &&
+    (!role || /day|week|session|block|date/.test(role) || /^\(/.test(text))
+  ) {
     return heading || !/\d/.test(text) ? { role: 'series', key: 'series', isOfOneSet } : undefined;
   }
   if (!role) return undefined;
@@ -98,10 +115,12 @@ export function parseColumnTitle(cell: string): ColumnTitle | undefined {
 
 /** Whether these titles, side by side, head a table of sets. */
 export function headsTable(titles: (ColumnTitle | undefined)[]): boolean {
-  const count = (...roles: Role[]): number => titles.filter((title) => title && roles.includes(title.role)).length;
+  const count = (...roles: Role[]): number =>
+    titles.filter((title) => title && roles.includes(title.role)).length;
   const counts = count('sets', 'reps', 'scheme', 'setNumber');
   const targets = count('load', 'percent', 'rpe', 'rir');
   const sets = titles.filter((title) => title?.isOfOneSet).length;
-  if (counts > 0) return counts + targets + count('exercise', 'series', 'day', 'week', 'session') >= 2;
+  if (counts > 0)
+    return counts + targets + count('exercise', 'series', 'day', 'week', 'session') >= 2;
   return sets >= 2 || (count('exercise') > 0 && targets + count('series') > 0);
 }

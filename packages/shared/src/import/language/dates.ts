@@ -39,5 +39,7 @@ export function dayNumbers(dates: WrittenDate[]): number[] {
   const [asWritten = [], swapped = []] = readings;
   const spread = (days: number[]): number =>
     days.reduce((sum, day, i) => sum + Math.abs(day - (days[i - 1] ?? day)), 0);
-  return spread(swapped) < spread(asWritten) || !asWritten.every(Number.isFinite) ? swapped : asWritten;
+  return spread(swapped) < spread(asWritten) || !asWritten.every(Number.isFinite)
+    ? swapped
+    : asWritten;
 }

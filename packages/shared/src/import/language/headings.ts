@@ -27,11 +27,14 @@ const patterns = lazy(() => {
   const range = `(?:(?:[-–—~+/]| ?(?:&|to|and|bis|a|y|e) ?| [-–] (?=\\d+(?:$|[:)])))(\\d{1,2})${NOT_A_COUNT})?`;
   const gap = '[\\s#№:._-]{0,3}';
   const [week, day] = [wordsOf('week'), wordsOf('day', 'session')];
-  const weekdays = (form: 0 | 1): string => WEEKDAYS.map((names) => `(${anyOf(names[form])})`).join('|');
+  const weekdays = (form: 0 | 1): string =>
+    WEEKDAYS.map((names) => `(${anyOf(names[form])})`).join('|');
   return {
     week: [
       new RegExp(`${WORD_START}${week}${gap}${figure}${range}((?:, ?\\d\\d?${NOT_A_COUNT})*)`),
-      new RegExp(`(?:第\\s?|^)(\\d+|${spelled})(?:[-~](\\d+))?\\s?(?:${ORDINAL}\\s?${week}|(?=[^a-z ])${week})`),
+      new RegExp(
+        `(?:第\\s?|^)(\\d+|${spelled})(?:[-~](\\d+))?\\s?(?:${ORDINAL}\\s?${week}|(?=[^a-z ])${week})`,
+      ),
       new RegExp(`^(\\d\\d?|${spelled}) (?!weeks)${week}$`),
       new RegExp(`(?:^|(?<=[\\d ]))w ?(\\d\\d?)(?:-w?(\\d\\d?)(?!\\d))?(?=$|[\\s:/_-]|d\\d)`),
     ],
@@ -54,7 +57,9 @@ const patterns = lazy(() => {
 });
 
 function numberOf(figure: string): number {
-  return /^\d/.test(figure) ? Number(figure) : patterns().spelled.findIndex((word) => word.test(figure)) + 1;
+  return /^\d/.test(figure)
+    ? Number(figure)
+    : patterns().spelled.findIndex((word) => word.test(figure)) + 1;
 }
 
 function found(match: RegExpExecArray, mark: Mark): Found {
@@ -70,7 +75,11 @@ function findWeek(text: string): Found | undefined {
   if (numbered) {
     const number = numberOf(numbered[1] ?? '');
     const last = Number(/\d+$/.exec(numbered[3] || (numbered[2] ?? ''))?.[0]);
-    return found(numbered, { key: String(number), number, ...(last > number && { lastNumber: last }) });
+    return found(numbered, {
+      key: String(number),
+      number,
+      ...(last > number && { lastNumber: last }),
+    });
   }
   const named = patterns().namedWeek.exec(text);
   // Its words stay in the rest, where they give the week its block.
@@ -99,7 +108,8 @@ function findDays(text: string, hasWeek: boolean): Found[] {
 
 /** Tells "Prep phase week 1" from a sentence or a set that only mentions a week. */
 function standsAsHeading(before: string, after: string): boolean {
-  if (/^\s+[a-z]+\s/.test(after) && mentions(after.split(/[:(–—-]/)[0] ?? '', 'prose')) return false;
+  if (/^\s+[a-z]+\s/.test(after) && mentions(after.split(/[:(–—-]/)[0] ?? '', 'prose'))
+    return false;
   if (!/[\p{L}\d]/u.test(before)) return true;
   return (
     before.trim().split(/[\s-]+/).length <= MOST_WORDS_BEFORE &&
@@ -118,7 +128,8 @@ export function parseHeading(line: string): HeadingText | undefined {
   let text = /^\d\.\s?(woche|tag)/i.test(line) ? line : withoutBullet(line);
   let folded = fold(text);
   const take = (part: Found | undefined): Mark | undefined => {
-    if (!part || !standsAsHeading(folded.slice(0, part.start), folded.slice(part.end))) return undefined;
+    if (!part || !standsAsHeading(folded.slice(0, part.start), folded.slice(part.end)))
+      return undefined;
     [text, folded] = [blankOut(text, part), blankOut(folded, part)];
     return part.mark;
   };

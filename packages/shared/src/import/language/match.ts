@@ -58,7 +58,11 @@ export function mentionsIn(text: string, ...concepts: Concept[]): string[] {
 
 /** The folded words that remain once those of the concepts are taken out. */
 export function otherWords(text: string, ...concepts: Concept[]): string[] {
-  return fold(text).replace(finder(concepts), ' ').match(/\p{L}+/gu) ?? [];
+  return (
+    fold(text)
+      .replace(finder(concepts), ' ')
+      .match(/\p{L}+/gu) ?? []
+  );
 }
 
 export function saysOnly(text: string, ...concepts: Concept[]): boolean {

@@ -26,8 +26,11 @@ export function hasLetters(text: string): boolean {
 export function isProse(text: string): boolean {
   const outsideBrackets = text.replace(/\([^()]*\)?/g, '');
   const words = outsideBrackets.split(/\s+/).filter(hasLetters).length;
-  if (words > 10 || outsideBrackets.length > LONGEST_NAME || /[。，]/.test(outsideBrackets)) return true;
-  const sentenceWords = mentionsIn(outsideBrackets, 'prose').filter((word) => !/^(the|i)$/i.test(word));
+  if (words > 10 || outsideBrackets.length > LONGEST_NAME || /[。，]/.test(outsideBrackets))
+    return true;
+  const sentenceWords = mentionsIn(outsideBrackets, 'prose').filter(
+    (word) => !/^(the|i)$/i.test(word),
+  );
   return sentenceWords.length >= (words > 3 ? 1 : 2);
 }
 
@@ -41,14 +44,25 @@ export function looksLikeLift(text: string): boolean {
 
 /** "Top set", "Back-off" or "Set 2": a part of the lift above, not a lift. */
 export function isSetLabel(text: string): boolean {
-  return saysOnly(text.replace(/\([^()]*\)/g, ''), 'setLabel', 'sets', 'reps', 'warmup', 'load', 'rpe');
+  return saysOnly(
+    text.replace(/\([^()]*\)/g, ''),
+    'setLabel',
+    'sets',
+    'reps',
+    'warmup',
+    'load',
+    'rpe',
+  );
 }
 
 /** "Upper A", "Push" or "Squat day", but not "Push press". */
 export function looksLikeDayTitle(text: string): boolean {
   if (mentions(text, 'day', 'session')) return true;
   const head = text.split(/[(:]| [-–—] /)[0] ?? '';
-  return mentions(head, 'split') && !mentions(head.replace(/[bt]r?iceps?|abs|calves/gi, ''), 'mainLift', 'lift');
+  return (
+    mentions(head, 'split') &&
+    !mentions(head.replace(/[bt]r?iceps?|abs|calves/gi, ''), 'mainLift', 'lift')
+  );
 }
 
 export function blockTypeOf(text: string): BlockType | undefined {

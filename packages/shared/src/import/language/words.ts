@@ -57,6 +57,7 @@ export const WORDS = {
   lighter: `less lighter drop off`,
   max: `1_rm 1rms 1_rep_max* one_rep_max* max maxes maxs tm tms trainingmax rm pr maximum maximo
     максимум* пм 极限 最大`,
+  rounding: `round* increment* plate* step`,
   trainingMax: `tm tms training_max* 训练`,
 
   warmup: `warm_up* warmup* aufwarm* calentamiento echauffement aquecimento riscaldamento разминк* 热身 워밍업`,
@@ -98,13 +99,31 @@ export type Concept = keyof typeof WORDS;
 
 /** From Monday. Short forms are everyday words too, so they count only where they stand apart. */
 export const WEEKDAYS = [
-  ['monday montag lunes lundi segunda_feira segunda lunedi понедельник 周一 星期一 월요일', 'mon mo lun seg пн 월'],
-  ['tuesday dienstag martes mardi terca_feira terca martedi вторник 周二 星期二 화요일', 'tue tues di mar ter вт 화'],
-  ['wednesday mittwoch miercoles mercredi quarta_feira quarta mercoledi среда 周三 星期三 수요일', 'wed weds mi mie mer qua ср 수'],
-  ['thursday donnerstag jueves jeudi quinta_feira quinta giovedi четверг 周四 星期四 목요일', 'thu thur thurs do jue jeu qui чт 목'],
-  ['friday freitag viernes vendredi sexta_feira sexta venerdi пятница 周五 星期五 금요일', 'fri fr vie ven sex пт 금'],
+  [
+    'monday montag lunes lundi segunda_feira segunda lunedi понедельник 周一 星期一 월요일',
+    'mon mo lun seg пн 월',
+  ],
+  [
+    'tuesday dienstag martes mardi terca_feira terca martedi вторник 周二 星期二 화요일',
+    'tue tues di mar ter вт 화',
+  ],
+  [
+    'wednesday mittwoch miercoles mercredi quarta_feira quarta mercoledi среда 周三 星期三 수요일',
+    'wed weds mi mie mer qua ср 수',
+  ],
+  [
+    'thursday donnerstag jueves jeudi quinta_feira quinta giovedi четверг 周四 星期四 목요일',
+    'thu thur thurs do jue jeu qui чт 목',
+  ],
+  [
+    'friday freitag viernes vendredi sexta_feira sexta venerdi пятница 周五 星期五 금요일',
+    'fri fr vie ven sex пт 금',
+  ],
   ['saturday samstag sabado samedi sabato суббота 周六 星期六 토요일', 'sat sa sab sam сб 토'],
-  ['sunday sonntag domingo dimanche domenica воскресенье 周日 星期日 星期天 일요일', 'sun so dom dim вс 일'],
+  [
+    'sunday sonntag domingo dimanche domenica воскресенье 周日 星期日 星期天 일요일',
+    'sun so dom dim вс 일',
+  ],
 ] as const;
 
 /** From one. */

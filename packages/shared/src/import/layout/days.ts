@@ -23,20 +23,40 @@ function standsOut(grid: Grid, label: Label, entryRows: Set<number>): boolean {
 function titleSets(grid: Grid, labels: Label[], entries: Entry[]): Heading[][] {
   const entryRows = new Set(entries.map(({ row }) => row));
   const leftmost = new Map<number, number>();
-  for (const { row, column } of entries) leftmost.set(row, Math.min(column, leftmost.get(row) ?? Infinity));
+  for (const { row, column } of entries)
+    leftmost.set(row, Math.min(column, leftmost.get(row) ?? Infinity));
   const titles = labels.filter((label) => {
     const { row, column, text, isOfHeading } = label;
-    if (isOfHeading || column > (leftmost.get(row) ?? Infinity) || isSetLabel(text) || text.length > 70) return false;
-    return looksLikeDayTitle(text) ? !saysOnly(text, 'day', 'session') : !mentions(text, 'section') && !parseColumnTitle(text) && standsOut(grid, label, entryRows);
+    if (
+      isOfHeading ||
+      column > (leftmost.get(row) ?? Infinity) ||
+      isSetLabel(text) ||
+      text.length > 70
+    )
+      return false;
+    return looksLikeDayTitle(text)
+      ? !saysOnly(text, 'day', 'session')
+      : !mentions(text, 'section') && !parseColumnTitle(text) && standsOut(grid, label, entryRows);
   });
   const dayLike = titles.filter(({ text }) => looksLikeDayTitle(text));
   const isPeer = (label: Label): boolean =>
-    dayLike.some(({ level, column }) => level === label.level && column === label.column) && !looksLikeLift(label.text) && !dayLike.some(({ row }) => row < label.row && label.row - row <= 2 && !entryRows.has(label.row - 1));
+    dayLike.some(({ level, column }) => level === label.level && column === label.column) &&
+    !looksLikeLift(label.text) &&
+    !dayLike.some(
+      ({ row }) => row < label.row && label.row - row <= 2 && !entryRows.has(label.row - 1),
+    );
   const levels = [...new Set(titles.flatMap(({ level }) => level ?? []))].sort();
-  const byLevel = (candidates: Label[]): Label[][] => [...levels.map((level) => candidates.filter((label) => label.level === level)), candidates];
+  const byLevel = (candidates: Label[]): Label[][] => [
+    ...levels.map((level) => candidates.filter((label) => label.level === level)),
+    candidates,
+  ];
   return [
-    ...byLevel(dayLike.length > 1 ? titles.filter((label) => dayLike.includes(label) || isPeer(label)) : []),
-    ...byLevel(titles.filter(({ isInNameColumn, text }) => !isInNameColumn || !looksLikeLift(text))),
+    ...byLevel(
+      dayLike.length > 1 ? titles.filter((label) => dayLike.includes(label) || isPeer(label)) : [],
+    ),
+    ...byLevel(
+      titles.filter(({ isInNameColumn, text }) => !isInNameColumn || !looksLikeLift(text)),
+    ),
   ].map((set) => set.map(asDay).sort(inReadingOrder));
 }
 
@@ -46,7 +66,13 @@ function tableHeadings(grid: Grid, entries: Entry[]): Heading[] {
   for (const { headerRow: row, column, continues } of entries) {
     if (row === undefined || continues) continue;
     const title = textAt(grid, row, column);
-    tables.set(`${row}:${column}`, { kind: 'day', row, column, key: `table ${row}:${column}`, text: parseColumnTitle(title) ? '' : title });
+    tables.set(`${row}:${column}`, {
+      kind: 'day',
+      row,
+      column,
+      key: `table ${row}:${column}`,
+      text: parseColumnTitle(title) ? '' : title,
+    });
   }
   return [...tables.values()].sort(inReadingOrder);
 }
@@ -63,7 +89,11 @@ export function findDays(
   const covers = (days: Days, share: number): boolean => days.size >= entries.length * share;
   if (isOneDay) return count(named) > 1 ? named : new Map();
   if (count(named) > 1 && covers(named, 0.25)) return named;
-  for (const headings of [found.dates, ...titleSets(grid, found.labels.slice(0, 2000), entries), tableHeadings(grid, entries)]) {
+  for (const headings of [
+    found.dates,
+    ...titleSets(grid, found.labels.slice(0, 2000), entries),
+    tableHeadings(grid, entries),
+  ]) {
     const days = headingsOver(entries, headings, found.sections);
     const isFineGrained = count(days) * 1.5 > days.size && headings !== found.dates;
     if (count(days) > 1 && covers(days, 0.6) && !isFineGrained) return days;

@@ -28,7 +28,8 @@ export type Label = Position & {
   isOfHeading?: boolean;
 };
 
-export type Heading = Position & Mark & { kind: 'week' | 'day' | 'block'; text: string; level?: number };
+export type Heading = Position &
+  Mark & { kind: 'week' | 'day' | 'block'; text: string; level?: number };
 
 export function inReadingOrder(a: Position, b: Position): number {
   return a.row - b.row || a.column - b.column;

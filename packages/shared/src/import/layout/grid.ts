@@ -34,7 +34,9 @@ function withoutMarkup(cell: string): string {
 }
 
 function levelOf([first = '']: string[]): number | undefined {
-  return /^(#{1,6}) /.exec(first)?.[1]?.length ?? (/^(\*\*|__)/.test(first) ? BOLD_LEVEL : undefined);
+  return (
+    /^(#{1,6}) /.exec(first)?.[1]?.length ?? (/^(\*\*|__)/.test(first) ? BOLD_LEVEL : undefined)
+  );
 }
 
 /** A figure merged down several rows, such as a superset's sets, holds for each of them. */
@@ -51,10 +53,19 @@ function fillMerges(rows: string[][], sheet: Sheet): void {
 
 export function buildGrid(sheet: Sheet): Grid {
   const hidden = new Set(sheet.hiddenColumns);
-  const rows = sheet.rows.map((cells) => cells.map((cell, column) => (hidden.has(column) ? '' : withoutMarkup(cell))));
+  const rows = sheet.rows.map((cells) =>
+    cells.map((cell, column) => (hidden.has(column) ? '' : withoutMarkup(cell))),
+  );
   fillMerges(rows, sheet);
   const isText = sheet.places !== undefined;
-  return { sheet, rows, isText, levels: isText ? sheet.rows.map((cells) => (cells.length > 2 ? undefined : levelOf(cells))) : [] };
+  return {
+    sheet,
+    rows,
+    isText,
+    levels: isText
+      ? sheet.rows.map((cells) => (cells.length > 2 ? undefined : levelOf(cells)))
+      : [],
+  };
 }
 
 export function textAt(grid: Grid, row: number, column: number): string {
@@ -66,7 +77,9 @@ export function factsAt(grid: Grid, row: number, column: number): CellFacts {
 }
 
 export function isRule(cells: string[] = []): boolean {
-  return cells.some((cell) => cell.length > 1) && cells.every((cell) => /^[-=_:+─═┼ ]*$/.test(cell));
+  return (
+    cells.some((cell) => cell.length > 1) && cells.every((cell) => /^[-=_:+─═┼ ]*$/.test(cell))
+  );
 }
 
 /** A, B … Z, AA. */
@@ -79,8 +92,13 @@ export function columnLetters(column: number): string {
 export function originAt(grid: Grid, { row, column }: Position, lastColumn = column): Origin {
   const { name, places } = grid.sheet;
   const cells = (grid.rows[row] ?? []).slice(column, lastColumn + 1).filter(Boolean);
-  const range = [...new Set([column, lastColumn])].map((end) => columnLetters(end) + (row + 1)).join(':');
-  return { place: places?.[row] ?? (name ? `${name}!${range}` : range), text: cells.join(' | ').slice(0, LONGEST_QUOTE) };
+  const range = [...new Set([column, lastColumn])]
+    .map((end) => columnLetters(end) + (row + 1))
+    .join(':');
+  return {
+    place: places?.[row] ?? (name ? `${name}!${range}` : range),
+    text: cells.join(' | ').slice(0, LONGEST_QUOTE),
+  };
 }
 
 /** A set of cells, such as those that a reader has explained. */

@@ -16,11 +16,14 @@ export function numberedColumns(grid: Grid, row: number, concept: 'week' | 'sets
   if (start < 0) return [];
   const columns = cells.flatMap((cell, column) => (figureIn(cell) === undefined ? [] : [column]));
   const first = Number(cells[start]);
-  if (columns.length < 3 || columns.some((column, i) => Number(cells[column]) !== first + i)) return [];
+  if (columns.length < 3 || columns.some((column, i) => Number(cells[column]) !== first + i))
+    return [];
   const beside = cells.slice(0, start).filter(Boolean).at(-1) ?? '';
   const above = (grid.rows[row - 1] ?? []).slice(start).filter(Boolean);
   const labels = [beside, above.length === 1 ? (above[0] ?? '') : ''];
-  return labels.some((label) => label.length < 14 && !/\d/.test(label) && mentions(label, concept)) ? columns : [];
+  return labels.some((label) => label.length < 14 && !/\d/.test(label) && mentions(label, concept))
+    ? columns
+    : [];
 }
 
 /** Titles under "Actual" head a log, whatever they say themselves. */
@@ -39,19 +42,25 @@ export function findHeaderRows(grid: Grid): HeaderRow[] {
   const holdsSets = remembering((text) => /\d/.test(text) && parsePrescription(text).isExplicit);
   const headers: HeaderRow[] = [];
   const titlesIn = (row: number): (ColumnTitle | undefined)[] =>
-    (grid.rows[row] ?? []).map((text) => (text === '' || figureIn(text) !== undefined ? undefined : titleOf(text)));
+    (grid.rows[row] ?? []).map((text) =>
+      text === '' || figureIn(text) !== undefined ? undefined : titleOf(text),
+    );
 
   grid.rows.forEach((cells, row) => {
     const titles = titlesIn(row);
     if (!titles.some(Boolean) && !titlesIn(row - 1).some(Boolean)) return;
     for (const column of numberedColumns(grid, row, 'week')) titles[column] = SERIES;
-    for (const column of numberedColumns(grid, row, 'sets')) titles[column] = { ...SERIES, isOfOneSet: true };
-    const values = cells.filter((text, column) => !titles[column] && (figureIn(text) !== undefined || holdsSets(text)));
+    for (const column of numberedColumns(grid, row, 'sets'))
+      titles[column] = { ...SERIES, isOfOneSet: true };
+    const values = cells.filter(
+      (text, column) => !titles[column] && (figureIn(text) !== undefined || holdsSets(text)),
+    );
     const firmTitles = titles.filter((title) => title && title.role !== 'series').length;
     const isAboveRule = grid.isText && isRule(grid.rows[row + 1]) && cells.length > 1;
     if (!headsTable(titles) || (values.length > 0 && firmTitles < Math.max(3, values.length))) {
       // Any other table in a text ends the one before it.
-      if (isAboveRule && grid.rows[row + 1]?.length === cells.length && values.length === 0) headers.push({ row, columns: [] });
+      if (isAboveRule && grid.rows[row + 1]?.length === cells.length && values.length === 0)
+        headers.push({ row, columns: [] });
       return;
     }
     const isOnlyRowAbove = (grid.rows[row - 1] ?? []).every((text) => figureIn(text) === undefined);
@@ -63,7 +72,11 @@ export function findHeaderRows(grid: Grid): HeaderRow[] {
     if (headers.at(-1)?.row === row - 1) headers.pop();
     const columns = [...titles].flatMap((title, index): Column[] => {
       if (!title) return [];
-      return [isUnderLogTitle(grid, row, index) ? { index, role: 'ignore', key: 'log' } : { ...title, index }];
+      return [
+        isUnderLogTitle(grid, row, index)
+          ? { index, role: 'ignore', key: 'log' }
+          : { ...title, index },
+      ];
     });
     headers.push({ row, columns });
   });

@@ -23,40 +23,85 @@ const DAY_ROLES: Role[] = ['day', 'session'];
 
 /** Columns titled "Week", "Day" or "Block", whose every cell is a heading. */
 export function findHeadingColumns(grid: Grid, panels: Panel[]): HeadingColumn[] {
-  const roleOf = remembering((text) => (/\d/.test(text) ? undefined : parseColumnTitle(text)?.role));
+  const roleOf = remembering((text) =>
+    /\d/.test(text) ? undefined : parseColumnTitle(text)?.role,
+  );
   const names = new Cells();
-  for (const { headerRow, nameColumn } of panels) if (nameColumn !== undefined) names.add(headerRow, nameColumn);
+  for (const { headerRow, nameColumn } of panels)
+    if (nameColumn !== undefined) names.add(headerRow, nameColumn);
   const headerRows = new Set(panels.map(({ headerRow }) => headerRow));
   return grid.rows.flatMap((cells, row) => {
     if (cells.filter(Boolean).length < 2) return [];
-    const roles = cells.map((text, column) => (text === '' || names.has(row, column) ? undefined : roleOf(text)));
+    const roles = cells.map((text, column) =>
+      text === '' || names.has(row, column) ? undefined : roleOf(text),
+    );
     const isHeader = headerRows.has(row);
-    const isPlain = (column: number): boolean => isHeader || (!/\s.*\s/.test(cells[column] ?? '') && !cells.some((text) => /^\d/.test(text)) && /^(\S+|week starting)$/i.test(cells[column] ?? ''));
-    const hasFigures = (column: number): boolean => textAt(grid, row + (isRule(grid.rows[row + 1]) ? 2 : 1), column) !== '' || isHeader;
-    const titled = (role: Role): number[] => roles.flatMap((own, column) => (own === role && isPlain(column) && hasFigures(column) ? [column] : []));
-    const tables = Math.max(1, panels.filter((panel) => panel.headerRow === row && !panel.previous).length);
+    const isPlain = (column: number): boolean =>
+      isHeader ||
+      (!/\s.*\s/.test(cells[column] ?? '') &&
+        !cells.some((text) => /^\d/.test(text)) &&
+        /^(\S+|week starting)$/i.test(cells[column] ?? ''));
+    const hasFigures = (column: number): boolean =>
+      textAt(grid, row + (isRule(grid.rows[row + 1]) ? 2 : 1), column) !== '' || isHeader;
+    const titled = (role: Role): number[] =>
+      roles.flatMap((own, column) =>
+        own === role && isPlain(column) && hasFigures(column) ? [column] : [],
+      );
+    const tables = Math.max(
+      1,
+      panels.filter((panel) => panel.headerRow === row && !panel.previous).length,
+    );
     const days = DAY_ROLES.map(titled).find((columns) => columns.length > 0) ?? [];
     const found = { week: titled('week'), day: days, block: isHeader ? titled('block') : [] };
-    return (['week', 'day', 'block'] as const).flatMap((kind) => found[kind].slice(0, tables).map((column) => ({ kind, row, column })));
+    return (['week', 'day', 'block'] as const).flatMap((kind) =>
+      found[kind].slice(0, tables).map((column) => ({ kind, row, column })),
+    );
   });
 }
 
 function markInColumn(text: string, kind: Heading['kind'], parsed?: HeadingText): Mark | undefined {
   if (kind !== 'block' && parsed?.[kind]) return parsed[kind];
-  const figures = parseDate(text) ? null : /^(?:[a-z]{1,2} ?)?(\d{1,3})(?:\.0)?(?: ?[-–&] ?(\d\d?)$|$|[ .:(])/i.exec(text);
+  const figures = parseDate(text)
+    ? null
+    : /^(?:[a-z]{1,2} ?)?(\d{1,3})(?:\.0)?(?: ?[-–&] ?(\d\d?)$|$|[ .:(])/i.exec(text);
   if (figures) {
     const [number, last] = [Number(figures[1]), Number(figures[2])];
-    return { key: String(number), number, isOnceAWeek: true, ...(last > number && { lastNumber: last }) };
+    return {
+      key: String(number),
+      number,
+      isOnceAWeek: true,
+      ...(last > number && { lastNumber: last }),
+    };
   }
   return isProse(text) || parsed ? undefined : { key: keyOf(text) };
 }
 
-export function findHeadings(grid: Grid, panels: Panel[], columns: HeadingColumn[], headerRows: number[]): Headings {
-  const parse = remembering((text) => (hasLetters(text) || /^w\d/i.test(text) ? parseHeading(text.split('\n')[0] ?? '') : undefined));
+export function findHeadings(
+  grid: Grid,
+  panels: Panel[],
+  columns: HeadingColumn[],
+  headerRows: number[],
+): Headings {
+  const parse = remembering((text) =>
+    hasLetters(text) || /^w\d/i.test(text) ? parseHeading(text.split('\n')[0] ?? '') : undefined,
+  );
   const marks: Heading[] = [];
   const cells = new Cells();
-  const add = (kind: Heading['kind'], mark: Mark, row: number, column: number, text: string): void => {
-    marks.push({ ...mark, kind, row, column, text: text.replace(/\s+/g, ' '), level: grid.levels[row] });
+  const add = (
+    kind: Heading['kind'],
+    mark: Mark,
+    row: number,
+    column: number,
+    text: string,
+  ): void => {
+    marks.push({
+      ...mark,
+      kind,
+      row,
+      column,
+      text: text.replace(/\s+/g, ' '),
+      level: grid.levels[row],
+    });
     cells.add(row, column);
   };
 
@@ -82,9 +127,14 @@ export function findHeadings(grid: Grid, panels: Panel[], columns: HeadingColumn
   // A remark in a table, such as "as on Monday", is no heading.
   const remarks = new Cells();
   for (const { columns: own, headerRow, endRow } of panels) {
-    for (const { index, role } of own.filter((column) => column.role === 'note' || column.role === 'ignore' || isTarget(column))) {
+    for (const { index, role } of own.filter(
+      (column) => column.role === 'note' || column.role === 'ignore' || isTarget(column),
+    )) {
       for (let row = headerRow + 1; row < endRow; row += 1) {
-        const isAmongSets = own.some((other) => isTarget(other) && other.index !== index && /^\d/.test(textAt(grid, row, other.index)));
+        const isAmongSets = own.some(
+          (other) =>
+            isTarget(other) && other.index !== index && /^\d/.test(textAt(grid, row, other.index)),
+        );
         if (isAmongSets && role !== 'series') remarks.add(row, index);
       }
     }
@@ -97,14 +147,24 @@ export function findHeadings(grid: Grid, panels: Panel[], columns: HeadingColumn
       add('week', { key: String(number), number }, row, column, `Week ${number}`);
     }
     texts.forEach((text, column) => {
-      if (text === '' || figureIn(text) !== undefined || inColumns.has(row, column) || remarks.has(row, column)) return;
+      if (
+        text === '' ||
+        figureIn(text) !== undefined ||
+        inColumns.has(row, column) ||
+        remarks.has(row, column)
+      )
+        return;
       const { week, day, rest } = parse(text) ?? {};
-      const beside = !rest && /^(week|day)$/i.test(text) && !cells.has(row, column) ? parse(`${text} ${texts[column + 1]}`) : undefined;
+      const beside =
+        !rest && /^(week|day)$/i.test(text) && !cells.has(row, column)
+          ? parse(`${text} ${texts[column + 1]}`)
+          : undefined;
       const [weekMark, dayMark] = [week ?? beside?.week, day ?? beside?.day];
       if (beside && cells.has(row, column + 1)) return;
       if (weekMark) add('week', weekMark, row, column, text);
       if (dayMark) add('day', dayMark, row, column, text);
-      const date = weekMark || dayMark ? undefined : parseDate(factsAt(grid, row, column).date ?? text);
+      const date =
+        weekMark || dayMark ? undefined : parseDate(factsAt(grid, row, column).date ?? text);
       if (date) dated.push({ position: { row, column }, date });
     });
   });
@@ -112,7 +172,13 @@ export function findHeadings(grid: Grid, panels: Panel[], columns: HeadingColumn
   const days = dayNumbers(dated.map(({ date }) => date));
   return {
     marks: marks.sort(inReadingOrder),
-    dates: dated.map(({ position }, i) => ({ ...position, kind: 'day', key: `date ${days[i]}`, number: days[i], text: textAt(grid, position.row, position.column) })),
+    dates: dated.map(({ position }, i) => ({
+      ...position,
+      kind: 'day',
+      key: `date ${days[i]}`,
+      number: days[i],
+      text: textAt(grid, position.row, position.column),
+    })),
     cells,
     restOf: (text) => {
       const heading = parse(text);

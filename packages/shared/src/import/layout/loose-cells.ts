@@ -3,7 +3,14 @@ import { parseDate } from '../language/dates';
 import { mentions } from '../language/match';
 import { isProse, looksLikeLift } from '../language/names';
 import { figureIn, readUntitledCells } from '../notation/cells';
-import { clash, fillFrom, hasIntensity, isCounted, joinNotes, type SetGroup } from '../notation/group';
+import {
+  clash,
+  fillFrom,
+  hasIntensity,
+  isCounted,
+  joinNotes,
+  type SetGroup,
+} from '../notation/group';
 import { parseItems, type Item } from '../notation/items';
 import type { Entry, Label } from './entry';
 import { originAt, remembering, type Cells, type Grid } from './grid';
@@ -47,7 +54,8 @@ export function readLooseCells(grid: Grid, headings: Headings, explained: Cells)
     function start(column: number, groups: SetGroup[], item?: Item): Entry {
       const name = item?.name ?? lead?.name;
       const from = item?.name || !lead ? column : lead.column;
-      if (!item?.name && lead?.label) reading.labels.splice(reading.labels.lastIndexOf(lead.label), 1);
+      if (!item?.name && lead?.label)
+        reading.labels.splice(reading.labels.lastIndexOf(lead.label), 1);
       const entry: Entry = {
         row,
         column: from,
@@ -57,7 +65,11 @@ export function readLooseCells(grid: Grid, headings: Headings, explained: Cells)
         continues: !item?.name && lead?.open !== undefined,
         groups,
         note: item?.note,
-        origin: originAt(grid, { row, column: Math.min(column, figures[0]?.column ?? column) }, column),
+        origin: originAt(
+          grid,
+          { row, column: Math.min(column, figures[0]?.column ?? column) },
+          column,
+        ),
       };
       reading.entries.push(entry);
       lead = { name, column: from, open: entry, ownsSets: item?.name ? true : lead?.ownsSets };
@@ -74,7 +86,13 @@ export function readLooseCells(grid: Grid, headings: Headings, explained: Cells)
       } else if (group && lead?.open) {
         addTo(lead.open, group);
       } else if (group?.sets && group.reps && looksLikeLift(lead?.name ?? '')) {
-        start(last, [{ ...group, pair: 'plain', doubt: 'These columns have no titles, so their meaning was guessed.' }]);
+        start(last, [
+          {
+            ...group,
+            pair: 'plain',
+            doubt: 'These columns have no titles, so their meaning was guessed.',
+          },
+        ]);
       }
       figures = [];
     }
@@ -86,21 +104,43 @@ export function readLooseCells(grid: Grid, headings: Headings, explained: Cells)
       if (figure && !item.name && /^[x×]/i.test(item.text) && !group.load) {
         figures.pop();
         settleFigures();
-        const groups = withFormula(readUntitledCells([figure.text, item.text]), grid, row, [figure.column]);
-        if (!lead?.open || isCounted(lead.open.groups.at(-1) ?? {}) || !addTo(lead.open, groups[0] ?? {})) start(column, groups, item);
+        const groups = withFormula(readUntitledCells([figure.text, item.text]), grid, row, [
+          figure.column,
+        ]);
+        if (
+          !lead?.open ||
+          isCounted(lead.open.groups.at(-1) ?? {}) ||
+          !addTo(lead.open, groups[0] ?? {})
+        )
+          start(column, groups, item);
         return;
       }
       settleFigures();
       // "Reps: 8" on a line of its own completes "Sets: 3" above it.
-      const open = lead?.open ?? (grid.isText && !lead && (lastOfAll?.row ?? -9) >= row - 2 && (reading.labels.at(-1)?.row ?? -1) < (lastOfAll?.row ?? 0) ? lastOfAll : undefined);
-      if (!item.name && open && item.groups.length === 1 && !(group.reps && hasIntensity(group) && !lead) && addTo(open, { ...group, note: undefined })) {
+      const open =
+        lead?.open ??
+        (grid.isText &&
+        !lead &&
+        (lastOfAll?.row ?? -9) >= row - 2 &&
+        (reading.labels.at(-1)?.row ?? -1) < (lastOfAll?.row ?? 0)
+          ? lastOfAll
+          : undefined);
+      if (
+        !item.name &&
+        open &&
+        item.groups.length === 1 &&
+        !(group.reps && hasIntensity(group) && !lead) &&
+        addTo(open, { ...group, note: undefined })
+      ) {
         open.note = joinNotes(open.note, item.note);
         if (!lead) open.row = row;
         return;
       }
-      const isLogged = !item.name && logColumns.has(column) && (lead?.ownsSets || !parseDate(cells[0] ?? ''));
+      const isLogged =
+        !item.name && logColumns.has(column) && (lead?.ownsSets || !parseDate(cells[0] ?? ''));
       if (isLogged && (lead?.ownsSets || lead?.open)) return;
-      if (item.isExplicit || !item.name || looksLikeLift(item.name)) start(column, item.groups, item);
+      if (item.isExplicit || !item.name || looksLikeLift(item.name))
+        start(column, item.groups, item);
     }
 
     cells.forEach((text, column) => {
@@ -116,30 +156,51 @@ export function readLooseCells(grid: Grid, headings: Headings, explained: Cells)
         const isTitle = isOfHeading || (grid.levels[row] ?? Infinity) <= 6;
         if (item.groups.length > 0 && (item.isExplicit || !isTitle)) return readSets(item, column);
         if (item.isInProse || (!item.name && item.groups.length === 0)) {
-          if (lead?.open && isProse(item.text)) lead.open.note = joinNotes(lead.open.note, item.text);
+          if (lead?.open && isProse(item.text))
+            lead.open.note = joinNotes(lead.open.note, item.text);
           return;
         }
         settleFigures();
         const name = item.name ?? item.text;
-        if (lead && !looksLikeLift(name) && line === 0 && (lead.open || looksLikeLift(lead.name ?? ''))) {
+        if (
+          lead &&
+          !looksLikeLift(name) &&
+          line === 0 &&
+          (lead.open || looksLikeLift(lead.name ?? ''))
+        ) {
           if (lead.open) lead.open.note = joinNotes(lead.open.note, name);
           return;
         }
         const label: Label = { row, column, text: item.text, level: grid.levels[row], isOfHeading };
         reading.labels.push(label);
-        lead = isOfHeading && !looksLikeLift(name) ? undefined : { label: isOfHeading ? undefined : label, name, column };
+        lead =
+          isOfHeading && !looksLikeLift(name)
+            ? undefined
+            : { label: isOfHeading ? undefined : label, name, column };
       });
     });
     settleFigures();
   }
 
   grid.rows.forEach((cells, row) => {
-    if (!grid.isText || cells.length > 1) for (const column of logColumnsIn(cells)) logColumns.add(column);
+    if (!grid.isText || cells.length > 1)
+      for (const column of logColumnsIn(cells)) logColumns.add(column);
     readRow(cells, row);
   });
   const isWhole = ({ groups }: Entry): boolean => groups.some(isCounted);
-  const partial = reading.entries.filter((entry) => !isWhole(entry) && entry.name && !entry.continues);
+  const partial = reading.entries.filter(
+    (entry) => !isWhole(entry) && entry.name && !entry.continues,
+  );
   // "Squat (100 kg)" prescribes nothing, but it names the sets below.
-  const labels = partial.map(({ row, column, name = '' }): Label => ({ row, column, text: name, level: grid.levels[row] }));
-  return { ...reading, entries: reading.entries.filter(isWhole), labels: [...reading.labels, ...labels] };
+  const labels = partial.map(({ row, column, name = '' }): Label => ({
+    row,
+    column,
+    text: name,
+    level: grid.levels[row],
+  }));
+  return {
+    ...reading,
+    entries: reading.entries.filter(isWhole),
+    labels: [...reading.labels, ...labels],
+  };
 }

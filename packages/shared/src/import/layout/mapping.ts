@@ -7,7 +7,11 @@ import type { HeadingColumn } from './headings';
 import { isTarget, splitAtRepeats, type Panel } from './panels';
 
 function mappedColumns({ columns }: SheetMapping): Column[] {
-  return Object.entries(columns).map(([index, role]) => ({ index: Number(index), role, key: role }));
+  return Object.entries(columns).map(([index, role]) => ({
+    index: Number(index),
+    role,
+    key: role,
+  }));
 }
 
 /** The panels that the lifter's own columns make, over every row of the sheet. */
@@ -18,14 +22,24 @@ export function mappedPanels(grid: Grid, mapping: SheetMapping): Panel[] {
     const own = columns.find(({ role }) => role === 'exercise')?.index;
     const previous = own === undefined ? panels.at(-1) : undefined;
     const [first, last] = [Math.min(...targets), Math.max(...targets)];
-    panels.push({ headerRow: -1, endRow: grid.rows.length, columns, first, last, previous, nameColumn: own ?? previous?.nameColumn });
+    panels.push({
+      headerRow: -1,
+      endRow: grid.rows.length,
+      columns,
+      first,
+      last,
+      previous,
+      nameColumn: own ?? previous?.nameColumn,
+    });
   }
   return panels;
 }
 
 export function mappedHeadingColumns(mapping: SheetMapping): HeadingColumn[] {
   return mappedColumns(mapping).flatMap(({ role, index }) =>
-    role === 'week' || role === 'day' || role === 'block' ? [{ kind: role, row: -1, column: index }] : [],
+    role === 'week' || role === 'day' || role === 'block'
+      ? [{ kind: role, row: -1, column: index }]
+      : [],
   );
 }
 
@@ -48,10 +62,12 @@ export function describePanels(panels: Panel[], headingColumns: HeadingColumn[])
   for (const panel of panels.filter((each) => each.headerRow === headerRow)) {
     for (const { index, role } of panel.columns) {
       const known = role === 'series' ? 'scheme' : COLUMN_ROLES.find((each) => each === role);
-      if (known && !['exercise', 'ignore', 'week', 'day', 'block'].includes(known)) columns[index] = known;
+      if (known && !['exercise', 'ignore', 'week', 'day', 'block'].includes(known))
+        columns[index] = known;
     }
     if (panel.nameColumn !== undefined) columns[panel.nameColumn] = 'exercise';
   }
-  for (const { kind, column } of headingColumns.filter(({ row }) => row === headerRow)) columns[column] = kind;
+  for (const { kind, column } of headingColumns.filter(({ row }) => row === headerRow))
+    columns[column] = kind;
   return { columns, rows: {} };
 }

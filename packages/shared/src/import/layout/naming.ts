@@ -5,14 +5,30 @@ import { inReadingOrder, type Entry, type Heading, type Label } from './entry';
 import { originAt, type Grid } from './grid';
 
 /** A name in force for the sets below it. */
-type Source = { row: number; column: number; name: string; isLift: boolean; label?: Label; entry?: Entry; isUsed?: boolean };
+type Source = {
+  row: number;
+  column: number;
+  name: string;
+  isLift: boolean;
+  label?: Label;
+  entry?: Entry;
+  isUsed?: boolean;
+};
 
 const UNNAMED = 'Main lift';
 
 function sourceOf(label: Label): Source | undefined {
   const text = trimJoints(label.text);
   const isLift = looksLikeLift(text);
-  if (isSetLabel(text) || (!isLift && (label.isOfHeading || parseColumnTitle(text) || mentions(text, 'section') || looksLikeDayTitle(text)))) return undefined;
+  if (
+    isSetLabel(text) ||
+    (!isLift &&
+      (label.isOfHeading ||
+        parseColumnTitle(text) ||
+        mentions(text, 'section') ||
+        looksLikeDayTitle(text)))
+  )
+    return undefined;
   // "Squat day" and "Russian squat program" name the squat.
   const isTitle = mentions(text, 'program', 'day', 'session', 'block', 'max') || /: /.test(text);
   const name = (isTitle && mentionsIn(text, 'mainLift')[0]) || text;
@@ -22,7 +38,12 @@ function sourceOf(label: Label): Source | undefined {
 function pickSource(sources: Source[], entry: Entry): Source | undefined {
   const inReach = sources.filter(({ column }) => column <= entry.lastColumn);
   const best = (candidates: Source[]): Source | undefined =>
-    candidates.sort((a, b) => b.row - a.row || Number(b.isLift) - Number(a.isLift) || Math.abs(a.column - entry.column) - Math.abs(b.column - entry.column))[0];
+    candidates.sort(
+      (a, b) =>
+        b.row - a.row ||
+        Number(b.isLift) - Number(a.isLift) ||
+        Math.abs(a.column - entry.column) - Math.abs(b.column - entry.column),
+    )[0];
   const above = best(inReach.filter(({ column }) => column >= entry.column));
   const toTheLeft = best(inReach.filter(({ column }) => column < entry.column));
   return above && (above.isLift || above.entry || !toTheLeft?.isLift) ? above : toTheLeft;
@@ -32,19 +53,42 @@ function pickSource(sources: Source[], entry: Entry): Source | undefined {
  * Gives each entry without a name the lift above it: the row before, a title, the day's heading
  * or, failing those, the lift that the whole file is about. Returns the labels that named none.
  */
-export function nameEntries(grid: Grid, entries: Entry[], labels: Label[], days: Heading[], fileName = ''): Label[] {
+export function nameEntries(
+  grid: Grid,
+  entries: Entry[],
+  labels: Label[],
+  days: Heading[],
+  fileName = '',
+): Label[] {
   const used = new Set<Label>();
-  const fallback = [grid.sheet.name, ...labels.map(({ text }) => text), fileName.replace(/_/g, ' ')].flatMap((text) => mentionsIn(text, 'mainLift'))[0];
+  const fallback = [
+    grid.sheet.name,
+    ...labels.map(({ text }) => text),
+    fileName.replace(/_/g, ' '),
+  ].flatMap((text) => mentionsIn(text, 'mainLift'))[0];
   let sources: Source[] = [];
   let lastLift: Source | undefined;
   const put = (source: Source): void => {
-    sources = [...sources.filter(({ column }) => column !== source.column && !(grid.isText && source.column === 0 && (grid.rows[source.row]?.length ?? 0) < 2)), source];
+    sources = [
+      ...sources.filter(
+        ({ column }) =>
+          column !== source.column &&
+          !(grid.isText && source.column === 0 && (grid.rows[source.row]?.length ?? 0) < 2),
+      ),
+      source,
+    ];
   };
 
-  const events = [...days.map((day) => ({ ...day, day })), ...labels.map((label) => ({ ...label, label })), ...entries.map((entry) => ({ row: entry.row, column: entry.column, entry }))];
+  const events = [
+    ...days.map((day) => ({ ...day, day })),
+    ...labels.map((label) => ({ ...label, label })),
+    ...entries.map((entry) => ({ row: entry.row, column: entry.column, entry })),
+  ];
   for (const event of events.sort(inReadingOrder)) {
     if ('day' in event) {
-      sources = sources.filter(({ label, isLift, column }) => (label && isLift) || column < event.column - 1);
+      sources = sources.filter(
+        ({ label, isLift, column }) => (label && isLift) || column < event.column - 1,
+      );
       if (lastLift && sources.length === 0) sources = [lastLift];
     } else if ('label' in event) {
       const source = sourceOf(event.label);
@@ -60,7 +104,12 @@ export function nameEntries(grid: Grid, entries: Entry[], labels: Label[], days:
       entry.continues = true;
       entry.nameOrigin = source
         ? originAt(grid, source)
-        : { ...entry.origin, doubt: fallback ? 'The lift was taken from elsewhere in the file.' : 'The file does not name this lift.' };
+        : {
+            ...entry.origin,
+            doubt: fallback
+              ? 'The lift was taken from elsewhere in the file.'
+              : 'The file does not name this lift.',
+          };
       if (source?.label) used.add(source.label);
     }
   }

@@ -19,7 +19,18 @@ export type Panel = {
   previous?: Panel;
 };
 
-const TARGET_ROLES: Role[] = ['sets', 'reps', 'repsMax', 'scheme', 'load', 'percent', 'rpe', 'rir', 'series', 'setNumber'];
+const TARGET_ROLES: Role[] = [
+  'sets',
+  'reps',
+  'repsMax',
+  'scheme',
+  'load',
+  'percent',
+  'rpe',
+  'rir',
+  'series',
+  'setNumber',
+];
 const SAMPLE_ROWS = 60;
 
 export function isTarget({ role }: Column): boolean {
@@ -32,9 +43,13 @@ export function splitAtRepeats(columns: Column[]): Column[][] {
   for (const column of columns) {
     const run = runs.at(-1) ?? [];
     const hasTargets = run.some(isTarget);
-    const isRepeat = run.some(({ key, role, unit }) => key === column.key && role === column.role && unit === column.unit);
+    const isRepeat = run.some(
+      ({ key, role, unit }) => key === column.key && role === column.role && unit === column.unit,
+    );
     const leadsTable = isTarget(column) || column.role === 'exercise';
-    const followsSetsAcross = run.some(({ isOfOneSet, role }) => isOfOneSet && role === 'series') && column.role === 'series';
+    const followsSetsAcross =
+      run.some(({ isOfOneSet, role }) => isOfOneSet && role === 'series') &&
+      column.role === 'series';
     if (hasTargets && leadsTable && (isRepeat || followsSetsAcross)) runs.push([column]);
     else run.push(column);
   }
@@ -68,35 +83,73 @@ export function findPanels(grid: Grid, headers: HeaderRow[]): Panel[] {
   return headers.flatMap((header, h) => {
     const later = headers.slice(h + 1, h + 50);
     const score = (column: number, endRow: number): number =>
-      [...new Set(sample(grid, column, header.row, endRow))].reduce((sum, text) => sum + scoreOf(text), 0);
+      [...new Set(sample(grid, column, header.row, endRow))].reduce(
+        (sum, text) => sum + scoreOf(text),
+        0,
+      );
     // "Day 1" or "Week 1" may as well stand over the names as over figures.
     const columns = header.columns.filter((column) => {
       if (column.role !== 'series' || column.isOfOneSet) return true;
-      const cells = sample(grid, column.index, header.row, endOf(header, later, [column], grid.rows.length));
-      const figures = cells.filter((text) => /^[\d@x]|^\W*(amrap|max|bw)/i.test(text) && scoreOf(text) < 4);
-      return figures.length * 2 > cells.length || (cells.length === 0 && header.columns.some((other) => other.role === 'series' && other.index < column.index));
+      const cells = sample(
+        grid,
+        column.index,
+        header.row,
+        endOf(header, later, [column], grid.rows.length),
+      );
+      const figures = cells.filter(
+        (text) => /^[\d@x]|^\W*(amrap|max|bw)/i.test(text) && scoreOf(text) < 4,
+      );
+      return (
+        figures.length * 2 > cells.length ||
+        (cells.length === 0 &&
+          header.columns.some((other) => other.role === 'series' && other.index < column.index))
+      );
     });
 
     const panels: Panel[] = [];
     for (const run of splitAtRepeats(columns)) {
       const targets = run.filter(isTarget);
       const [first, last] = [targets[0]?.index ?? 0, targets.at(-1)?.index ?? 0];
-      const endRow = endOf(header, later, run, later.length < 49 ? grid.rows.length : (later.at(-1)?.row ?? 0));
+      const endRow = endOf(
+        header,
+        later,
+        run,
+        later.length < 49 ? grid.rows.length : (later.at(-1)?.row ?? 0),
+      );
       const left = panels.at(-1);
       const candidates = Array.from({ length: last }, (_, index) => index)
         .slice(left ? left.last + 1 : 0)
-        .concat(run.flatMap(({ role, index }) => (role === 'exercise' && index > last ? [index] : [])))
+        .concat(
+          run.flatMap(({ role, index }) => (role === 'exercise' && index > last ? [index] : [])),
+        )
         .flatMap((index) => {
           const role = columns.find((column) => column.index === index)?.role;
           if (role && role !== 'exercise' && role !== 'session') return [];
           const points = score(index, endRow);
           const isOwn = role === 'exercise' || (index < first && (!left || points >= 4));
-          return isOwn && points > 0 ? [{ index, points: role === 'exercise' ? points * 3 : points }] : [];
+          return isOwn && points > 0
+            ? [{ index, points: role === 'exercise' ? points * 3 : points }]
+            : [];
         });
-      const own = candidates.reduce<(typeof candidates)[number] | undefined>((best, next) => (best && best.points > next.points ? best : next), undefined);
-      const isSetIndexed = run[0]?.role === 'setNumber' || (left?.nameColumn === undefined && first > (left?.last ?? first) + 1 && !run[0]?.isOfOneSet);
-      const previous = own || isSetIndexed && left?.nameColumn === undefined ? undefined : left;
-      panels.push({ headerRow: header.row, endRow, columns: run, first, last, nameColumn: own?.index ?? previous?.nameColumn, previous });
+      const own = candidates.reduce<(typeof candidates)[number] | undefined>(
+        (best, next) => (best && best.points > next.points ? best : next),
+        undefined,
+      );
+      const isSetIndexed =
+        run[0]?.role === 'setNumber' ||
+        (left?.nameColumn === undefined &&
+          first > (left?.last ?? first) + 1 &&
+          !run[0]?.isOfOneSet);
+      const previous = own || (isSetIndexed && left?.nameColumn === undefined) ? undefined : left;
+      panels.push({
+        headerRow: header.row,
+        endRow,
+        columns: run,
+        first,
+        last,
+        nameColumn: own?.index ?? previous?.nameColumn,
+        previous,
+      });
     }
     return panels;
   });

@@ -12,14 +12,20 @@ function endsScope(section: SectionStart, heading: Heading): boolean {
   if (section.row <= heading.row) return false;
   const level = heading.level ?? BOLD_LEVEL;
   const isPartOfDay = mentions(section.text, 'section') || looksLikeLift(section.text);
-  return section.level < level || (section.level === level && !(isPartOfDay && heading.kind === 'day'));
+  return (
+    section.level < level || (section.level === level && !(isPartOfDay && heading.kind === 'day'))
+  );
 }
 
 /**
  * Finds, for each entry, the heading that it stands under. A heading holds for the rows below it
  * and the columns to its right, up to the next of its kind that heads other entries.
  */
-export function headingsOver(entries: Entry[], headings: Heading[], sections: SectionStart[] = []): Map<Entry, Heading> {
+export function headingsOver(
+  entries: Entry[],
+  headings: Heading[],
+  sections: SectionStart[] = [],
+): Map<Entry, Heading> {
   const over = new Map<Entry, Heading>();
   let inForce: Heading[] = [];
   let [nextHeading, nextSection] = [0, 0];
@@ -30,20 +36,40 @@ export function headingsOver(entries: Entry[], headings: Heading[], sections: Se
     if (!first) return;
     const current = inForce.filter(({ column }) => column <= first.column).at(-1);
     // "Week 1, Day 2" under the first of four weeks leaves all four standing.
-    if (row.length === 1 && current?.key === first.key && (inForce.length > 1 || current.text === first.text && first.row - current.row < Infinity && isRunning(current, from))) return;
+    if (
+      row.length === 1 &&
+      current?.key === first.key &&
+      (inForce.length > 1 ||
+        (current.text === first.text &&
+          first.row - current.row < Infinity &&
+          isRunning(current, from)))
+    )
+      return;
     const headed = below.find(({ lastColumn }) => lastColumn >= first.column);
-    const isLeftmost = !headed || !below.some(({ lastColumn, row: at }) => lastColumn < first.column && at <= headed.row + 2);
+    const isLeftmost =
+      !headed ||
+      !below.some(({ lastColumn, row: at }) => lastColumn < first.column && at <= headed.row + 2);
     const lastColumn = row.at(-1)?.column ?? 0;
-    const reach = Math.max(lastColumn, below.find((entry) => entry.lastColumn >= lastColumn)?.lastColumn ?? Infinity);
-    const isBeside = ({ column }: Heading): boolean => column > reach || (!isLeftmost && column < (headed?.column ?? 0) && column < first.column);
-    const placed = headed ? row : row.map((heading) => ({ ...heading, column: row.length === 1 ? 0 : heading.column }));
+    const reach = Math.max(
+      lastColumn,
+      below.find((entry) => entry.lastColumn >= lastColumn)?.lastColumn ?? Infinity,
+    );
+    const isBeside = ({ column }: Heading): boolean =>
+      column > reach || (!isLeftmost && column < (headed?.column ?? 0) && column < first.column);
+    const placed = headed
+      ? row
+      : row.map((heading) => ({ ...heading, column: row.length === 1 ? 0 : heading.column }));
     inForce = [...inForce.filter(isBeside), ...placed].sort((a, b) => a.column - b.column);
   }
 
   /** A heading repeated on every row of a long table is one heading. */
   function isRunning(heading: Heading, from: number): boolean {
     const [previous, next] = [entries[from - 1], entries[from]];
-    return previous !== undefined && over.get(previous) === heading && headings[nextHeading - 1]?.row === next?.row;
+    return (
+      previous !== undefined &&
+      over.get(previous) === heading &&
+      headings[nextHeading - 1]?.row === next?.row
+    );
   }
 
   entries.forEach((entry, i) => {

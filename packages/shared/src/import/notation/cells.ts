@@ -23,7 +23,9 @@ export function rangeFromDate(text: string): string | undefined {
 /** "1+2F" is a top set and two more. */
 function addedSets(text: string): SetGroup | undefined {
   const sum = /^(\d) ?\+ ?(\d) ?([a-z]*)$/i.exec(text);
-  return sum ? { sets: { low: Number(sum[1]) + Number(sum[2]) }, note: `Sets: ${text}` } : undefined;
+  return sum
+    ? { sets: { low: Number(sum[1]) + Number(sum[2]) }, note: `Sets: ${text}` }
+    : undefined;
 }
 
 /** Reads a cell whose column says what a bare figure in it is. Words are kept as a note. */
@@ -35,7 +37,8 @@ export function readCell(text: string, column?: BareKind): SetGroup[] {
   const isList = column === 'reps' && !/^\d+,0$|[@%]|rpe|kg/i.test(text);
   const spelled = isList ? text.replace(/,/g, ', ') : text.replace(/^(\d+),(\d+)(?=\D*$)/, '$1.$2');
   const { groups, before, after } = parsePrescription(spelled.replace(/\n/g, '; '), column);
-  const note = [before, after].filter((words) => hasLetters(words) || /\d/.test(words)).join(' ') || undefined;
+  const note =
+    [before, after].filter((words) => hasLetters(words) || /\d/.test(words)).join(' ') || undefined;
   const [first = {}, ...others] = groups;
   return [{ ...first, note }, ...others];
 }
@@ -44,26 +47,37 @@ export function readCell(text: string, column?: BareKind): SetGroup[] {
 export function overlay(groups: SetGroup[], more: SetGroup[]): SetGroup[] {
   const [only] = more;
   if (!only) return groups;
-  if (groups.length === more.length) return groups.map((group, i) => fillFrom(group, more[i] ?? {}));
+  if (groups.length === more.length)
+    return groups.map((group, i) => fillFrom(group, more[i] ?? {}));
   if (groups.length === 0) return more;
   if (more.length > 1) {
     const [base = {}] = groups;
-    return groups.length === 1 && !base.reps ? more.map((group) => fillFrom(group, { ...base, sets: undefined })) : groups;
+    return groups.length === 1 && !base.reps
+      ? more.map((group) => fillFrom(group, { ...base, sets: undefined }))
+      : groups;
   }
   // One figure beside several groups restates the first, unless it is what they all lack.
-  const isRestated = groups.some((group) => clash(group, only) || (hasIntensity(group) && hasIntensity(only)));
+  const isRestated = groups.some(
+    (group) => clash(group, only) || (hasIntensity(group) && hasIntensity(only)),
+  );
   if (isRestated || only.sets) return groups;
   const list = only.percent ?? only.load ?? only.rpe;
   return groups.map((group, i) => {
     if (list?.length !== groups.length) return fillFrom(group, only);
     const own = (values?: typeof list): typeof list | undefined => values?.slice(i, i + 1);
-    return fillFrom(group, { ...only, percent: own(only.percent), load: own(only.load), rpe: own(only.rpe) });
+    return fillFrom(group, {
+      ...only,
+      percent: own(only.percent),
+      load: own(only.load),
+      rpe: own(only.rpe),
+    });
   });
 }
 
 /** Bare figures with no titles: a weight stands out by its size, and sets come before reps. */
 function kindsOfFigures(figures: number[], known: SetGroup): BareKind[] {
-  const isCount = (figure: number): boolean => Number.isInteger(figure) && figure >= 1 && figure <= 30;
+  const isCount = (figure: number): boolean =>
+    Number.isInteger(figure) && figure >= 1 && figure <= 30;
   const missing = (['sets', 'reps'] as const).filter((kind) => !known[kind]);
   const counts = known.reps && known.sets ? 0 : figures.filter(isCount).length;
   const wanted: BareKind[] = counts === 1 ? missing.filter((kind) => kind === 'reps') : missing;
@@ -76,11 +90,18 @@ function kindsOfFigures(figures: number[], known: SetGroup): BareKind[] {
 
 /** Reads neighbouring cells that have no titles of their own, such as `80` and `x6`. */
 export function readUntitledCells(texts: string[], known: SetGroup = {}): SetGroup[] {
-  const written = texts.filter((text) => figureIn(text) === undefined).map((text) => readCell(text));
+  const written = texts
+    .filter((text) => figureIn(text) === undefined)
+    .map((text) => readCell(text));
   const said = written.flat().reduce(fillFrom, known);
   const figures = texts.flatMap((text) => figureIn(text) ?? []);
   const kinds = kindsOfFigures(figures, said);
   const cells = [...written, ...figures.map((figure, i) => readCell(String(figure), kinds[i]))];
-  const isWhole = (groups: SetGroup[]): boolean => groups.some((group) => isCounted(group) && group.reps);
-  return cells.reduce((groups, more) => (isWhole(groups) && isWhole(more) ? [...groups, ...more] : overlay(groups, more)), []);
+  const isWhole = (groups: SetGroup[]): boolean =>
+    groups.some((group) => isCounted(group) && group.reps);
+  return cells.reduce(
+    (groups, more) =>
+      isWhole(groups) && isWhole(more) ? [...groups, ...more] : overlay(groups, more),
+    [],
+  );
 }

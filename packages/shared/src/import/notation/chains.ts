@@ -65,7 +65,9 @@ export function targetOf({ values, unit }: Quantity, kind: Kind): SetGroup {
     case 'most':
       return { reps: values };
     case 'percent':
-      return { percent: low <= 1.5 ? scaled(values, (share) => Math.round(share * 1e4) / 100) : values };
+      return {
+        percent: low <= 1.5 ? scaled(values, (share) => Math.round(share * 1e4) / 100) : values,
+      };
     case 'load':
       return { load: values, unit };
     case 'rpe':
@@ -87,7 +89,9 @@ function bareLoadIn(bare: Quantity[], amongLoads: boolean): Quantity | undefined
   if (fractional) return fractional;
   if (bare.length >= 3) return bare.reduce((a, b) => (lowOf(b) > lowOf(a) ? b : a));
   if (lowOf(first) > MOST_SETS || (amongLoads && lowOf(first) >= 10)) return first;
-  return bare.find((link) => lowOf(link) > MOST_PLAIN_REPS && !(lowOf(link) === 100 && lowOf(first) === 1));
+  return bare.find(
+    (link) => lowOf(link) > MOST_PLAIN_REPS && !(lowOf(link) === 100 && lowOf(first) === 1),
+  );
 }
 
 /** Whether the chain is a load and its reps without a unit, as "60x5" is. */
@@ -101,7 +105,8 @@ export function readChain({ links, opensWithTimes }: Chain, amongLoads: boolean)
   for (const link of links) Object.assign(group, targetOf(link, link.kind));
   let bare = links.filter(({ kind }) => kind === 'bare');
   const isTimed = links.some(({ kind }) => kind === 'timed');
-  const isRepCount = (link: Quantity): boolean => group.sets !== undefined && bare.length === 1 && lowOf(link) <= 100;
+  const isRepCount = (link: Quantity): boolean =>
+    group.sets !== undefined && bare.length === 1 && lowOf(link) <= 100;
   const load = group.load || group.percent || isTimed ? undefined : bareLoadIn(bare, amongLoads);
   if (load && !isRepCount(load)) {
     group.load = load.values;
@@ -113,8 +118,14 @@ export function readChain({ links, opensWithTimes }: Chain, amongLoads: boolean)
   if (second && !group.sets && !group.reps) {
     const isLoadFirst = links[0] !== first;
     const pair = opensWithTimes || isLoadFirst ? 'chained' : 'plain';
-    const [sets, reps] = pair === 'chained' || first.values.length > 1 ? [second, first] : [first, second];
-    return { ...group, sets: sets.values[0], reps: reps.values, ...(reps.values.length === 1 && { pair }) };
+    const [sets, reps] =
+      pair === 'chained' || first.values.length > 1 ? [second, first] : [first, second];
+    return {
+      ...group,
+      sets: sets.values[0],
+      reps: reps.values,
+      ...(reps.values.length === 1 && { pair }),
+    };
   }
   if (group.reps || isTimed) return { sets: first.values[0], ...group };
   // "3 x bodyweight" counts sets, where "5 x 100kg" counts reps.

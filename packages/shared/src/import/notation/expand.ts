@@ -27,22 +27,32 @@ export function expandGroup(group: SetGroup, origin: Origin, fileUnit?: Unit): D
     const own = (values?: Value[]): Value | undefined => values?.[Math.min(i, values.length - 1)];
     const [reps, percent, rpe, load] = [group.reps, group.percent, group.rpe, group.load].map(own);
     let doubt = group.doubt ?? origin.doubt;
-    const within = (figure: number | undefined, isPossible: (figure: number) => boolean, what: string): number | undefined => {
+    const within = (
+      figure: number | undefined,
+      isPossible: (figure: number) => boolean,
+      what: string,
+    ): number | undefined => {
       if (!figure || isPossible(figure)) return figure || undefined;
       doubt = `${figure} cannot be ${what}, so it was left blank.`;
       return undefined;
     };
     if ((group.sets?.low ?? 0) > count) doubt = `${group.sets?.low} sets were cut to ${count}.`;
     const isRepCount = (figure: number): boolean => Number.isInteger(figure) && figure <= MOST_REPS;
-    const isOwnAmrap = reps?.isOpen && (reps.low === undefined || (group.reps?.length ?? 0) === count);
-    const isLastAmrap = i === count - 1 && (reps?.isOpen || group.sets?.isOpen || group.endsInAmrap);
+    const isOwnAmrap =
+      reps?.isOpen && (reps.low === undefined || (group.reps?.length ?? 0) === count);
+    const isLastAmrap =
+      i === count - 1 && (reps?.isOpen || group.sets?.isOpen || group.endsInAmrap);
     const set: DraftSet = {
       reps: within(reps?.low, isRepCount, 'a number of reps'),
       repsMax: within(reps?.high, isRepCount, 'a number of reps'),
       isAmrap: Boolean(isOwnAmrap || isLastAmrap),
       targetPercent: within(percent?.low, (figure) => figure <= MOST_PERCENT, 'a percent of a max'),
       targetRpe: within(rpe?.low, (figure) => figure >= 1 && figure <= 10, 'an RPE'),
-      targetLoad: within(load?.low, (figure) => toKg(figure, unit ?? 'lb') <= MAX_WEIGHT_KG, 'a load'),
+      targetLoad: within(
+        load?.low,
+        (figure) => toKg(figure, unit ?? 'lb') <= MAX_WEIGHT_KG,
+        'a load',
+      ),
       stepOffset: Math.round((group.added ?? 0) / STEP[unit ?? 'kg']) || undefined,
       backoffPercent: own(group.backoff)?.low,
       isWarmup: group.isWarmup,

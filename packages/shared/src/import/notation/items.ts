@@ -1,5 +1,12 @@
 import { mentions } from '../language/match';
-import { couldBeName, hasLetters, isSetLabel, looksLikeLift, trimJoints, withoutBullet } from '../language/names';
+import {
+  couldBeName,
+  hasLetters,
+  isSetLabel,
+  looksLikeLift,
+  trimJoints,
+  withoutBullet,
+} from '../language/names';
 import { isCounted, joinNotes, type SetGroup } from './group';
 import { parsePrescription } from './prescription';
 
@@ -19,7 +26,8 @@ const JOINTS = /(;|,\s|\s(?:[+/&|•·]|and|then)\s|\.\s(?=\p{Lu}))/u;
 function readItem(piece: string): Item {
   const text = withoutBullet(piece.trim());
   const { groups, before, after, isExplicit } = parsePrescription(text);
-  if (groups.length === 0) return { text, name: couldBeName(before) ? before : undefined, groups, isExplicit };
+  if (groups.length === 0)
+    return { text, name: couldBeName(before) ? before : undefined, groups, isExplicit };
   const item = { text, groups, isExplicit, note: after || undefined };
   if (!hasLetters(before)) {
     // "5x5 squat" and "3 sets of 10 push-ups" name the lift last.
@@ -33,7 +41,9 @@ function readItem(piece: string): Item {
     const note = /\d/.test(before) || isWarmup ? undefined : before;
     return { ...item, groups: groups.map((group) => ({ ...group, isWarmup, note })) };
   }
-  const name = trimJoints(before.replace(/[\s:–—-]+(work(ing)? up to( an?)?|top set|for|do)$/i, ''));
+  const name = trimJoints(
+    before.replace(/[\s:–—-]+(work(ing)? up to( an?)?|top set|for|do)$/i, ''),
+  );
   return couldBeName(name) ? { ...item, name } : { ...item, groups: [], isInProse: isExplicit };
 }
 
@@ -50,8 +60,16 @@ function splitLine(line: string): string[] {
     const open = items.at(-1) ?? '';
     const next = readItem(piece);
     const isInBrackets = open.lastIndexOf('(') > open.lastIndexOf(')');
-    const isNext = joint === ';' ? next.name !== undefined && (standsAlone(next) || looksLikeLift(next.name)) : standsAlone(next) && (looksLikeLift(next.name ?? '') || /^\s*\p{Lu}/u.test(piece));
-    if (isNext && !isInBrackets && (joint === ';' || parsePrescription(open).groups.some(isCounted))) items.push(piece);
+    const isNext =
+      joint === ';'
+        ? next.name !== undefined && (standsAlone(next) || looksLikeLift(next.name))
+        : standsAlone(next) && (looksLikeLift(next.name ?? '') || /^\s*\p{Lu}/u.test(piece));
+    if (
+      isNext &&
+      !isInBrackets &&
+      (joint === ';' || parsePrescription(open).groups.some(isCounted))
+    )
+      items.push(piece);
     else items[items.length - 1] = open + joint + piece;
   }
   return items;

@@ -20,16 +20,23 @@ function runFrom(tokens: Token[], start: number): Quantity[] {
   }
 }
 
-function kindOfList(run: Quantity[], before?: Token, separator?: Token, after?: Token): Kind | undefined {
+function kindOfList(
+  run: Quantity[],
+  before?: Token,
+  separator?: Token,
+  after?: Token,
+): Kind | undefined {
   const [first, last] = [run[0], run.at(-1)];
   if (!first || !last || run.length < 2) return undefined;
   const isSlashed = separator?.type === 'slash';
-  if (after?.type === 'times' && !(isSlashed && (last.kind !== 'bare' || run.length > 2))) return undefined;
+  if (after?.type === 'times' && !(isSlashed && (last.kind !== 'bare' || run.length > 2)))
+    return undefined;
   if (after?.type === 'at' && !isSlashed && run.length < 3) return undefined;
   if (separator?.type === 'dash' && run.length < 3) return undefined;
 
   if (run.every(({ kind }) => REP_KINDS.includes(kind))) {
-    if (run.length === 2 && !isSlashed && (after?.type === 'word' || first.kind === 'reps')) return undefined;
+    if (run.length === 2 && !isSlashed && (after?.type === 'word' || first.kind === 'reps'))
+      return undefined;
     const isReps = run.every((quantity) => lowOf(quantity) <= MOST_LISTED_REPS);
     if (!isReps && run.some((quantity) => lowOf(quantity) < 20)) return undefined;
     return run.some(({ kind }) => kind !== 'bare') ? 'reps' : 'bare';
@@ -39,7 +46,9 @@ function kindOfList(run: Quantity[], before?: Token, separator?: Token, after?: 
   const isAlike = (quantity: Quantity): boolean =>
     quantity.kind === kind
       ? quantity.unit === (last.unit ?? first.unit)
-      : quantity.kind === 'bare' && lowOf(quantity) * 3 > lowOf(first.kind === kind ? first : last) && (kind !== 'rpe' || lowOf(quantity) <= 10);
+      : quantity.kind === 'bare' &&
+        lowOf(quantity) * 3 > lowOf(first.kind === kind ? first : last) &&
+        (kind !== 'rpe' || lowOf(quantity) <= 10);
   const followsTimes = before?.type === 'times' && first.kind === 'bare' && !isSlashed;
   return run.every(isAlike) && !followsTimes ? kind : undefined;
 }
@@ -47,7 +56,10 @@ function kindOfList(run: Quantity[], before?: Token, separator?: Token, after?: 
 /** "80/2" is a load and its reps, where "12/10" is two sets. */
 function isLoadOverReps([load, reps, third]: Quantity[], before?: Token): boolean {
   if (!load || !reps || third || before?.type === 'times' || before?.type === 'at') return false;
-  const isLoad = load.kind === 'bare' ? lowOf(load) >= 20 || lowOf(load) % 1 > 0 : /load|percent/.test(load.kind);
+  const isLoad =
+    load.kind === 'bare'
+      ? lowOf(load) >= 20 || lowOf(load) % 1 > 0
+      : /load|percent/.test(load.kind);
   return isLoad && reps.kind === 'bare' && lowOf(reps) <= 20 && lowOf(reps) < lowOf(load);
 }
 

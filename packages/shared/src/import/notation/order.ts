@@ -9,7 +9,9 @@ function plausibility({ sets, reps, percent, load }: SetGroup): number {
   const suits = (asSets: number, asReps: number): boolean =>
     (asReps > 10 && asSets <= 6) ||
     (asReps >= 8 && asSets <= 5 && asSets > 1 && !percent && !load && asReps === each) ||
-    (asSets === 1 && asReps >= 3 && (isLight || asReps === each || (load !== undefined && asReps >= 5)));
+    (asSets === 1 &&
+      asReps >= 3 &&
+      (isLight || asReps === each || (load !== undefined && asReps >= 5)));
   if (suits(count, each) || (reps?.[0]?.high !== undefined && sets?.high === undefined)) return 1;
   return suits(each, count) || (sets?.high !== undefined && count >= 6) ? -1 : 0;
 }
@@ -26,7 +28,10 @@ export function swapSetsAndReps(group: SetGroup): SetGroup {
 export function reversedForms(groups: SetGroup[]): PairForm[] {
   return PAIR_FORMS.filter((form) => {
     const votes = groups.filter(({ pair }) => pair === form).map(plausibility);
-    const [against, inFavour] = [votes.filter((vote) => vote < 0), votes.filter((vote) => vote > 0)];
+    const [against, inFavour] = [
+      votes.filter((vote) => vote < 0),
+      votes.filter((vote) => vote > 0),
+    ];
     return against.length >= 2 && against.length > inFavour.length * 2;
   });
 }

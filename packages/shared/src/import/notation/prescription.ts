@@ -39,16 +39,23 @@ function kindOfBare(chain: Chain, link: Quantity, open: SetGroup, column?: BareK
   }
   if (column && !before) return kindInColumn(link, column);
   if (after?.type === 'at') return low <= 30 ? 'reps' : 'load';
-  if (column && before?.type === 'filler' && !isCounted(open) && !hasIntensity(open)) return kindInColumn(link, column);
-  if (!open.reps && (open.sets || hasIntensity(open)) && before?.type !== 'word' && low <= 100) return 'reps';
+  if (column && before?.type === 'filler' && !isCounted(open) && !hasIntensity(open))
+    return kindInColumn(link, column);
+  if (!open.reps && (open.sets || hasIntensity(open)) && before?.type !== 'word' && low <= 100)
+    return 'reps';
   if (after?.type === 'word') return 'aside';
-  if (link.values.length > 2 || link.values.some(({ isOpen }) => isOpen)) return low > 30 ? 'load' : 'reps';
-  const standsByCount = after?.type === 'quantity' || after?.type === 'filler' || (isCounted(open) && before?.type !== 'word');
+  if (link.values.length > 2 || link.values.some(({ isOpen }) => isOpen))
+    return low > 30 ? 'load' : 'reps';
+  const standsByCount =
+    after?.type === 'quantity' ||
+    after?.type === 'filler' ||
+    (isCounted(open) && before?.type !== 'word');
   return standsByCount && low >= 20 && !chain.isBracketed ? 'load' : 'aside';
 }
 
 function readLone(chain: Chain, link: Quantity, open: SetGroup, column?: BareKind): SetGroup {
-  const wantsReps = chain.opensWithTimes || (column === 'reps' && !chain.before) || (!!open.sets && !open.reps);
+  const wantsReps =
+    chain.opensWithTimes || (column === 'reps' && !chain.before) || (!!open.sets && !open.reps);
   switch (link.kind) {
     case 'bare':
       return targetOf(link, kindOfBare(chain, link, open, column));
@@ -57,7 +64,9 @@ function readLone(chain: Chain, link: Quantity, open: SetGroup, column?: BareKin
     case 'most':
       return wantsReps ? targetOf(link, 'most') : {};
     case 'repMax':
-      return wantsReps || (lowOf(link) > 1 && !open.reps && !open.percent) ? targetOf(link, 'reps') : {};
+      return wantsReps || (lowOf(link) > 1 && !open.reps && !open.percent)
+        ? targetOf(link, 'reps')
+        : {};
     default:
       return targetOf(link, link.kind);
   }
@@ -73,16 +82,25 @@ function readParts(tokens: Token[], column?: BareKind): Part[] {
     const between = tokens.filter(({ start }) => start >= from && start < chain.start);
     const [link] = chain.links;
     if (!link) continue;
-    const group = chain.links.length > 1 ? readChain(chain, amongLoads) : readLone(chain, link, open, column);
+    const group =
+      chain.links.length > 1 ? readChain(chain, amongLoads) : readLone(chain, link, open, column);
     if (!isCounted(group) && !hasIntensity(group) && !group.endsInAmrap) continue;
     const words = between.filter(({ type, isBracketed }) => type === 'word' && !isBracketed).length;
     if (words >= REMARK_WORDS && isCounted(open)) break;
-    parts.push({ chain, group, startsClause: between.some(({ type }) => type === 'comma' || type === 'break') });
+    parts.push({
+      chain,
+      group,
+      startsClause: between.some(({ type }) => type === 'comma' || type === 'break'),
+    });
     open = clash(open, group) ? group : fillFrom(open, group);
   }
   // In "Squat (70%) 3x5" or "Bench (2x10 tempo) 3x5", a counted bracket belongs to the name.
-  const firstOutside = parts.findIndex(({ chain, group }) => !chain.isBracketed && isCounted(group));
-  return parts.filter(({ chain, group }, i) => i >= firstOutside || !chain.isBracketed || !isCounted(group));
+  const firstOutside = parts.findIndex(
+    ({ chain, group }) => !chain.isBracketed && isCounted(group),
+  );
+  return parts.filter(
+    ({ chain, group }, i) => i >= firstOutside || !chain.isBracketed || !isCounted(group),
+  );
 }
 
 /** Folds the parts into groups, and returns the parts that went into one. */
@@ -92,10 +110,14 @@ function groupParts(parts: Part[]): { groups: SetGroup[]; used: Part[] } {
     const open = drafts.at(-1);
     const clauseEnd = parts.findIndex((later, j) => j > i && later.startsClause);
     const clause = parts.slice(i, clauseEnd < 0 ? undefined : clauseEnd);
-    const opensNewSets = part.startsClause && open?.group.reps && clause.some(({ group }) => group.reps);
+    const opensNewSets =
+      part.startsClause && open?.group.reps && clause.some(({ group }) => group.reps);
     if (open && !opensNewSets && !clash(open.group, part.group)) {
       const isAfterLoad = part.group.pair === 'plain' && hasIntensity(open.group);
-      open.group = fillFrom(open.group, isAfterLoad ? { ...part.group, pair: 'afterLoad' } : part.group);
+      open.group = fillFrom(
+        open.group,
+        isAfterLoad ? { ...part.group, pair: 'afterLoad' } : part.group,
+      );
       open.used.push(part);
     } else if (!open || !part.chain.isBracketed || open.used[0]?.chain.isBracketed) {
       drafts.push({ group: part.group, used: [part] });
@@ -115,7 +137,8 @@ function wordsKept(text: string, { links }: Chain): string[] {
 
 /** Reads the sets that a line or cell prescribes. With none, `before` is the whole text. */
 export function parsePrescription(text: string, column?: BareKind): Prescription {
-  const tokens = text.length > LONGEST_LINE ? [] : gatherLists(tokenize(text), column === undefined);
+  const tokens =
+    text.length > LONGEST_LINE ? [] : gatherLists(tokenize(text), column === undefined);
   const { groups, used } = groupParts(readParts(tokens, column));
   const chains = used.map(({ chain }) => chain);
   const leftovers = chains.map((chain, i) => {
@@ -133,7 +156,10 @@ export function parsePrescription(text: string, column?: BareKind): Prescription
     isExplicit: used.some(
       ({ chain, group }) =>
         isCounted(group) &&
-        (chain.links.length > 1 || chain.opensWithTimes || chain.after?.type === 'at' || /sets|reps/.test(chain.links[0]?.kind ?? '')),
+        (chain.links.length > 1 ||
+          chain.opensWithTimes ||
+          chain.after?.type === 'at' ||
+          /sets|reps/.test(chain.links[0]?.kind ?? '')),
     ),
   };
 }

@@ -45,14 +45,27 @@ const patterns = lazy(() => ({
     ['sets', sticky(`${wordsOf('sets')}\\s*[:=]\\s*`)],
     ['reps', sticky(`${wordsOf('reps')}\\s*[:=]\\s*`)],
     ['load', sticky(`${wordsOf('load')}\\s*[:=]\\s*`)],
-    ['aside', sticky(`(?:${wordsOf('rest', 'aside', 'week', 'day')}[\\s:=~]*|set #?(?=\\d\\d?\\s*[:)-]|\\d$)|#)`)],
+    [
+      'aside',
+      sticky(
+        `(?:${wordsOf('rest', 'aside', 'week', 'day')}[\\s:=~]*|set #?(?=\\d\\d?\\s*[:)-]|\\d$)|#)`,
+      ),
+    ],
   ] as const,
   suffixes: [
     ['backoff', sticky(`\\s?% ${wordsOf('lighter')}`)],
-    ['percent', sticky(`\\s?(?:%|percent)(?: ?(?:of |de |del |do )?(?:your )?(?:e?1 ?rm|tm|training max|max)${WORD_END})?`)],
+    [
+      'percent',
+      sticky(
+        `\\s?(?:%|percent)(?: ?(?:of |de |del |do )?(?:your )?(?:e?1 ?rm|tm|training max|max)${WORD_END})?`,
+      ),
+    ],
     ['kg', sticky(`\\s?${unitWords('kg')}|k${WORD_END}`)],
     ['lb', sticky(`\\s?${unitWords('lb')}|#`)],
-    ['sets', sticky(`\\s?(?:(?:work|working|total|heavy|straight|top|back-?off) )?${unitWords('sets')}`)],
+    [
+      'sets',
+      sticky(`\\s?(?:(?:work|working|total|heavy|straight|top|back-?off) )?${unitWords('sets')}`),
+    ],
     ['rir', sticky(`\\s?${wordsOf('rir')}(?![\\s:]*\\d(?![\\d.]*\\s?(?:min|s|x)))`)],
     ['repMax', sticky(`\\s?(?:rm|rep max)${WORD_END}`)],
     ['reps', sticky(`\\s?(?:total )?${unitWords('reps')}|(?:r|ea|es|e|ps)${WORD_END}`)],
@@ -74,7 +87,9 @@ const patterns = lazy(() => ({
     ['filler', sticky(`[:=~()[\\]]|${wordsOf('filler')}`)],
     ['word', sticky(`[\\p{L}\\d][\\p{L}'’]*(?:(?<![\\d\\u3040-\\ud7af])\\d(?![\\dx%.]| x))?|[^]`)],
   ] as const,
-  tempo: sticky(`tempo[\\s:=]*\\d[\\dx:./-]{2,}|\\d([-:.])[\\dx]\\1[0x](?:\\1[\\dx])?(?!\\d)|\\d[-:.]0[-:.]\\d(?:[-:.]\\d)?|\\d[\\dx:./-]{2,} tempo`),
+  tempo: sticky(
+    `tempo[\\s:=]*\\d[\\dx:./-]{2,}|\\d([-:.])[\\dx]\\1[0x](?:\\1[\\dx])?(?!\\d)|\\d[-:.]0[-:.]\\d(?:[-:.]\\d)?|\\d[\\dx:./-]{2,} tempo`,
+  ),
   number: sticky(NUMBER),
   range: sticky(`(%?)(\\s?(?:-|~|to|bis)\\s?| a )(${NUMBER})(?![\\d.]|-\\d)`),
   gluedWord: sticky(`°|-?(?!x)[a-zа-я]{2}|[a-wyz]${WORD_END}`),
@@ -102,7 +117,10 @@ function respell(text: string): string {
   return fold(text)
     .replace(/[×✕✖*]|(?<![а-я])х(?![а-я])|(?<=кг)х/g, 'x')
     .replace(/[–—−‑‒]/g, '-')
-    .replace(/(?<!\d,\d*|x ?\d\d?(?=,\d+ ?x))(?<=\d),(?=(?:5|25|75|50?(?= ?(?:kg|%))|0)(?!\d|,\d))/g, '.');
+    .replace(
+      /(?<!\d,\d*|x ?\d\d?(?=,\d+ ?x))(?<=\d),(?=(?:5|25|75|50?(?= ?(?:kg|%))|0)(?!\d|,\d))/g,
+      '.',
+    );
 }
 
 function readValue(text: string, at: number): { value: Value; end: number } | undefined {
@@ -115,14 +133,21 @@ function readValue(text: string, at: number): { value: Value; end: number } | un
     const [low, other] = [Number(figure), Number(range[3])];
     const after = text.slice(end + range[0].length);
     const isSpaced = range[2] !== '-';
-    const startsNextPart = /x ?$/.test(text.slice(0, at)) && /^ ?(%|kg|lb|x)/.test(after) && other > low * 2;
+    const startsNextPart =
+      /x ?$/.test(text.slice(0, at)) && /^ ?(%|kg|lb|x)/.test(after) && other > low * 2;
     const fits = other > low ? !isSpaced || other <= low * 3 + 2 : !isSpaced && other * 2 >= low;
-    if (fits && !startsNextPart && (!range[1] || /^ ?%/.test(after)) && !(isSpaced && /^ ?(x|sets|min)/.test(after) && /x ?$/.test(text.slice(0, at)))) {
+    if (
+      fits &&
+      !startsNextPart &&
+      (!range[1] || /^ ?%/.test(after)) &&
+      !(isSpaced && /^ ?(x|sets|min)/.test(after) && /x ?$/.test(text.slice(0, at)))
+    ) {
       Object.assign(value, { low: Math.min(low, other), high: Math.max(low, other) });
       end += range[0].length;
     }
   }
-  if (text[end] === '+' && !/\d/.test(text[end + 1] ?? '')) return { value: { ...value, isOpen: true }, end: end + 1 };
+  if (text[end] === '+' && !/\d/.test(text[end + 1] ?? ''))
+    return { value: { ...value, isOpen: true }, end: end + 1 };
   return { value, end };
 }
 
@@ -137,7 +162,8 @@ function readFigure(text: string, at: number): Reading | undefined {
     return { kind: prefix.name, values, end: isMeasure ? suffix.end : read.end };
   }
   if (!suffix) {
-    const isInWord = !/x ?$/.test(text.slice(0, at)) && matchAt(patterns().gluedWord, text, read.end);
+    const isInWord =
+      !/x ?$/.test(text.slice(0, at)) && matchAt(patterns().gluedWord, text, read.end);
     return isInWord ? undefined : { kind: 'bare', values, end: read.end };
   }
   const { name, end } = suffix;
@@ -169,7 +195,7 @@ export function tokenize(line: string): Token[] {
   const text = respell(line);
   const tokens: Token[] = [];
   let depth = 0;
-  for (let start = 0; start < text.length; ) {
+  for (let start = 0; start < text.length;) {
     const character = text.charAt(start);
     if (character === ' ') {
       start += 1;

@@ -16,27 +16,48 @@ function draftDay({ heading, entries }: Day, rules: DraftRules): DraftDay {
     const last = exercises.at(-1);
     if (last && keyOf(last.name) === keyOf(name)) {
       const ownNote = last.note?.includes(note ?? '') ? undefined : note;
-      last.sets.push(...sets.map((set) => withoutBlanks({ ...set, note: joinNotes(set.note, ownNote)?.slice(0, MAX_NOTE_LENGTH) })));
+      last.sets.push(
+        ...sets.map((set) =>
+          withoutBlanks({ ...set, note: joinNotes(set.note, ownNote)?.slice(0, MAX_NOTE_LENGTH) }),
+        ),
+      );
     } else if (sets.length > 0) {
-      exercises.push(withoutBlanks({ name: name.slice(0, MAX_NAME_LENGTH), sets, note: note?.slice(0, MAX_NOTE_LENGTH), origin: nameOrigin }));
+      exercises.push(
+        withoutBlanks({
+          name: name.slice(0, MAX_NAME_LENGTH),
+          sets,
+          note: note?.slice(0, MAX_NOTE_LENGTH),
+          origin: nameOrigin,
+        }),
+      );
     }
   }
-  const text = heading && heading.row !== entries[0]?.row || /^[^\d]*\d?[^\d]*$/.test(heading?.text ?? '') ? (heading?.text ?? '') : '';
+  const text =
+    (heading && heading.row !== entries[0]?.row) || /^[^\d]*\d?[^\d]*$/.test(heading?.text ?? '')
+      ? (heading?.text ?? '')
+      : '';
   const parsed = parseHeading(text);
-  const name = trimJoints(parsed?.week || parsed?.day?.key.match(/^\d/) ? parsed.rest : text).replace(/^[\d.]+$/, '');
+  const name = trimJoints(
+    parsed?.week || parsed?.day?.key.match(/^\d/) ? parsed.rest : text,
+  ).replace(/^[\d.]+$/, '');
   return withoutBlanks({ exercises, name: name.slice(0, MAX_NAME_LENGTH) || undefined });
 }
 
 /** What names a week's block: its own heading, a title above it, a column, or its sheet. */
 function blockNameOf(week: Week, previous?: Week): string | undefined {
   const { name } = week.sheet.grid.sheet;
-  const own = parseHeading(week.heading?.text ?? '')?.rest.replace(/\b(week|day \d)\b/i, '').trim();
+  const own = parseHeading(week.heading?.text ?? '')
+    ?.rest.replace(/\b(week|day \d)\b/i, '')
+    .trim();
   const column = week.days[0]?.entries[0]?.block?.text;
   const isStage = isBlockTitle(name) || parseHeading(name)?.week?.lastNumber !== undefined;
   return (
     column ??
     (own && isBlockTitle(own) ? own : undefined) ??
-    week.titles.map(({ text }) => trimJoints(text)).filter(isBlockTitle).at(-1) ??
+    week.titles
+      .map(({ text }) => trimJoints(text))
+      .filter(isBlockTitle)
+      .at(-1) ??
     (week.heading?.lastNumber ? week.heading.text : undefined) ??
     (week.sheet !== previous?.sheet && isStage ? name : undefined)
   );
@@ -51,13 +72,23 @@ export function draftWeeks(weeks: Week[], rules: DraftRules): DraftWeek[] {
   let block: string | undefined;
   return weeks.flatMap((week, i) => {
     const wasDeload = block !== undefined && blockTypeOf(block) === 'deload';
-    const name = blockNameOf(week, weeks[i - 1]) ?? (wasDeload && week.heading?.number ? `From week ${week.heading.number}` : undefined);
+    const name =
+      blockNameOf(week, weeks[i - 1]) ??
+      (wasDeload && week.heading?.number ? `From week ${week.heading.number}` : undefined);
     const startsBlock = name !== undefined && name !== block;
     block = name ?? block;
     return Array.from({ length: repeatsOf(week) }, (_, repeat): DraftWeek => {
-      const days = week.days.map((day) => draftDay(day, rules)).filter(({ exercises }) => exercises.length > 0);
+      const days = week.days
+        .map((day) => draftDay(day, rules))
+        .filter(({ exercises }) => exercises.length > 0);
       if (!startsBlock || repeat > 0) return { days };
-      return { block: { name: (/^\d+$/.test(name) ? `Block ${name}` : name).slice(0, MAX_NAME_LENGTH), type: blockTypeOf(name) ?? 'custom' }, days };
+      return {
+        block: {
+          name: (/^\d+$/.test(name) ? `Block ${name}` : name).slice(0, MAX_NAME_LENGTH),
+          type: blockTypeOf(name) ?? 'custom',
+        },
+        days,
+      };
     }).filter(({ days }) => days.length > 0);
   });
 }

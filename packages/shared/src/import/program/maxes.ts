@@ -16,16 +16,25 @@ function weightIn(text: string): number | undefined {
 /** The nearest words at or above a cell that speak of maxes, its own column's first. */
 function maxTitleFor(grid: Grid, row: number, column: number): string | undefined {
   const above = Array.from({ length: TITLE_REACH }, (_, i) => grid.rows[row - i - 1] ?? []);
-  const ownTitle = above.map((cells) => cells[column] ?? '').find((text) => /\p{L}{2}/u.test(text) && !weightIn(text));
+  const ownTitle = above
+    .map((cells) => cells[column] ?? '')
+    .find((text) => /\p{L}{2}/u.test(text) && !weightIn(text));
   if (ownTitle && ownTitle.length < 60 && mentions(ownTitle, 'max')) return ownTitle;
   if (ownTitle && mentions(ownTitle, 'load', 'reps', 'sets', 'percent', 'week')) return undefined;
-  return above.flatMap((cells) => (cells.filter(Boolean).length <= 2 ? cells : [])).find((text) => text.length < 90 && mentions(text, 'max'));
+  return above
+    .flatMap((cells) => (cells.filter(Boolean).length <= 2 ? cells : []))
+    .find((text) => text.length < 90 && mentions(text, 'max'));
 }
 
 function liftIn(label: string): string | undefined {
   if (!looksLikeLift(label) || label.length > 45) return undefined;
   const words = mentionsIn(label, 'max', 'trainingMax', 'kg', 'lb');
-  const name = trimJoints(words.reduce((rest, word) => rest.replace(word, ''), label).replace(/training|current|\(\s*\)/gi, '').trim());
+  const name = trimJoints(
+    words
+      .reduce((rest, word) => rest.replace(word, ''), label)
+      .replace(/training|current|\(\s*\)/gi, '')
+      .trim(),
+  );
   return otherWords(name, 'sets').length <= 3 && !/\d/.test(name) ? name : undefined;
 }
 
@@ -35,14 +44,28 @@ function maxesIn(grid: Grid): FoundMax[] {
       const inLine = cell.length < 60 ? NAMED_WEIGHT.exec(withoutBullet(cell)) : null;
       const weight = weightIn(inLine?.[2] ?? cell);
       if (!weight) return [];
-      const beside = cells.slice(Math.max(0, column - 4), column).filter((text) => /\p{L}{2}/u.test(text)).at(-1) ?? '';
+      const beside =
+        cells
+          .slice(Math.max(0, column - 4), column)
+          .filter((text) => /\p{L}{2}/u.test(text))
+          .at(-1) ?? '';
       const over = textAt(grid, row - (isRule(grid.rows[row - 1]) ? 2 : 1), column);
       const label = [inLine?.[1] ?? '', beside, over].find((text) => liftIn(text));
-      const title = label && ([label, beside].find((text) => mentions(text, 'max')) ?? maxTitleFor(grid, row, column));
+      const title =
+        label &&
+        ([label, beside].find((text) => mentions(text, 'max')) ?? maxTitleFor(grid, row, column));
       if (!label || !title) return [];
       const kind = mentions(title, 'trainingMax') ? 'trainingMax' : 'oneRepMax';
       const unit = [cell, cells[column + 1] ?? '', title].map(unitIn).find(Boolean);
-      return [{ name: liftIn(label) ?? label, weight, kind, ...(unit && { unit }), origin: originAt(grid, { row, column }) }];
+      return [
+        {
+          name: liftIn(label) ?? label,
+          weight,
+          kind,
+          ...(unit && { unit }),
+          origin: originAt(grid, { row, column }),
+        },
+      ];
     }),
   );
 }

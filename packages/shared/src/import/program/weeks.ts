@@ -17,7 +17,10 @@ export type Week = {
 
 const DAYS_IN_WEEK = 7;
 
-function groupBy<Key>(entries: PlacedEntry[], keyOfEntry: (entry: PlacedEntry) => Key): [Key, PlacedEntry[]][] {
+function groupBy<Key>(
+  entries: PlacedEntry[],
+  keyOfEntry: (entry: PlacedEntry) => Key,
+): [Key, PlacedEntry[]][] {
   const groups = new Map<Key, PlacedEntry[]>();
   for (const entry of entries) {
     const group = groups.get(keyOfEntry(entry));
@@ -35,9 +38,12 @@ export function shareALift(a: Day, b: Day): boolean {
 /** Days that stand in several columns go by their numbers, or else row by row. */
 function inDayOrder(days: Day[]): Day[] {
   const headings = days.flatMap(({ heading }) => heading ?? []);
-  if (headings.length < days.length || new Set(headings.map(({ column }) => column)).size < 2) return days;
-  const isNumbered = new Set(headings.map(({ number }) => number ?? headings[0]?.number)).size === days.length;
-  const rank = ({ heading }: Day): number => (isNumbered ? (heading?.number ?? 0) : (heading?.row ?? 0) * 1e4 + (heading?.column ?? 0));
+  if (headings.length < days.length || new Set(headings.map(({ column }) => column)).size < 2)
+    return days;
+  const isNumbered =
+    new Set(headings.map(({ number }) => number ?? headings[0]?.number)).size === days.length;
+  const rank = ({ heading }: Day): number =>
+    isNumbered ? (heading?.number ?? 0) : (heading?.row ?? 0) * 1e4 + (heading?.column ?? 0);
   return [...days].sort((a, b) => rank(a) - rank(b));
 }
 
@@ -46,26 +52,49 @@ function startsWeek(day: Day, earlier: Day[], isLabelled: boolean): boolean {
   const [first, heading] = [earlier[0]?.heading, day.heading];
   if (!heading || !first) return false;
   const twin = earlier.find((other) => other.heading?.key === heading.key);
-  if (twin && heading.isOnceAWeek) return shareALift(twin, day) || (!isLabelled && twin.entries.length > 2 && day.entries.length > 2);
+  if (twin && heading.isOnceAWeek)
+    return (
+      shareALift(twin, day) || (!isLabelled && twin.entries.length > 2 && day.entries.length > 2)
+    );
   if (isLabelled || heading.number === undefined || first.number === undefined) return false;
-  if (heading.key.startsWith('date')) return heading.number - first.number >= DAYS_IN_WEEK - ((first.number + 3) % DAYS_IN_WEEK < 3 ? (first.number + 3) % DAYS_IN_WEEK : 0);
+  if (heading.key.startsWith('date'))
+    return (
+      heading.number - first.number >=
+      DAYS_IN_WEEK - ((first.number + 3) % DAYS_IN_WEEK < 3 ? (first.number + 3) % DAYS_IN_WEEK : 0)
+    );
   const weekOf = (number: number): number => Math.floor(Math.max(0, number - 1) / DAYS_IN_WEEK);
   return !mentions(heading.text, 'session') && weekOf(heading.number) > weekOf(first.number);
 }
 
 /** Adds a day to a week. Main lifts and accessories may list the same day in two tables. */
 export function addDay(days: Day[], day: Day): void {
-  const twin = days.find(({ heading }) => heading && (heading === day.heading || (heading.key === day.heading?.key && (heading.isOnceAWeek || heading === days.at(-1)?.heading))));
-  if (twin && (twin.heading?.isOnceAWeek || !shareALift(twin, day))) twin.entries = [...twin.entries, ...day.entries];
+  const twin = days.find(
+    ({ heading }) =>
+      heading &&
+      (heading === day.heading ||
+        (heading.key === day.heading?.key &&
+          (heading.isOnceAWeek || heading === days.at(-1)?.heading))),
+  );
+  if (twin && (twin.heading?.isOnceAWeek || !shareALift(twin, day)))
+    twin.entries = [...twin.entries, ...day.entries];
   else days.push({ ...day });
 }
 
 export function isBlockTitle(text: string): boolean {
-  return mentions(text, 'block') || (blockTypeOf(text) !== undefined && text.split(' ').length <= 3 && !looksLikeLift(text) && !mentions(text, 'program', 'day'));
+  return (
+    mentions(text, 'block') ||
+    (blockTypeOf(text) !== undefined &&
+      text.split(' ').length <= 3 &&
+      !looksLikeLift(text) &&
+      !mentions(text, 'program', 'day'))
+  );
 }
 
 function isTraining({ entries }: Day): boolean {
-  return entries.some(({ groups, name = '', headerRow }) => groups.some(isCounted) || (headerRow !== undefined && looksLikeLift(name)));
+  return entries.some(
+    ({ groups, name = '', headerRow }) =>
+      groups.some(isCounted) || (headerRow !== undefined && looksLikeLift(name)),
+  );
 }
 
 /** Splits a sheet's entries into weeks and days, in the order that they stand. */
@@ -75,18 +104,34 @@ export function weeksOf(sheet: SheetReading): Week[] {
   const weeks: Week[] = [];
   let lastRow = -1;
   for (const [heading, entries] of groupBy(sheet.entries, ({ week }) => week)) {
-    const days = inDayOrder(groupBy(entries, ({ day }) => day).map(([day, own]): Day => ({ heading: day, entries: own })));
+    const days = inDayOrder(
+      groupBy(entries, ({ day }) => day).map(([day, own]): Day => ({ heading: day, entries: own })),
+    );
     let week: Week | undefined;
     days.forEach((day, i) => {
       // Sets outside every day are examples, unless the first day merely lacks its heading.
-      const isFirstDay = days[i + 1]?.heading?.number === 2 && !days[i + 1]?.heading?.key.startsWith('weekday');
-      const isStray = !day.heading && hasDays && !isFirstDay && (!heading || weeksWithDays.has(heading.key));
+      const isFirstDay =
+        days[i + 1]?.heading?.number === 2 && !days[i + 1]?.heading?.key.startsWith('weekday');
+      const isStray =
+        !day.heading && hasDays && !isFirstDay && (!heading || weeksWithDays.has(heading.key));
       if (isStray || !isTraining(day)) return;
       const row = day.entries[0]?.row ?? 0;
-      const titles = sheet.titles.filter((title) => title.row > lastRow && title.row <= row && title.row <= (day.heading?.row ?? row) + (heading ? Infinity : 0));
-      const opensBlock = !heading && titles.some(({ text }) => mentions(text, 'block') && /\d|\bI+\b/.test(text));
-      const opensOtherBlock = week && !heading && week.days[0]?.entries[0]?.block !== day.entries[0]?.block;
-      if (!week || opensBlock || opensOtherBlock || startsWeek(day, week.days, heading !== undefined)) {
+      const titles = sheet.titles.filter(
+        (title) =>
+          title.row > lastRow &&
+          title.row <= row &&
+          title.row <= (day.heading?.row ?? row) + (heading ? Infinity : 0),
+      );
+      const opensBlock =
+        !heading && titles.some(({ text }) => mentions(text, 'block') && /\d|\bI+\b/.test(text));
+      const opensOtherBlock =
+        week && !heading && week.days[0]?.entries[0]?.block !== day.entries[0]?.block;
+      if (
+        !week ||
+        opensBlock ||
+        opensOtherBlock ||
+        startsWeek(day, week.days, heading !== undefined)
+      ) {
         week = { sheet, heading, days: [], titles };
         weeks.push(week);
       }

@@ -26,7 +26,11 @@ function wordsOfSpan({ text, left, right }: Span): Span[] {
 }
 
 function joinSpans(spans: Span[]): Span {
-  return { text: spans.map(({ text }) => text).join(' '), left: spans[0]?.left ?? 0, right: spans.at(-1)?.right ?? 0 };
+  return {
+    text: spans.map(({ text }) => text).join(' '),
+    left: spans[0]?.left ?? 0,
+    right: spans.at(-1)?.right ?? 0,
+  };
 }
 
 /** "Week 1 Sets Reps Weight" is four titles that only single spaces part. */
@@ -39,22 +43,34 @@ function splitTitles(span: Span): Span[] {
     else titles.push([word]);
   }
   const spans = titles.map(joinSpans);
-  const isPlain = spans.every(({ text }) => /^\S+(?: \d+| ?\(.*\)| ?%)?$/.test(text) && parseColumnTitle(text));
+  const isPlain = spans.every(
+    ({ text }) => /^\S+(?: \d+| ?\(.*\)| ?%)?$/.test(text) && parseColumnTitle(text),
+  );
   return spans.length > 1 && isPlain ? spans : [span];
 }
 
 function columnsOf({ spans }: Line): Span[] | undefined {
   const split = spans.flatMap(splitTitles);
-  const isTitled = (titles: Span[]): boolean => headsTable(titles.map(({ text }) => parseColumnTitle(text)));
-  const titles = [split, spans].find((candidate) => isTitled(candidate) && (spans.length > 1 || candidate.length > 2));
-  const isAcross = spans.filter(({ text }) => parseHeading(text)).length >= Math.max(2, spans.length - 1);
-  const isOneHeading = spans.length === 2 && Boolean(parseHeading(spans[0]?.text ?? '')?.week) !== Boolean(parseHeading(spans[1]?.text ?? '')?.week);
+  const isTitled = (titles: Span[]): boolean =>
+    headsTable(titles.map(({ text }) => parseColumnTitle(text)));
+  const titles = [split, spans].find(
+    (candidate) => isTitled(candidate) && (spans.length > 1 || candidate.length > 2),
+  );
+  const isAcross =
+    spans.filter(({ text }) => parseHeading(text)).length >= Math.max(2, spans.length - 1);
+  const isOneHeading =
+    spans.length === 2 &&
+    Boolean(parseHeading(spans[0]?.text ?? '')?.week) !==
+      Boolean(parseHeading(spans[1]?.text ?? '')?.week);
   const columns = titles ?? (isAcross && !isOneHeading ? spans : undefined);
   const [first] = columns ?? [];
   if (!columns || !first) return undefined;
   // Names often stand in a first column that has no title.
   const role = parseColumnTitle(first.text)?.role ?? 'exercise';
-  const hasNameColumn = titles ? /exercise|day|week|session|date|ignore|block/.test(role) || (role === 'series' && !parseColumnTitle(first.text)?.isOfOneSet) : true;
+  const hasNameColumn = titles
+    ? /exercise|day|week|session|date|ignore|block/.test(role) ||
+      (role === 'series' && !parseColumnTitle(first.text)?.isOfOneSet)
+    : true;
   return hasNameColumn ? columns : [{ text: '', left: 0, right: first.left / 2 }, ...columns];
 }
 
@@ -77,13 +93,20 @@ function splitFigures(spans: Span[], columns: Span[]): Span[] | undefined {
 }
 
 function snap(spans: Span[], columns: Span[]): string[] {
-  const inOrder = spans.length === columns.length ? spans : spans.length < columns.length && splitFigures(spans, columns);
+  const inOrder =
+    spans.length === columns.length
+      ? spans
+      : spans.length < columns.length && splitFigures(spans, columns);
   if (inOrder) return inOrder.map(({ text }) => text);
   const cells = columns.map(() => '');
   for (const span of spans) {
     const column = nearestColumn(span, columns);
     const earlier = cells[column];
-    cells[column] = earlier ? earlier + (/\d\s?[x×]/.test(earlier) && /\d\s?[x×]/.test(span.text) ? ', ' : ' ') + span.text : span.text;
+    cells[column] = earlier
+      ? earlier +
+        (/\d\s?[x×]/.test(earlier) && /\d\s?[x×]/.test(span.text) ? ', ' : ' ') +
+        span.text
+      : span.text;
   }
   return cells;
 }
@@ -94,7 +117,7 @@ export function alignLines(lines: Line[]): Sheet {
   let isAcross = false;
   const aligned = lines.map((line) => {
     const texts = line.spans.map(({ text }) => text);
-    if (line.isSplit || texts[0]?.startsWith('#') && texts[0] !== '#') columns = undefined;
+    if (line.isSplit || (texts[0]?.startsWith('#') && texts[0] !== '#')) columns = undefined;
     const titles = line.isSplit ? undefined : columnsOf(line);
     if (titles) {
       columns = titles;
@@ -105,10 +128,18 @@ export function alignLines(lines: Line[]): Sheet {
     if (!columns || !only) return { line, cells: texts };
     const crossed = columns.filter((column) => overlap(only, column) > 0).length;
     const heading = parseHeading(only.text);
-    const standsApart = !second && (heading ? !isAcross || heading.week : crossed > 1 && !splitFigures([only], columns));
+    const standsApart =
+      !second &&
+      (heading ? !isAcross || heading.week : crossed > 1 && !splitFigures([only], columns));
     if (standsApart && isProse(only.text)) columns = undefined;
-    return standsApart || !columns ? { line, cells: texts } : { line, cells: snap(line.spans, columns), isInTable: !isAcross };
+    return standsApart || !columns
+      ? { line, cells: texts }
+      : { line, cells: snap(line.spans, columns), isInTable: !isAcross };
   });
   const rows = joinWrapped(aligned);
-  return { name: '', rows: rows.map(({ cells }) => cells), places: rows.map(({ line }) => line.place) };
+  return {
+    name: '',
+    rows: rows.map(({ cells }) => cells),
+    places: rows.map(({ line }) => line.place),
+  };
 }

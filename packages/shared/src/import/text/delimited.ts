@@ -10,15 +10,26 @@ function share(rows: string[][], isSo: (row: string[]) => boolean): number {
 
 /** Above zero when the separator makes a table of the text, and higher for a better one. */
 function tableScore(text: string, delimiter: string): number {
-  const { data: rows } = Papa.parse<string[]>(text, { delimiter, preview: SAMPLE_ROWS, skipEmptyLines: 'greedy' });
+  const { data: rows } = Papa.parse<string[]>(text, {
+    delimiter,
+    preview: SAMPLE_ROWS,
+    skipEmptyLines: 'greedy',
+  });
   const filled = (row: string[]): number => row.filter((cell) => cell.trim() !== '').length;
-  const header = rows.find((row) => row.length > 1 && headsTable(row.map((cell) => parseColumnTitle(cell.trim()))));
+  const header = rows.find(
+    (row) => row.length > 1 && headsTable(row.map((cell) => parseColumnTitle(cell.trim()))),
+  );
   const widths = [...new Set(rows.map((row) => row.length))].filter((width) => width > 1);
-  const evenness = Math.max(0, ...widths.map((width) => share(rows, (row) => row.length === width)));
+  const evenness = Math.max(
+    0,
+    ...widths.map((width) => share(rows, (row) => row.length === width)),
+  );
   if (header) {
     // Tabs that only line text up leave as many words as the header has, in other columns.
-    const isPadded = share(rows, (row) => filled(row) === filled(header) && row.length !== header.length) > 0.2;
-    const isTable = share(rows, (row) => row.length > 1) >= 0.4 && !(delimiter === '\t' && isPadded);
+    const isPadded =
+      share(rows, (row) => filled(row) === filled(header) && row.length !== header.length) > 0.2;
+    const isTable =
+      share(rows, (row) => row.length > 1) >= 0.4 && !(delimiter === '\t' && isPadded);
     return isTable ? 1 + evenness : 0;
   }
   const isSentences = share(rows, (row) => row.slice(1).some((cell) => /^ \S/.test(cell))) > 0.5;
@@ -31,5 +42,8 @@ export function parseDelimited(text: string, mostRows: number): string[][] | und
   const scores = SEPARATORS.map((separator) => tableScore(text.slice(0, 100_000), separator));
   const best = Math.max(...scores);
   if (best === 0) return undefined;
-  return Papa.parse<string[]>(text, { delimiter: SEPARATORS[scores.indexOf(best)], preview: mostRows }).data;
+  return Papa.parse<string[]>(text, {
+    delimiter: SEPARATORS[scores.indexOf(best)],
+    preview: mostRows,
+  }).data;
 }

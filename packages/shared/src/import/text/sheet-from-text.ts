@@ -10,21 +10,42 @@ const LONGEST_ALIGNED_LINE = 1000;
 
 /** A tab becomes at least two spaces, which is what parts cells. */
 function expandTabs(line: string): string {
-  return line.split('\t').reduce((done, piece) => `${done}  `.padEnd(Math.ceil((done.length + 1) / TAB_STOP) * TAB_STOP) + piece);
+  return line
+    .split('\t')
+    .reduce(
+      (done, piece) =>
+        `${done}  `.padEnd(Math.ceil((done.length + 1) / TAB_STOP) * TAB_STOP) + piece,
+    );
 }
 
 function toLine(text: string, index: number): Line {
   const place = `line ${index + 1}`;
-  const whole = (cells: string[]): Line => ({ place, isSplit: true, spans: cells.map((cell) => ({ text: cell.trim(), left: 0, right: 0 })) });
+  const whole = (cells: string[]): Line => ({
+    place,
+    isSplit: true,
+    spans: cells.map((cell) => ({ text: cell.trim(), left: 0, right: 0 })),
+  });
   if (text.length > LONGEST_ALIGNED_LINE) return whole([text]);
-  if (BAR.test(text) && !/^\s*(#+ |[-*] )/.test(text)) return whole(text.trim().replace(/^[|│║]|[|│║]$/g, '').split(BAR));
+  if (BAR.test(text) && !/^\s*(#+ |[-*] )/.test(text))
+    return whole(
+      text
+        .trim()
+        .replace(/^[|│║]|[|│║]$/g, '')
+        .split(BAR),
+    );
   const runs = [...expandTabs(text).matchAll(/(?:(?:[-*•#]+|\d\d?[.)]) +)?\S+(?: \S+)*/g)];
-  return { place, spans: runs.map(({ 0: run, index: left }) => ({ text: run, left, right: left + run.length })) };
+  return {
+    place,
+    spans: runs.map(({ 0: run, index: left }) => ({ text: run, left, right: left + run.length })),
+  };
 }
 
 /** Makes a sheet of a CSV, a TSV, Markdown or plain text, going by what it holds. */
 export function sheetFromText(source: string): Sheet {
-  const text = source.replace(/^\ufeff/, '').replace(/\r\n?|\u2028/g, '\n').replace(/[\u00a0\u202f]/g, ' ');
+  const text = source
+    .replace(/^\ufeff/, '')
+    .replace(/\r\n?|\u2028/g, '\n')
+    .replace(/[\u00a0\u202f]/g, ' ');
   const pastLimit = IMPORT_LIMITS.rows + 1;
   const rows = parseDelimited(text, pastLimit);
   return rows ? { name: '', rows } : alignLines(text.split('\n', pastLimit).map(toLine));

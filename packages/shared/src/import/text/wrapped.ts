@@ -12,7 +12,11 @@ function distance(a: AlignedRow, b: AlignedRow): number {
 }
 
 function holdsFigures({ cells, isInTable }: AlignedRow): boolean {
-  return Boolean(isInTable) && cells.filter((cell) => cell !== '').length > 1 && cells.slice(1).some((cell) => /^[\d@x]/.test(cell) && cell.length < 30);
+  return (
+    Boolean(isInTable) &&
+    cells.filter((cell) => cell !== '').length > 1 &&
+    cells.slice(1).some((cell) => /^[\d@x]/.test(cell) && cell.length < 30)
+  );
 }
 
 /** The distance between rows that are each one line, where the table has any. */
@@ -25,11 +29,18 @@ function rowPitch(rows: AlignedRow[]): number {
 }
 
 /** The row of figures that a loose line belongs to: the nearest, and the one above on a tie. */
-function ownerOf(rows: AlignedRow[], at: number, pitch: number, nameColumn: number): AlignedRow | undefined {
+function ownerOf(
+  rows: AlignedRow[],
+  at: number,
+  pitch: number,
+  nameColumn: number,
+): AlignedRow | undefined {
   const row = rows[at];
   if (!row?.line.position || !row.isInTable || holdsFigures(row)) return undefined;
   const { size } = row.line.position;
-  const reach = row.cells[nameColumn] ? Math.min(pitch * 0.92, size * WRAP_PITCH) : size * WRAP_PITCH;
+  const reach = row.cells[nameColumn]
+    ? Math.min(pitch * 0.92, size * WRAP_PITCH)
+    : size * WRAP_PITCH;
   const [above, below] = [-1, 1].map((step) => {
     for (let i = at; Math.abs(i - at) < MOST_WRAPPED_LINES; i += step) {
       const [from, to] = [rows[i], rows[i + step]];
@@ -49,13 +60,22 @@ export function joinWrapped(rows: AlignedRow[]): AlignedRow[] {
   const joined = new Map<AlignedRow, string[]>();
   let nameColumn = 0;
   const owners = rows.map((row, i) => {
-    if (row.isHeader) nameColumn = Math.max(0, row.cells.findIndex((cell) => parseColumnTitle(cell)?.role === 'exercise'));
+    if (row.isHeader)
+      nameColumn = Math.max(
+        0,
+        row.cells.findIndex((cell) => parseColumnTitle(cell)?.role === 'exercise'),
+      );
     return ownerOf(rows, i, pitch, nameColumn) ?? row;
   });
   rows.forEach((row, i) => {
     const owner = owners[i] ?? row;
     const earlier = joined.get(owner) ?? [];
-    joined.set(owner, row.cells.map((cell, column) => `${earlier[column] ?? ''} ${cell}`.trim()));
+    joined.set(
+      owner,
+      row.cells.map((cell, column) => `${earlier[column] ?? ''} ${cell}`.trim()),
+    );
   });
-  return rows.filter((row, i) => owners[i] === row).map((row) => ({ ...row, cells: joined.get(row) ?? row.cells }));
+  return rows
+    .filter((row, i) => owners[i] === row)
+    .map((row) => ({ ...row, cells: joined.get(row) ?? row.cells }));
 }

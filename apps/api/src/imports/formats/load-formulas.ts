@@ -1,0 +1,103 @@
+import { utils, type CellObject, type WorkBook } from '@e965/xlsx';
+import { mentions, type CellFacts } from '@powerlog/shared/import';
+import { evaluate, plain, type FormulaValue } from './formula';
+
+type Address = { sheet: string; row: number; column: number };
+
+const REFERENCE = /^(?:'?(.+?)'?!)?\$?([A-Z]{1,3})\$?(\d+)$/;
+const DEEPEST_CHAIN = 12;
+const LABEL_REACH = 7;
+const LIGHTEST_MAX = 15;
+/** A cached load further than this from the formula's result means the formula was misread. */
+const ROUNDING_SLACK = 10;
+
+/** Finds the percent of a max behind each load that a workbook computes. */
+export class LoadFormulas {
+  private readonly values = new Map<string, { value?: FormulaValue; max?: number }>();
+  private readonly names: Map<string, string>;
+
+  constructor(private readonly workbook: WorkBook) {
+    this.names = new Map(
+      workbook.Workbook?.Names?.map(({ Name, Ref }) => [Name.toUpperCase(), Ref]),
+    );
+  }
+
+  factsAt(address: Address): CellFacts | undefined {
+    const cell = this.cellAt(address);
+    const { value, max = 0 } = this.compute(address, 0);
+    if (typeof value !== 'object' || value.share < 0.2 || value.share > 1.25) return undefined;
+    const cached = typeof cell?.v === 'number' && cell.t === 'n' ? cell.v : 0;
+    const isAsCached =
+      !cached || Math.abs(value.share * max + value.fixed - cached) <= ROUNDING_SLACK;
+    if (!isAsCached || Math.abs(value.fixed) > 50) return undefined;
+    const added = Math.round(value.fixed * 100) / 100;
+    return { percent: Math.round(value.share * 1000) / 10, ...(added !== 0 && { added }) };
+  }
+
+  private cellAt({ sheet, row, column }: Address): CellObject | undefined {
+    return this.workbook.Sheets[sheet]?.['!data']?.[row]?.[column];
+  }
+
+  private compute(address: Address, depth: number): { value?: FormulaValue; max?: number } {
+    const key = `${address.sheet}!${address.row}:${address.column}`;
+    const known = this.values.get(key);
+    const formula = this.cellAt(address)?.f;
+    if (known || !formula || depth > DEEPEST_CHAIN) return known ?? {};
+    const result: { value?: FormulaValue; max?: number } = {};
+    this.values.set(key, result);
+    result.value = evaluate(formula, (reference) => {
+      const target = this.resolve(reference, address.sheet);
+      if (!target) return undefined;
+      const cell = this.cellAt(target);
+      const figure = cell?.t === 'n' ? Number(cell.v) : 0;
+      if (
+        (figure === 0 || figure >= LIGHTEST_MAX) &&
+        cell?.t !== 's' &&
+        this.isMax(target, figure)
+      ) {
+        result.max = figure;
+        return { share: 1, fixed: 0 };
+      }
+      const inner = this.compute(target, depth + 1);
+      if (typeof inner.value === 'object' && inner.value.share) {
+        result.max = inner.max;
+        return inner.value;
+      }
+      return cell?.t === 'n' ? plain(figure) : String(cell?.v ?? '');
+    });
+    return result;
+  }
+
+  private resolve(reference: string, ownSheet: string): Address | undefined {
+    const [, sheet = ownSheet, letters, row] =
+      REFERENCE.exec(this.names.get(reference.toUpperCase()) ?? reference) ?? [];
+    return letters ? { sheet, row: Number(row) - 1, column: utils.decode_col(letters) } : undefined;
+  }
+
+  /** A max has "1RM" or the like beside or above it, or is typed in beside a lift's name. */
+  private isMax(address: Address, figure: number): boolean {
+    const nearestText = (rowStep: number, columnStep: number, from = address): string => {
+      for (let i = 1; i <= LABEL_REACH; i += 1) {
+        const cell = this.cellAt({
+          ...from,
+          row: from.row - i * rowStep,
+          column: from.column - i * columnStep,
+        });
+        if (cell?.t === 's' && String(cell.v).trim().length > 1) return String(cell.v).slice(0, 80);
+      }
+      return '';
+    };
+    const [beside, above] = [nearestText(0, 1), nearestText(1, 0)];
+    if (mentions(`${beside} ${above}`, 'rounding') || /%/.test(this.cellAt(address)?.w ?? ''))
+      return false;
+    const namesLift = mentions(`${beside} ${above}`, 'mainLift', 'lift');
+    if (mentions(`${beside} ${above}`, 'max') && !/%/.test(above.replace(/\(.*/, '')))
+      return figure > 0 || namesLift;
+    return (
+      namesLift &&
+      figure > 0 &&
+      !this.cellAt(address)?.f &&
+      !mentions(above, 'load', 'reps', 'percent', 'week')
+    );
+  }
+}
