@@ -11,15 +11,15 @@ import { StyleSheet } from 'react-native';
 import {
   Button,
   ChipRow,
+  ChoiceChip,
   Column,
+  DateRangeChip,
   EmptyState,
   Screen,
   SearchField,
   Segmented,
   type Choice,
 } from '@/components/ui';
-import { ChoiceChip } from '@/components/ui/ChoiceChip';
-import { DateRangeChip } from '@/components/ui/RangeChip';
 import { space } from '@/theme';
 import { useFederations, useMeets, useMeetsById } from './meet-queries';
 import { MeetList } from './MeetList';

@@ -13,8 +13,16 @@ import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { ChipRow, Column, Divider, EmptyState, Segmented, Text, Touchable } from '@/components/ui';
-import { ChoiceChip } from '@/components/ui/ChoiceChip';
+import {
+  ChipRow,
+  ChoiceChip,
+  Column,
+  Divider,
+  EmptyState,
+  Segmented,
+  Text,
+  Touchable,
+} from '@/components/ui';
 import { usePreferences } from '@/features/preferences';
 import { size, space } from '@/theme';
 import { useEntries } from './meet-queries';

@@ -5,14 +5,19 @@ import { typedRangeSchema } from '@powerlog/shared/videos';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { ChipRow, Column, FormField, Inline, NumberField, SearchField } from '@/components/ui';
-import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import {
+  ChipRow,
+  ChoiceChip,
+  Column,
   DateRangeChip,
+  FormField,
+  Inline,
+  NumberField,
   RangeButtons,
   RangeChip,
+  SearchField,
   type RangeEditorProps,
-} from '@/components/ui/RangeChip';
+} from '@/components/ui';
 import { useLocalQuery } from '@/db';
 import { usePreferences } from '@/features/preferences';
 import { space } from '@/theme';

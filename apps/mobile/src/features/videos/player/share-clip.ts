@@ -2,6 +2,7 @@ import { formatBytes, type ShareLink } from '@powerlog/shared/videos';
 import { confirm } from '@/components/ui';
 import { read, readRow, write } from '@/db';
 import { api, currentAccount, serverAccess } from '@/features/auth';
+import { syncNow } from '@/features/sync';
 import { readConnection } from '@/platform/connection';
 import { clipRoute, localClipUri } from '../clip-files';
 import { currentUploader } from '../upload/UploadRunner';
@@ -32,5 +33,6 @@ export async function makeLink(clipId: string): Promise<Link | null> {
   const { shareToken, url } = (await api.post<ShareLink>(`${clipRoute(clipId)}/share`)).data;
   await write((tx) => tx.patch('Video', clipId, { shareToken }));
   // The page reads the set's figures from the server.
+  void syncNow();
   return { url: url ?? `${serverAccess().baseURL}/s/${shareToken}`, isPublic: url !== null };
 }
