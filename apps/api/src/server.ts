@@ -2,6 +2,7 @@ import 'reflect-metadata';
 import { once } from 'node:events';
 import type { Server } from 'node:http';
 import { isIPv6, type AddressInfo } from 'node:net';
+import { constants as zlib } from 'node:zlib';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import compression from 'compression';
@@ -18,6 +19,13 @@ import type { Settings } from './settings';
 const SHUTDOWN_GRACE_MS = 5_000;
 const IDLE_CHECK_MS = 20;
 
+/** Rows repeat their field names, so the quickest setting already shrinks them about tenfold. */
+const QUICK_COMPRESSION = {
+  level: 1,
+  chunkSize: 128 * 1024,
+  brotli: { params: { [zlib.BROTLI_PARAM_QUALITY]: 1 } },
+};
+
 export interface RunningServer {
   url: string;
   /** Lets the requests under way finish. The database stays open. */
@@ -33,10 +41,17 @@ async function createApp(
     AppModule.using(settings, connection),
     { bodyParser: false, logger: false, abortOnError: false },
   );
+  // API replies are never cached, so hashing each one would be wasted.
+  app.set('etag', false);
   app.set('trust proxy', settings.trustedProxies);
   // Any origin may call: the token is sent by hand, never by a cookie.
   app.enableCors({ exposedHeaders: ['Upload-Offset', 'Retry-After'], maxAge: 7200 });
-  app.use(first, securityHeaders(settings), serveWebApp(settings.webDir), compression());
+  app.use(
+    first,
+    securityHeaders(settings),
+    serveWebApp(settings.webDir),
+    compression(QUICK_COMPRESSION),
+  );
   readJsonBodies(app);
   app.useGlobalFilters(new RefusalFilter());
   return app.init();

@@ -8,14 +8,14 @@ import {
 import { Reflector } from '@nestjs/core';
 import { RateLimits } from '../http/rate-limits';
 import { CountedAs, Public, type SignedInRequest } from './access';
-import { AccountsService } from './accounts.service';
+import { Tokens } from './tokens';
 
 /** Stands before every route: finds the caller, then applies the route's rate limit. */
 @Injectable()
 export class AccessGuard implements CanActivate {
   constructor(
     @Inject(Reflector) private readonly reflector: Reflector,
-    @Inject(AccountsService) private readonly accounts: AccountsService,
+    @Inject(Tokens) private readonly tokens: Tokens,
     @Inject(RateLimits) private readonly limits: RateLimits,
   ) {}
 
@@ -23,7 +23,7 @@ export class AccessGuard implements CanActivate {
     const request = context.switchToHttp().getRequest<SignedInRequest>();
     const route = [context.getHandler(), context.getClass()];
     const isPublic = this.reflector.getAllAndOverride(Public, route);
-    const caller = isPublic ? null : await this.accounts.identify(request.headers.authorization);
+    const caller = isPublic ? null : await this.tokens.identify(request.headers.authorization);
     // Lifters in one gym share an address, so each account is a client of its own.
     const limit = this.limits[this.reflector.getAllAndOverride(CountedAs, route) ?? 'requests'];
     await limit.spend(caller?.id ?? request.ip ?? '');

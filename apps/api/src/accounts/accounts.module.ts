@@ -7,6 +7,7 @@ import { AccessGuard } from './access.guard';
 import { AccountsController } from './accounts.controller';
 import { AccountsService } from './accounts.service';
 import { AUTH, createAuth } from './auth';
+import { Tokens } from './tokens';
 
 @Module({
   controllers: [AccountsController],
@@ -14,6 +15,7 @@ import { AUTH, createAuth } from './auth';
     { provide: AUTH, useFactory: createAuth, inject: [DATABASE, SETTINGS] },
     { provide: APP_GUARD, useClass: AccessGuard },
     AccountsService,
+    Tokens,
     RateLimits,
   ],
 })

@@ -13,7 +13,7 @@ import { DATABASE, type Database } from '../db/database';
 import { Deletions } from '../deletions';
 import { RateLimits } from '../http/rate-limits';
 import type { Caller } from './access';
-import { AUTH } from './auth';
+import { AUTH, bearerHeaders } from './auth';
 import { sessions, users } from './schema';
 
 function signedIn({ token, user }: Omit<SignedIn, 'token'> & { token: string | null }): SignedIn {
@@ -29,12 +29,6 @@ export class AccountsService {
     @Inject(RateLimits) private readonly limits: RateLimits,
     @Inject(Deletions) private readonly deletions: Deletions,
   ) {}
-
-  async identify(authorization: string | undefined): Promise<Caller | null> {
-    if (!authorization) return null;
-    const found = await this.auth.api.getSession({ headers: new Headers({ authorization }) });
-    return found && { id: found.user.id, email: found.user.email, token: found.session.token };
-  }
 
   async signUp(credentials: Credentials): Promise<SignedIn> {
     try {
@@ -60,9 +54,8 @@ export class AccountsService {
   }
 
   async deleteAccount(caller: Caller, password: string, client: string): Promise<void> {
-    const headers = new Headers({ authorization: `Bearer ${caller.token}` });
     const confirmed = await this.tryPassword(caller.email, client, () =>
-      this.auth.api.verifyPassword({ body: { password }, headers }),
+      this.auth.api.verifyPassword({ body: { password }, headers: bearerHeaders(caller.token) }),
     );
     if (!confirmed) throw new ForbiddenException('The password is wrong.');
     // Files go first: if that fails, the account is still there to be deleted again.

@@ -1,6 +1,10 @@
+import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { clientOf, TEST_PASSWORD } from '../testing/client';
 import { startStandIn, type StandIn } from '../testing/stand-in';
+import { sessions } from './schema';
+
+const DAY = 86_400_000;
 
 let api: StandIn;
 beforeAll(async () => {
@@ -58,6 +62,22 @@ describe('accounts', () => {
     expect((await phone.send('POST', '/auth/logout')).status).toBe(204);
     expect((await phone.send('POST', '/auth/logout')).status).toBe(401);
     expect((await tablet.send('POST', '/auth/logout')).status).toBe(204);
+  });
+
+  it('renews a token that comes back after months offline, but not an expired one', async () => {
+    const lifter = await api.signUp();
+    const own = eq(sessions.userId, lifter.id);
+    const syncWithDaysLeft = async (days) => {
+      await api.db
+        .update(sessions)
+        .set({ expiresAt: new Date(Date.now() + days * DAY) })
+        .where(own);
+      return (await lifter.send('POST', '/sync', {})).status;
+    };
+    expect(await syncWithDaysLeft(30)).toBe(200);
+    const [{ expiresAt }] = await api.db.select().from(sessions).where(own);
+    expect(expiresAt.getTime()).toBeGreaterThan(Date.now() + 364 * DAY);
+    expect(await syncWithDaysLeft(-1)).toBe(401);
   });
 
   it('deletes an account only for its password, and frees the email', async () => {

@@ -15,6 +15,13 @@ export const AUTH = Symbol('auth');
 
 const DAY_SECONDS = 24 * 60 * 60;
 
+/** A token lasts a year from its last use, since a phone may stay offline for months. */
+export const SESSION = { expiresIn: 365 * DAY_SECONDS, updateAge: DAY_SECONDS };
+
+export function bearerHeaders(token: string): Headers {
+  return new Headers({ authorization: `Bearer ${token}` });
+}
+
 /** Made on the first start. Linking a finished file lets two processes start at once. */
 async function readSecret(dataDir: string): Promise<string> {
   const file = join(dataDir, 'auth-secret');
@@ -44,8 +51,7 @@ export async function createAuth(db: Database, settings: Settings): Promise<Auth
       minPasswordLength: MIN_PASSWORD_LENGTH,
       maxPasswordLength: MAX_PASSWORD_LENGTH,
     },
-    // Counted from the last use, since a phone may stay offline for months.
-    session: { expiresIn: 365 * DAY_SECONDS, updateAge: DAY_SECONDS },
+    session: SESSION,
     advanced: { database: { generateId: () => randomUUID() } },
     plugins: [bearer()],
     // Its messages name emails and query values.

@@ -1,6 +1,5 @@
 import { Module } from '@nestjs/common';
 import { SyncController } from './sync.controller';
-import { SyncService } from './sync.service';
 
-@Module({ controllers: [SyncController], providers: [SyncService] })
+@Module({ controllers: [SyncController] })
 export class SyncModule {}

@@ -168,6 +168,18 @@ describe('the cursor', () => {
     expect([ids.length, new Set(ids).size]).toEqual([2500, 2500]);
   });
 
+  it('ends a page early when its rows are large, and skips none', async () => {
+    const note = '重'.repeat(2000);
+    for (const batch of 'ab') {
+      await sync(
+        lifter,
+        sets(500, batch).map(({ rowId }) => setChange(rowId, { note })),
+      );
+    }
+    expect((await sync(lifter, [])).rows.length).toBeLessThan(1000);
+    expect((await pullAll(lifter)).rows).toHaveLength(1000);
+  });
+
   it('skips no row while many writers commit at once', async () => {
     let writing = true;
     const writers = Array.from({ length: 8 }, async (_, writer) => {
