@@ -40,7 +40,7 @@ export async function createPostgresDatabase(
   return {
     url: url.href,
     async drop() {
-      await admin.query(`drop database ${name} with (force)`);
+      await admin.query(`drop database ${name}`);
       await admin.end();
     },
   };
