@@ -19,7 +19,14 @@ function leader({ left, right, bottom, labelX, times }: Callout, floor: number):
 }
 
 /** Names every plate, however thin, so that colour is never the only cue. */
-export function Callouts({ drawing: { plates, width, height } }: { drawing: Drawing }): ReactNode {
+export function Callouts({
+  drawing,
+  overhangs,
+}: {
+  drawing: Drawing;
+  overhangs: boolean;
+}): ReactNode {
+  const { plates, sleeve, width, height } = drawing;
   const colors = useColors();
   const { callouts, fontSize } = layOutCallouts(plates, width);
   return (
@@ -30,6 +37,7 @@ export function Callouts({ drawing: { plates, width, height } }: { drawing: Draw
         stroke={colors.faint}
         strokeOpacity={0.7}
       />
+      {overhangs && <SleeveEnd x={sleeve.x + sleeve.width} height={height} />}
       {callouts.map(({ weight, times, labelX }, index) => (
         <Text
           key={index}
@@ -45,5 +53,16 @@ export function Callouts({ drawing: { plates, width, height } }: { drawing: Draw
         </Text>
       ))}
     </Svg>
+  );
+}
+
+/** Black and white, since it crosses plates of any colour. */
+function SleeveEnd({ x, height }: { x: number; height: number }): ReactNode {
+  const line = { d: `M${x} 0v${height}`, strokeWidth: 2 };
+  return (
+    <>
+      <Path {...line} stroke="black" />
+      <Path {...line} stroke="white" strokeDasharray="6 6" />
+    </>
   );
 }

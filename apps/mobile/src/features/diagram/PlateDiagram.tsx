@@ -40,8 +40,8 @@ export function PlateDiagram({ stack, gym, bar }: DiagramProps): ReactNode {
         style={[styles.picture, { height: drawing.height + CALLOUT_HEIGHT }]}
       >
         <BareBar drawing={drawing} />
-        <Callouts drawing={drawing} />
         <SlidingPieces drawing={drawing} />
+        <Callouts drawing={drawing} overhangs={layout.overhangMm > 0} />
       </View>
       {layout.overhangMm > 0 && (
         <View style={styles.warning}>
@@ -56,6 +56,6 @@ export function PlateDiagram({ stack, gym, bar }: DiagramProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  picture: { overflow: 'hidden', pointerEvents: 'none' },
+  picture: { marginTop: space.xs, pointerEvents: 'none' },
   warning: { paddingHorizontal: space.md, paddingTop: space.sm },
 });

@@ -1,5 +1,6 @@
 import { plateText } from '@powerlog/shared/plates';
 import { type ReactNode, useId } from 'react';
+import { StyleSheet } from 'react-native';
 import Svg, { Path, Rect, Text } from 'react-native-svg';
 import { fonts, useScheme } from '@/theme';
 import { textEms } from './callout-layout';
@@ -8,6 +9,8 @@ import { Shading } from './Shading';
 
 type Size = { width: number; height: number };
 
+/** Room for the outline, which neighbours share so that no sleeve shows between them. */
+const BLEED = 1;
 const SMALLEST_STAMP = 10;
 const LARGEST_STAMP = 22;
 /** Half a figure's height, in ems: what centres it without a baseline property. */
@@ -20,23 +23,21 @@ export function PlateEdge(plate: Size & { weight: number; color: string }): Reac
   const scheme = useScheme();
   const stamp = plateText(weight);
   const fontSize = Math.min(LARGEST_STAMP, width * 0.95, (height * 0.8) / textEms(stamp));
-  const inset = Math.min(0.5, width / 4);
   return (
-    <Svg width={width} height={height}>
+    <Svg width={width + 2 * BLEED} height={height + 2 * BLEED} style={styles.bleed}>
       <Shading id={id} shades={rimShades(color)} />
       <Rect
-        x={inset}
-        y={inset}
-        width={width - 2 * inset}
-        height={height - 2 * inset}
+        x={BLEED}
+        y={BLEED}
+        width={width}
+        height={height}
         rx={Math.min(width * 0.22, 6)}
         fill={`url(#${id})`}
         stroke={edgeOf(color, scheme)}
-        strokeWidth={2 * inset}
       />
       {fontSize >= SMALLEST_STAMP && (
         <Text
-          transform={`translate(${width / 2 + fontSize * FIGURE_RISE} ${height / 2}) rotate(-90)`}
+          transform={`translate(${BLEED + width / 2 + fontSize * FIGURE_RISE} ${BLEED + height / 2}) rotate(-90)`}
           textAnchor="middle"
           fontFamily={fonts.heavy}
           fontSize={fontSize}
@@ -71,3 +72,5 @@ export function CollarEdge({ width, height }: Size): ReactNode {
     </Svg>
   );
 }
+
+const styles = StyleSheet.create({ bleed: { margin: -BLEED } });

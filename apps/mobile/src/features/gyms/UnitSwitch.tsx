@@ -51,7 +51,7 @@ export function UnitSwitch({ gym }: { gym: Gym }): ReactNode {
               icon: 'swap-horizontal',
             },
             {
-              ...option('relabel', `Keep the figures: they were ${unit} all along`, example),
+              ...option('relabel', `Keep the figures, as ${unit}`, example),
               icon: 'pricetag-outline',
             },
           ]}

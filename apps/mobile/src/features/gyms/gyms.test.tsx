@@ -70,6 +70,15 @@ test('a preset bar in pounds joins a metric gym at its true weight', async () =>
   expect(await screen.findByText(/Counts as 31.75 kg/)).toBeOnTheScreen();
 });
 
+test('a gym started from nothing takes its plates one tap a size', async () => {
+  await renderApp({ url: '/gyms' });
+  await press('Add gym');
+  await press(/^From nothing/);
+  await screen.findByText('No plates');
+  await press('Add 20 kg plates');
+  expect(await screen.findByText('60 kg')).toBeOnTheScreen();
+});
+
 test('a duplicate gets its own name and does not become the default', async () => {
   await renderApp({ url: '/gyms' });
   await press('Options for My gym');

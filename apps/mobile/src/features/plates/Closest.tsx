@@ -2,8 +2,8 @@ import { type Loading, plateText } from '@powerlog/shared/plates';
 import { formatWeight, type Unit } from '@powerlog/shared/units';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button, Inline, Text } from '@/components/ui';
-import { corner, space, themedStyles } from '@/theme';
+import { Icon, Inline, Text, Touchable } from '@/components/ui';
+import { corner, size, space, themedStyles } from '@/theme';
 
 type ClosestProps = { loading: Loading; gymUnit: Unit; unit: Unit; onPick(kg: number): void };
 
@@ -11,48 +11,54 @@ type ClosestProps = { loading: Loading; gymUnit: Unit; unit: Unit; onPick(kg: nu
 export function Closest({ loading, gymUnit, unit, onPick }: ClosestProps): ReactNode {
   const styles = useStyles();
   const { outcome, totalKg, aboveKg, missingPerSide } = loading;
-  const drawn = formatWeight(totalKg, unit);
   if (outcome === 'met') return null;
-  if (outcome === 'belowBar') {
-    return (
-      <Button
-        icon="arrow-up"
-        label={`Take the empty bar, ${drawn}`}
-        onPress={() => onPick(totalKg)}
-      />
-    );
-  }
-
-  const above = aboveKg !== null && formatWeight(aboveKg, unit);
+  const isShort = outcome === 'closest';
   return (
     <View style={styles.panel}>
       <Inline wrap role="status" style={styles.words}>
-        <Text variant="figure" tone="warning">{`Closest: ${drawn}`}</Text>
-        <Text variant="label">{`${plateText(missingPerSide)} ${gymUnit} per side is missing`}</Text>
+        {isShort && (
+          <Text variant="figure" tone="warning">{`Closest: ${formatWeight(totalKg, unit)}`}</Text>
+        )}
+        <Text variant="label">
+          {isShort
+            ? `${plateText(missingPerSide)} ${gymUnit} per side is missing`
+            : 'The lightest load is the empty bar'}
+        </Text>
       </Inline>
       <Inline>
-        <Button
-          icon="arrow-down"
-          label={drawn}
-          spokenLabel={`${drawn}, the closest below`}
-          onPress={() => onPick(totalKg)}
-          style={styles.half}
-        />
-        {above ? (
-          <Button
-            icon="arrow-up"
-            label={above}
-            spokenLabel={`${above}, the closest above`}
-            onPress={() => onPick(aboveKg)}
-            style={styles.half}
-          />
-        ) : (
+        {isShort && <Neighbour side="below" kg={totalKg} unit={unit} onPick={onPick} />}
+        {aboveKg === null ? (
           <Text variant="label" tone="muted" centered style={styles.half}>
             Every plate is on the bar
           </Text>
+        ) : (
+          <Neighbour side="above" kg={aboveKg} unit={unit} onPick={onPick} />
         )}
       </Inline>
     </View>
+  );
+}
+
+type NeighbourProps = Pick<ClosestProps, 'unit' | 'onPick'> & {
+  side: 'below' | 'above';
+  kg: number;
+};
+
+/** Lighter than the kit's button, since it comes and goes between key presses. */
+function Neighbour({ side, kg, unit, onPick }: NeighbourProps): ReactNode {
+  const styles = useStyles();
+  const weight = formatWeight(kg, unit);
+  return (
+    <Touchable
+      aria-label={`${weight}, the closest ${side}`}
+      onPress={() => onPick(kg)}
+      style={[styles.half, styles.neighbour]}
+    >
+      <Icon name={side === 'below' ? 'arrow-down' : 'arrow-up'} size={18} />
+      <Text variant="figure" style={styles.weight}>
+        {weight}
+      </Text>
+    </Touchable>
   );
 }
 
@@ -70,4 +76,16 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.xs,
   },
   half: { flex: 1 },
+  neighbour: {
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    borderRadius: corner.control,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.raised,
+  },
+  weight: { flexShrink: 1 },
 }));

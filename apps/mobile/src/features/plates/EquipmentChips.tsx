@@ -1,28 +1,29 @@
 import { formatBarWeight, plateText } from '@powerlog/shared/plates';
 import type { ReactNode } from 'react';
-import { Chip, ChipRow, Column, Inline, Section } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { Chip, Inline, Section } from '@/components/ui';
 import type { Setup } from './use-setup';
 
 export function EquipmentChips({ setup }: { setup: Setup }): ReactNode {
   const { gym, bar: chosen, collarOnOffer, chooseBar, chooseCollars } = setup;
   const hasCollars = gym.collarWeight > 0;
   return (
-    <Section title="Bar and collars">
-      <Column gap="none">
-        <ChipRow>
-          <Inline role="radiogroup" aria-label="Bar">
-            {gym.bars.map((bar) => (
-              <Chip
-                key={bar.name}
-                role="radio"
-                label={`${bar.name} · ${formatBarWeight(gym, bar)}`}
-                selected={bar === chosen}
-                onPress={() => chooseBar(bar)}
-              />
-            ))}
-          </Inline>
-        </ChipRow>
-        <Inline wrap role="radiogroup" aria-label="Collars">
+    <>
+      <Section title="Bar">
+        <Inline wrap role="radiogroup" aria-label="Bar" style={styles.chips}>
+          {gym.bars.map((bar) => (
+            <Chip
+              key={bar.name}
+              role="radio"
+              label={`${bar.name} · ${formatBarWeight(gym, bar)}`}
+              selected={bar === chosen}
+              onPress={() => chooseBar(bar)}
+            />
+          ))}
+        </Inline>
+      </Section>
+      <Section title="Collars">
+        <Inline wrap role="radiogroup" aria-label="Collars" style={styles.chips}>
           <Chip
             role="radio"
             label="No collars"
@@ -36,7 +37,9 @@ export function EquipmentChips({ setup }: { setup: Setup }): ReactNode {
             onPress={() => chooseCollars(true)}
           />
         </Inline>
-      </Column>
-    </Section>
+      </Section>
+    </>
   );
 }
+
+const styles = StyleSheet.create({ chips: { rowGap: 0 } });

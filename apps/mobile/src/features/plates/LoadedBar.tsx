@@ -11,10 +11,10 @@ import {
 } from '@powerlog/shared/plates';
 import { formatWeight, otherUnit, type Unit } from '@powerlog/shared/units';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card, Icon, Inline, Text } from '@/components/ui';
 import { PlateDiagram } from '@/features/diagram';
-import { space, typography } from '@/theme';
+import { maxWidth, space, typography } from '@/theme';
 
 type LoadedBarProps = { stack: Stack; gym: Equipment; bar: Bar; children: ReactNode };
 
@@ -44,8 +44,9 @@ export function LoadedBar({ stack, gym, bar, children }: LoadedBarProps): ReactN
   );
 }
 
-/** Past this many characters the largest type would wrap on a phone, and the diagram would jump. */
-const LONG_READOUT = 18;
+const SMALLEST_READOUT = 20;
+/** The mean width of a read-out's figures, commas and spaces. */
+const EMS_A_CHARACTER = 0.5;
 
 function Readout({
   label,
@@ -56,17 +57,17 @@ function Readout({
   text: string;
   tone?: 'faint' | 'warning';
 }): ReactNode {
+  // It shrinks rather than wraps, or the diagram would jump between keys.
+  const room = Math.min(useWindowDimensions().width, maxWidth.form) - 4 * space.lg;
+  const fitting = Math.floor(room / (text.length * EMS_A_CHARACTER));
+  const fontSize = Math.max(SMALLEST_READOUT, Math.min(typography.readout.fontSize, fitting));
   return (
     <>
+      {' '}
       <Text variant="overline" tone="muted">
         {label}
       </Text>
-      <Text
-        variant={text.length > LONG_READOUT ? 'title' : 'readout'}
-        tone={tone}
-        maxFontSizeMultiplier={1.4}
-        style={styles.readout}
-      >
+      <Text variant="readout" tone={tone} maxFontSizeMultiplier={1.4} style={{ fontSize }}>
         {text}
       </Text>
     </>
@@ -111,6 +112,6 @@ const styles = StyleSheet.create({
   card: { paddingHorizontal: 0, paddingVertical: space.md, gap: space.sm },
   margins: { paddingHorizontal: space.lg },
   sum: { justifyContent: 'space-between', alignItems: 'baseline', rowGap: 0 },
-  readout: { lineHeight: typography.readout.lineHeight },
+
   shrink: { flexShrink: 1 },
 });

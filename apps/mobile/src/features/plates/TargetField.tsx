@@ -39,7 +39,8 @@ export function TargetField({ target, gym, bar }: TargetFieldProps): ReactNode {
             onBlur={() => setIsFocused(false)}
             placeholder="0"
             placeholderTextColor={colors.faint}
-            selectionColor={colors.accent}
+            selectionColor={colors.faint}
+            cursorColor={colors.accent}
             inputMode="decimal"
             returnKeyType="done"
             selectTextOnFocus
