@@ -3,6 +3,7 @@
 const DAY_MS = 86_400_000;
 const DAYS_FROM_MONDAY_TO_EPOCH = 3;
 const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
+const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 
 export function dayNumber(date: string): number {
   return Date.parse(date) / DAY_MS;
@@ -28,6 +29,11 @@ export function firstDayOfMonth(month: number): number {
 
 export function monthName(date: string): string {
   return MONTHS[monthNumber(date) % 12]!;
+}
+
+export function weekdayName(date: string): string {
+  const day = dayNumber(date);
+  return WEEKDAYS[day - mondayOf(day)]!;
 }
 
 /** "Mar 2026" */

@@ -152,8 +152,8 @@ describe('tables', () => {
     expect(
       weekTable(LOG).map((row) => [row.title, row.volume, row.intensity, row.meanRpe]),
     ).toEqual([
-      ['Week of 2 Feb 2026', 630, 60, null],
-      ['Week of 26 Jan 2026', 525, 50, null],
+      ['Week of 2 Feb', 630, 60, null],
+      ['Week of 26 Jan', 525, 50, null],
       ['Week 3', 378, 90, 8.5],
       ['Week 2', 960, 80, null],
       ['Week 1', 2750, 68.75, 7.5],

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { e1rmOrNull } from '../strength';
 import { toKg } from '../units';
-import { bestsOf, findRecords } from './records';
+import { bestsOf, findRecords, netRecords } from './records';
 
 const lifted = (...sets: [weight: number, reps: number, rir?: number][]) =>
   sets.map(([weight, reps, rir = null], index) => ({
@@ -82,4 +82,22 @@ describe('findRecords', () => {
 it('bestsOf keeps the highest of each kind, in whatever order they come', () => {
   const records = findRecords(lifted([150, 1], [120, 5], [160, 1])).reverse();
   expect(bestsOf(records)).toEqual({ e1rm: 160, weightByReps: { 1: 160, 5: 120 } });
+});
+
+it('netRecords makes one record of a ramp, and no PR of a first workout', () => {
+  const ramp = (standing: ReturnType<typeof findRecords>) =>
+    netRecords(
+      findRecords(lifted([100, 1], [110, 1], [120, 1]), standing).map((record) => ({
+        ...record,
+        exerciseId: 'squat',
+      })),
+    ).map(({ kind, weight, previous }) => [kind, weight, previous]);
+  expect(ramp(findRecords(lifted([90, 1])))).toEqual([
+    ['e1rm', 120, 90],
+    ['repMax', 120, 90],
+  ]);
+  expect(ramp([])).toEqual([
+    ['e1rm', 120, null],
+    ['repMax', 120, null],
+  ]);
 });

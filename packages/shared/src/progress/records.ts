@@ -1,3 +1,5 @@
+import { groupBy } from './group-by';
+
 /** Anything closer is a tie, so a weight that went through pounds never beats itself. */
 export const TIE_KG = 0.01;
 
@@ -73,4 +75,19 @@ export function findRecords(
     }
   }
   return records;
+}
+
+/**
+ * What one workout changed: of records that it broke again and again, only the last, measured
+ * against the best from before the workout.
+ */
+export function netRecords<One extends SetRecord & { exerciseId: string }>(
+  records: readonly One[],
+): One[] {
+  const rising = [...records].sort((a, b) => (a.reps ?? 0) - (b.reps ?? 0) || a.weight - b.weight);
+  const chains = groupBy(rising, (record) => `${record.reps}/${record.exerciseId}`);
+  return Array.from(chains.values(), (chain) => ({
+    ...chain.at(-1)!,
+    previous: chain[0].previous,
+  }));
 }

@@ -1,6 +1,7 @@
-import { dateOfDay, dateText, mondayOf } from './calendar';
+import { dateOfDay, dateText, dayText, mondayOf } from './calendar';
 import { groupBy } from './group-by';
 import { figuresOf, type Figures, type LiftDay } from './lift-log';
+import { dotted } from './wording';
 
 export interface PeriodRow extends Figures {
   key: string;
@@ -11,10 +12,6 @@ export interface PeriodRow extends Figures {
 export interface BlockRow extends PeriodRow {
   /** Top e1RM less that of the block before, in kg; null where either has none. */
   overload: number | null;
-}
-
-function joined(...parts: string[]): string {
-  return parts.filter(Boolean).join(' · ');
 }
 
 /** One row a block, newest first. Workouts outside a program belong to no block. */
@@ -28,7 +25,7 @@ export function blockTable(days: readonly LiftDay[]): BlockRow[] {
     rows.push({
       key,
       title: blockName || 'Block',
-      detail: joined(programName, dateText(date)),
+      detail: dotted(programName, dateText(date)),
       ...figures,
       overload: figures.topE1rm === null || before === null ? null : figures.topE1rm - before,
     });
@@ -44,16 +41,20 @@ function weekKey(day: LiftDay): string {
   return isInProgram(day) ? `${day.blockId}/${day.programWeek}` : String(mondayOf(day.day));
 }
 
+function weekHeading(first: LiftDay): Pick<PeriodRow, 'title' | 'detail'> {
+  if (isInProgram(first)) {
+    return {
+      title: `Week ${first.programWeek}`,
+      detail: dotted(first.blockName, dateText(first.date)),
+    };
+  }
+  const monday = dateOfDay(mondayOf(first.day));
+  return { title: `Week of ${dayText(monday)}`, detail: dotted('No program', monday.slice(0, 4)) };
+}
+
 /** One row a week, newest first: the program's week where there is one, else Monday to Sunday. */
 export function weekTable(days: readonly LiftDay[]): PeriodRow[] {
   return Array.from(groupBy(days, weekKey), ([key, group]) => {
-    const [first] = group;
-    const heading = isInProgram(first)
-      ? {
-          title: `Week ${first.programWeek}`,
-          detail: joined(first.blockName, dateText(first.date)),
-        }
-      : { title: `Week of ${dateText(dateOfDay(mondayOf(first.day)))}`, detail: '' };
-    return { key, ...heading, ...figuresOf(group) };
+    return { key, ...weekHeading(group[0]), ...figuresOf(group) };
   }).reverse();
 }

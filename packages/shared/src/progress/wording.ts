@@ -1,6 +1,11 @@
 import { formatNumber, formatWeight, fromKg, roundTo, type Unit } from '../units';
 import type { RecordMark } from './records';
 
+/** "Peak · Week 3": the parts that have something to say. */
+export function dotted(...parts: (string | false | null)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
 /** "12,450": whole and grouped, since volumes are long and their decimals say nothing. */
 export function groupedText(value: number): string {
   return String(Math.round(value)).replace(/\B(?=(\d{3})+$)/g, ',');
@@ -34,6 +39,13 @@ export function recordName({ reps }: RecordMark): string {
 /** An estimate gets one decimal; a weight that was lifted keeps both. */
 export function recordDecimals({ kind }: RecordMark): number {
   return kind === 'e1rm' ? 1 : 2;
+}
+
+/** "204 kg" */
+export function recordText(record: RecordMark, unit: Unit): string {
+  return record.weight === 0
+    ? 'Bodyweight'
+    : formatWeight(record.weight, unit, recordDecimals(record));
 }
 
 /** "1 h 5 min" */

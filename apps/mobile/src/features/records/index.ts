@@ -1,3 +1,8 @@
-export { readBests, readSessionRecords } from './queries';
+export {
+  readBests,
+  readRecordsOfSessions,
+  readSessionRecords,
+  type WorkoutRecord,
+} from './queries';
 export { refreshRecords } from './refresh';
 export { isInKeptSession, isWorkingSetRow, sessionDate } from './working-sets';

@@ -1,34 +1,36 @@
 import { bestsOf, groupBy, type Bests, type SetRecord } from '@powerlog/shared/progress';
 import { and, eq, getTableColumns } from 'drizzle-orm';
-import { loggedSets, personalRecords, type Orm } from '@/db';
+import { isAmong, loggedSets, personalRecords, type Orm } from '@/db';
 import { readStanding, refreshRecords } from './refresh';
+
+export type WorkoutRecord = SetRecord & { exerciseId: string; sessionId: string };
+
+/** Every record that these workouts made, whether or not it still stands. */
+export async function readRecordsOfSessions(
+  orm: Orm,
+  sessionIds: readonly string[],
+): Promise<WorkoutRecord[]> {
+  const { id, exerciseId, sessionId } = loggedSets;
+  const isWanted = isAmong(sessionId, sessionIds);
+  const lifts = await orm.selectDistinct({ exerciseId }).from(loggedSets).where(isWanted);
+  await refreshRecords(
+    orm,
+    lifts.map((lift) => lift.exerciseId),
+  );
+  return orm
+    .select({ ...getTableColumns(personalRecords), sessionId })
+    .from(loggedSets)
+    .crossJoin(personalRecords)
+    .where(and(isWanted, eq(personalRecords.setId, id), eq(personalRecords.exerciseId, exerciseId)))
+    .orderBy(personalRecords.kind);
+}
 
 /** The records that a workout's sets made, by set id. One with no `previous` is a "first". */
 export async function readSessionRecords(
   orm: Orm,
   sessionId: string,
 ): Promise<Record<string, SetRecord[]>> {
-  const isInSession = eq(loggedSets.sessionId, sessionId);
-  const lifts = await orm
-    .selectDistinct({ id: loggedSets.exerciseId })
-    .from(loggedSets)
-    .where(isInSession);
-  await refreshRecords(
-    orm,
-    lifts.map((lift) => lift.id),
-  );
-  const records = await orm
-    .select(getTableColumns(personalRecords))
-    .from(loggedSets)
-    .innerJoin(
-      personalRecords,
-      and(
-        eq(personalRecords.setId, loggedSets.id),
-        eq(personalRecords.exerciseId, loggedSets.exerciseId),
-      ),
-    )
-    .where(isInSession)
-    .orderBy(personalRecords.kind);
+  const records = await readRecordsOfSessions(orm, [sessionId]);
   return Object.fromEntries(groupBy(records, (record) => record.setId));
 }
 

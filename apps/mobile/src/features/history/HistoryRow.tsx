@@ -1,0 +1,60 @@
+import { dateText, dotted, durationText, volumeText, weekdayName } from '@powerlog/shared/progress';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Badge, Column, Icon, Text, Touchable } from '@/components/ui';
+import { usePreferences } from '@/features/preferences';
+import { corner, size, space, themedStyles } from '@/theme';
+import type { PastWorkout } from './history-list';
+
+export function HistoryRow({ workout }: { workout: PastWorkout }): ReactNode {
+  const styles = useStyles();
+  const { unit } = usePreferences();
+  const { id, date, startedAt, endedAt, newRecords } = workout;
+  const name = workout.name || 'Workout';
+  const lifts = workout.exerciseNames.join(', ') || 'No working sets';
+  const figures = dotted(
+    endedAt && durationText(startedAt, endedAt),
+    `${volumeText(workout.volume, unit)} ${unit}`,
+  );
+  const records = newRecords > 0 && `${newRecords} ${newRecords === 1 ? 'PR' : 'PRs'}`;
+  return (
+    <Touchable
+      feedback="fill"
+      aria-label={dotted(name, dateText(date), lifts, figures, records)}
+      onPress={() => router.push(`/session/${id}`)}
+      style={styles.row}
+    >
+      <View style={styles.day}>
+        <Text variant="overline" tone="muted">
+          {weekdayName(date)}
+        </Text>
+        <Text variant="heading">{Number(date.slice(8))}</Text>
+      </View>
+      <Column gap="none" grow>
+        <Text variant="strong">{name}</Text>
+        <Text variant="label" tone="muted" numberOfLines={1}>
+          {lifts}
+        </Text>
+        <Text variant="label" tone="faint">
+          {figures}
+        </Text>
+      </Column>
+      {records && <Badge icon="trophy" label={String(newRecords)} tone="record" />}
+      <Icon name="chevron-forward" size={18} tone="faint" />
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    marginBottom: space.sm,
+    padding: space.md,
+    borderRadius: corner.card,
+    backgroundColor: colors.card,
+  },
+  day: { minWidth: size.touch, alignItems: 'center' },
+}));

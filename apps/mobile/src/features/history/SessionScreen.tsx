@@ -1,0 +1,104 @@
+import { dateText, dotted, durationText, volumeText, weekdayName } from '@powerlog/shared/progress';
+import { dayOf } from '@powerlog/shared/workout';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import {
+  Button,
+  Column,
+  EmptyState,
+  FailedState,
+  goBack,
+  Inline,
+  Notice,
+  Screen,
+  Section,
+  Stat,
+  Text,
+} from '@/components/ui';
+import { useLocalQuery } from '@/db';
+import { usePreferences } from '@/features/preferences';
+import { ExerciseCard } from './ExerciseCard';
+import { NewRecords } from './NewRecords';
+import { readSessionReport, type SessionReport } from './session-report';
+
+/** Shown after Finish, and again as the page of any past workout. */
+export function SessionScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const {
+    data: report,
+    error,
+    refetch,
+  } = useLocalQuery(['session-report', id], ['Session', 'LoggedSet', 'Exercise'], (orm) =>
+    readSessionReport(orm, id),
+  );
+  const isFinished = report?.session.state === 'finished';
+  return (
+    <Screen
+      title="Session Summary"
+      actions={
+        isFinished && (
+          <Button
+            kind="quiet"
+            label="Edit"
+            spokenLabel="Edit workout"
+            onPress={() => router.push(`/session/${id}/edit`)}
+          />
+        )
+      }
+      footer={<Button large kind="primary" label="Done" onPress={goBack} />}
+    >
+      {error && <FailedState title="The workout did not load" error={error} onRetry={refetch} />}
+      {report === null && (
+        <EmptyState
+          icon="barbell-outline"
+          title="Workout not found"
+          message="It was deleted, or has not reached this device yet."
+        />
+      )}
+      {report && <Overview report={report} />}
+      {report && <NewRecords exercises={report.exercises} />}
+      {!!report?.exercises.length && (
+        <Section title="Exercises">
+          {report.exercises.map((exercise) => (
+            <ExerciseCard key={exercise.exerciseId} exercise={exercise} />
+          ))}
+        </Section>
+      )}
+    </Screen>
+  );
+}
+
+function Overview({ report }: { report: SessionReport }): ReactNode {
+  const { unit } = usePreferences();
+  const { session, plannedSets, plannedSetsDone } = report;
+  const date = dayOf(session);
+  const place = dotted(
+    session.programName,
+    session.blockName,
+    session.programWeek !== null && `Week ${session.programWeek}`,
+  );
+  return (
+    <>
+      <Column gap="xs">
+        <Text variant="overline" tone="accent">{`${weekdayName(date)} ${dateText(date)}`}</Text>
+        <Text role="heading" aria-level={2} variant="title">
+          {session.name || 'Workout'}
+        </Text>
+        {!!place && <Text tone="muted">{place}</Text>}
+      </Column>
+      {session.state !== 'finished' && <Notice message="This workout is still under way." />}
+      <Inline wrap gap="lg">
+        {session.endedAt && (
+          <Stat label="Duration" value={durationText(session.startedAt, session.endedAt)} />
+        )}
+        <Stat label="Volume" value={volumeText(report.volume, unit)} unit={unit} />
+        {plannedSets > 0 ? (
+          <Stat label="Planned sets" value={String(plannedSetsDone)} unit={`of ${plannedSets}`} />
+        ) : (
+          <Stat label="Sets" value={String(report.workingSets)} />
+        )}
+      </Inline>
+      {!!session.note && <Notice icon="document-text-outline" message={session.note} />}
+    </>
+  );
+}
