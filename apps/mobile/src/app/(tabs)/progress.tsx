@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui';
-
-export default function Progress(): ReactNode {
-  return <Screen isTab title="Progress" />;
-}
+export { ProgressScreen as default } from '@/features/progress/ProgressScreen';

@@ -1,0 +1,105 @@
+import { dateText, dotted, recordName, recordText, setText } from '@powerlog/shared/progress';
+import type { Unit } from '@powerlog/shared/units';
+import { router } from 'expo-router';
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Column, Icon, RowGroup, Section, Text, Touchable } from '@/components/ui';
+import { usePreferences } from '@/features/preferences';
+import { corner, size, space } from '@/theme';
+import type { Lift, LiftRecords, StandingRecord } from './queries';
+
+type RecordCardProps = LiftRecords & {
+  /** The first of the main lifts, or of the accessories, carries their heading. */
+  opensGroup: boolean;
+};
+
+export function RecordCard({ lift, records, opensGroup }: RecordCardProps): ReactNode {
+  const { unit } = usePreferences();
+  const { fontScale } = useWindowDimensions();
+  const e1rm = records.find((record) => record.kind === 'e1rm');
+  const card = (
+    <RowGroup role="group" aria-label={`${lift.name} records`}>
+      {e1rm ? (
+        <Touchable {...linkTo(e1rm, lift, unit)} style={styles.head}>
+          <Column gap="none" grow>
+            <Text variant="strong">{lift.name}</Text>
+            <Text variant="readout" tone="record">
+              {recordText(e1rm, unit)}
+            </Text>
+            <Text variant="label" tone="muted">
+              {dotted(`e1RM from ${setText(e1rm.set, unit)}`, dateText(e1rm.date), firstMark(e1rm))}
+            </Text>
+          </Column>
+          <Icon name="chevron-forward" size={18} tone="faint" />
+        </Touchable>
+      ) : (
+        <Text variant="strong" style={styles.head}>
+          {lift.name}
+        </Text>
+      )}
+      <View style={styles.grid}>
+        {records
+          .filter((record) => record !== e1rm)
+          .map((record) => (
+            <Touchable
+              key={record.reps}
+              {...linkTo(record, lift, unit)}
+              style={[styles.tile, fontScale > 1.2 && styles.wideTile]}
+            >
+              <Text variant="overline" tone="muted">
+                {dotted(recordName(record), firstMark(record))}
+              </Text>
+              <Text variant="strong">{recordText(record, unit)}</Text>
+              <Text variant="caption" tone="faint">
+                {dateText(record.date)}
+              </Text>
+            </Touchable>
+          ))}
+      </View>
+    </RowGroup>
+  );
+  if (!opensGroup) return <View style={styles.follows}>{card}</View>;
+  return (
+    <View style={styles.opens}>
+      <Section title={`Personal records: ${lift.isMain ? 'main lifts' : 'accessories'}`}>
+        {card}
+      </Section>
+    </View>
+  );
+}
+
+function firstMark(record: StandingRecord): string | false {
+  return record.previous === null && 'first';
+}
+
+function linkTo(record: StandingRecord, lift: Lift, unit: Unit): ComponentProps<typeof Touchable> {
+  return {
+    feedback: 'fill',
+    'aria-label': dotted(
+      `${lift.name} ${recordName(record)} ${recordText(record, unit)}`,
+      dateText(record.date),
+      firstMark(record),
+    ),
+    onPress: () => router.push(`/session/${record.sessionId}`),
+  };
+}
+
+const styles = StyleSheet.create({
+  opens: { paddingTop: space.xl },
+  follows: { paddingTop: space.sm },
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', padding: space.sm },
+  tile: {
+    width: '33.33%',
+    minHeight: size.touch,
+    paddingLeft: space.sm,
+    paddingVertical: space.sm,
+    borderRadius: corner.control,
+  },
+  wideTile: { width: '50%' },
+});

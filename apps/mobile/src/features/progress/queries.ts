@@ -1,0 +1,113 @@
+import { groupBy, withIntensity, type LiftDay, type RecordMark } from '@powerlog/shared/progress';
+import { CATEGORIES } from '@powerlog/shared/vocabulary';
+import { and, eq, exists, sql } from 'drizzle-orm';
+import { exercises, loggedSets, personalRecords, sessions, type Orm } from '@/db';
+import { isInKeptSession, isWorkingSetRow, refreshRecords, sessionDate } from '@/features/records';
+
+export type Lift = { id: string; name: string; isMain: boolean };
+
+export type LiftLog = { lifts: Lift[]; lift: Lift; days: LiftDay[] };
+
+export interface StandingRecord extends RecordMark {
+  previous: number | null;
+  sessionId: string;
+  date: string;
+  set: { weight: number; reps: number; rpe: number | null };
+}
+
+export type LiftRecords = { lift: Lift; records: StandingRecord[] };
+
+/** Exercises with a working set: the main lifts in competition order, then the rest by name. */
+async function readTrainedLifts(orm: Orm): Promise<Lift[]> {
+  const { id, name, isMain, category } = exercises;
+  const workingSets = orm
+    .select({ one: sql`1` })
+    .from(loggedSets)
+    .innerJoin(sessions, isInKeptSession())
+    .where(and(eq(loggedSets.exerciseId, id), isWorkingSetRow()));
+  const lifts = await orm
+    .select({ id, name, isMain, category })
+    .from(exercises)
+    .where(exists(workingSets))
+    .orderBy(sql`${name} collate nocase`);
+  const rank = (lift: (typeof lifts)[number]): number =>
+    lift.isMain ? CATEGORIES.indexOf(lift.category) : CATEGORIES.length;
+  return lifts.sort((a, b) => rank(a) - rank(b));
+}
+
+async function readLiftDays(orm: Orm, exerciseId: string): Promise<LiftDay[]> {
+  const { weight, reps, rpe, e1rm } = loggedSets;
+  const workouts = await orm
+    .select({
+      date: sessionDate(),
+      blockId: sessions.blockId,
+      blockName: sessions.blockName,
+      programName: sessions.programName,
+      programWeek: sessions.programWeek,
+      volume: sql<number>`sum(${weight} * ${reps})`,
+      topWeight: sql<number>`max(${weight})`,
+      // Reps ride in the last two digits, so the maximum is the most reps at the top weight.
+      topReps: sql<number>`max(cast(${weight} * 1000 as integer) * 100 + ${reps}) % 100`,
+      topE1rm: sql<number | null>`max(${e1rm})`,
+      loadedSets: sql<number>`sum(${weight} > 0)`,
+      weightSum: sql<number>`sum(${weight})`,
+      ratedSets: sql<number>`count(${rpe})`,
+      rpeSum: sql<number>`total(${rpe})`,
+    })
+    .from(loggedSets)
+    .innerJoin(sessions, isInKeptSession())
+    .where(and(eq(loggedSets.exerciseId, exerciseId), isWorkingSetRow()))
+    .groupBy(loggedSets.sessionId)
+    .orderBy(sessionDate(), sessions.startedAt);
+  return withIntensity(workouts);
+}
+
+/** The chosen lift's workouts, or else the first lift's. Null while nothing has been lifted. */
+export async function readLiftLog(orm: Orm, chosenId: string | null): Promise<LiftLog | null> {
+  const lifts = await readTrainedLifts(orm);
+  const lift = lifts.find(({ id }) => id === chosenId) ?? lifts[0];
+  return lift ? { lifts, lift, days: await readLiftDays(orm, lift.id) } : null;
+}
+
+/** The records that stand today: for each lift its e1RM, then its rep maxes from singles up. */
+export async function readRecordList(orm: Orm): Promise<LiftRecords[]> {
+  await refreshRecords(orm);
+  const { exerciseId, kind, reps, previous, setId } = personalRecords;
+  // Beside max(), SQLite takes the other columns from the row that holds the maximum.
+  const best = orm
+    .select({
+      exerciseId,
+      kind,
+      reps,
+      previous,
+      setId,
+      kg: sql<number>`max(${personalRecords.weight})`.as('kg'),
+    })
+    .from(personalRecords)
+    .groupBy(exerciseId, reps)
+    .as('best');
+  const records = await orm
+    .select({
+      exerciseId: best.exerciseId,
+      kind: best.kind,
+      reps: best.reps,
+      weight: best.kg,
+      previous: best.previous,
+      sessionId: loggedSets.sessionId,
+      date: sessionDate(),
+      set: {
+        weight: sql<number>`${loggedSets.weight}`,
+        reps: sql<number>`${loggedSets.reps}`,
+        rpe: loggedSets.rpe,
+      },
+    })
+    .from(best)
+    .innerJoin(loggedSets, eq(loggedSets.id, best.setId))
+    .innerJoin(sessions, isInKeptSession())
+    .orderBy(best.reps);
+  const byLift = groupBy(records, (record) => record.exerciseId);
+  return (await readTrainedLifts(orm)).map((lift) => ({
+    lift,
+    records: byLift.get(lift.id) ?? [],
+  }));
+}
