@@ -1,0 +1,26 @@
+import { confirm } from '@/components/ui';
+import { deleteAccount, signOut } from '@/features/auth';
+import { countUnsent, eraseOutbox } from '@/features/sync';
+import { eraseSharedFiles } from '@/platform/share-file';
+
+export async function signOutWithCare(): Promise<void> {
+  const unsent = await countUnsent();
+  const isAgreed =
+    unsent === 0 ||
+    (await confirm({
+      title:
+        unsent === 1
+          ? '1 change is not on the server yet'
+          : `${unsent} changes are not on the server yet`,
+      message: 'Unsent changes stay on this device, and are sent when you next sign in here.',
+      action: 'Sign out anyway',
+      destructive: true,
+    }));
+  if (isAgreed) await signOut();
+}
+
+/** The server goes first, so a wrong password or a lost connection erases nothing. */
+export async function eraseAccount(accountId: string, password: string): Promise<void> {
+  await deleteAccount(password);
+  await Promise.all([eraseOutbox(accountId), eraseSharedFiles()]);
+}
