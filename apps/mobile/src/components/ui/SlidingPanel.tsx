@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Easing } from 'react-native-reanimated';
@@ -25,6 +25,7 @@ export function SlidingPanel({ label, onClose, ...panel }: SlidingPanelProps): R
 function Panel({ onClose, tall, children }: Omit<SlidingPanelProps, 'label'>): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const sheet = useRef<BottomSheet>(null);
   // Measured, because the keyboard takes its share of the window.
   const [room, setRoom] = useState(useWindowDimensions().height);
   const fullHeight = room - insets.top - space.xxl - HANDLE_HEIGHT;
@@ -35,11 +36,16 @@ function Panel({ onClose, tall, children }: Omit<SlidingPanelProps, 'label'>): R
     >
       <Scrim onPress={onClose} />
       <BottomSheet
+        ref={sheet}
         enablePanDownToClose
         enableContentPanningGesture={false}
         enableOverDrag={false}
         animationConfigs={SLIDE}
-        onClose={onClose}
+        onClose={() => {
+          onClose();
+          // Still mounted a moment later means that its owner is asking about unsaved edits.
+          setTimeout(() => sheet.current?.expand(), duration.screen);
+        }}
         // The library would present the whole sheet to screen readers as one slider.
         accessible={false}
         accessibilityRole={null}

@@ -26,9 +26,11 @@ export function TextField({
   style,
   icon,
   suffix,
+  textAlign = 'left',
   ...input
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
+  const margin = textAlign === 'center' ? 0 : space.md;
   return (
     <Field label={label} hideLabel={hideLabel} error={error} hint={hint} style={style}>
       <View>
@@ -42,8 +44,9 @@ export function TextField({
           // Inline, or Paper's own inline padding would win on the web.
           contentStyle={{
             minWidth: 0,
-            paddingLeft: icon ? 38 : space.md,
-            paddingRight: suffix ? 34 : space.md,
+            textAlign,
+            paddingLeft: icon ? 38 : margin,
+            paddingRight: suffix ? 34 : margin,
           }}
           style={styles.input}
           {...input}

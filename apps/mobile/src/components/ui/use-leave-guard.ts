@@ -1,12 +1,14 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
+import { askBeforePageCloses } from '@/platform/page-close';
 import { confirm } from './confirm';
 
 /** Asks before Back drops unsaved edits. Call what it returns just before leaving after a save. */
 export function useLeaveGuard(hasEdits: boolean): () => void {
   const navigation = useNavigation();
   const isSaved = useRef(false);
+  useEffect(() => (hasEdits ? askBeforePageCloses() : undefined), [hasEdits]);
   usePreventRemove(hasEdits, async ({ data }) => {
     const mayLeave =
       isSaved.current ||

@@ -3,7 +3,7 @@ import { closeDatabase, openDatabase, queryClient } from '@/db';
 import { createQueue } from '@/db/queue';
 import { firstUnit, restoreSignIn, useSignIn } from '@/features/auth';
 import { loadPreferences } from '@/features/preferences';
-import { restoreWorkout } from '@/features/workout';
+import { releaseWorkout, restoreWorkout } from '@/features/workout';
 
 export type Stage =
   { name: 'opening' | 'signedOut' | 'ready' } | { name: 'failed'; error: unknown };
@@ -26,9 +26,11 @@ export function followSignIn(): () => void {
 
 export function openAccount(): Promise<void> {
   const { signedIn, isNew } = useSignIn.getState();
+  const hadAccount = useStage.getState().name === 'ready';
   useStage.setState({ name: signedIn ? 'opening' : 'signedOut' }, true);
   return inTurn(async () => {
     try {
+      if (hadAccount) releaseWorkout();
       await closeDatabase();
       queryClient.clear();
       if (!signedIn) return;
