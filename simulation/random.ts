@@ -1,15 +1,11 @@
-import { createHash } from 'node:crypto';
+import { seededRandom } from '@powerlog/shared/samples';
 
-/** Repeatable choices: a failing seed can be run again. */
+/** Repeatable choices, so that a failing seed can be run again. */
 export class Random {
-  private draws = 0;
+  readonly fraction: () => number;
 
-  constructor(private readonly seed: number) {}
-
-  fraction(): number {
-    return (
-      createHash('md5').update(`${this.seed}/${this.draws++}`).digest().readUInt32BE() / 2 ** 32
-    );
+  constructor(seed: number) {
+    this.fraction = seededRandom(seed);
   }
 
   below(limit: number): number {

@@ -1,8 +1,8 @@
-import { addNetworkStateListener } from 'expo-network';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { onTablesChanged } from '@/db';
 import { useAccount } from '@/features/auth';
+import { onConnectionChange } from '@/platform/connection';
 import { startSync } from './run-sync';
 
 /** Syncs for as long as it is mounted. */
@@ -12,8 +12,7 @@ export function SyncRunner(): null {
     if (!accountId) return;
     const sync = startSync(accountId);
     const stopHearing = onTablesChanged((tables) => tables.has('RowVersion') && sync.soon());
-    // Not `isInternetReachable`: the server may be on the gym's or the home's own network.
-    const network = addNetworkStateListener(({ isConnected }) => isConnected && void sync.now());
+    const stopWatchingNetwork = onConnectionChange(() => void sync.now());
     // On leaving too, since the system may suspend the app before a timer fires.
     const presence = AppState.addEventListener('change', (state) => {
       if (state !== 'inactive') void sync.now();
@@ -21,7 +20,7 @@ export function SyncRunner(): null {
     void sync.now();
     return () => {
       stopHearing();
-      network.remove();
+      stopWatchingNetwork();
       presence.remove();
       sync.stop();
     };
