@@ -15,18 +15,10 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import * as z from 'zod/mini';
-import {
-  Button,
-  Chip,
-  Field,
-  FormField,
-  Inline,
-  NumberField,
-  Segmented,
-  Sheet,
-} from '@/components/ui';
+import { Chip, Field, FormField, Inline, NumberField, Segmented } from '@/components/ui';
 import { UNIT_CHOICES } from './choices';
 import { editGym, editGymWithUndo } from './commands';
+import { ItemSheet } from './ItemSheet';
 import type { Gym } from './queries';
 
 /** `bar` is null for a new one. */
@@ -44,7 +36,7 @@ export function BarSheet({ gym, bar, onClose }: BarSheetProps): ReactNode {
     weight: String(BAR_PRESETS[ofKind][inUnit]),
     sleeveMm: String(BAR_PRESETS[ofKind].sleeveMm),
   });
-  const { control, handleSubmit, getValues, setValue } = useForm({
+  const { control, formState, handleSubmit, getValues, setValue } = useForm({
     resolver: zodResolver(
       z.object({
         name: gymFields.name('bar', taken),
@@ -81,15 +73,13 @@ export function BarSheet({ gym, bar, onClose }: BarSheetProps): ReactNode {
   };
 
   return (
-    <Sheet
+    <ItemSheet
       title={bar ? 'Edit bar' : 'Add bar'}
       onClose={onClose}
-      footer={
-        <Inline>
-          {bar && <Button kind="danger" label="Remove" onPress={() => remove(bar)} />}
-          <Button kind="primary" label="Save bar" onPress={() => void save()} style={styles.grow} />
-        </Inline>
-      }
+      saveLabel="Save bar"
+      hasTyping={formState.isDirty}
+      onSave={() => void save()}
+      onRemove={bar ? () => remove(bar) : undefined}
     >
       <Inline wrap role="radiogroup" aria-label="Kind of bar" style={styles.kinds}>
         {BAR_KINDS.map((each) => (
@@ -130,7 +120,7 @@ export function BarSheet({ gym, bar, onClose }: BarSheetProps): ReactNode {
         inputMode="numeric"
         hint="The room for plates on one side"
       />
-    </Sheet>
+    </ItemSheet>
   );
 }
 

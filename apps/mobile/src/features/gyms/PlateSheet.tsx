@@ -13,21 +13,12 @@ import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import * as z from 'zod/mini';
-import {
-  Button,
-  Chip,
-  Field,
-  FormField,
-  Inline,
-  NumberField,
-  Segmented,
-  Sheet,
-  Touchable,
-} from '@/components/ui';
+import { Chip, Field, FormField, Inline, NumberField, Segmented, Touchable } from '@/components/ui';
 import { PlateFace } from '@/features/diagram';
 import { corner, size, space, themedStyles } from '@/theme';
 import { PLATE_KIND_CHOICES } from './choices';
 import { editGym, editGymWithUndo } from './commands';
+import { ItemSheet } from './ItemSheet';
 import type { Gym } from './queries';
 
 /** `plate` is null for a new size. */
@@ -41,7 +32,7 @@ export function PlateSheet({ gym, plate, usualKind, onClose }: PlateSheetProps):
   const [color, setColor] = useState(plate?.color ?? null);
   const taken = gym.plates.map(({ weight }) => weight).filter((weight) => weight !== plate?.weight);
   const weightRule = gymFields.plateWeight(gym.unit, taken);
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ weight: weightRule })),
     defaultValues: { weight: plate ? plateText(plate.weight) : '' },
   });
@@ -64,20 +55,13 @@ export function PlateSheet({ gym, plate, usualKind, onClose }: PlateSheetProps):
   };
 
   return (
-    <Sheet
+    <ItemSheet
       title={plate ? `${plateText(plate.weight)} ${gym.unit} plates` : 'Other plate size'}
       onClose={onClose}
-      footer={
-        <Inline>
-          {plate && <Button kind="danger" label="Remove" onPress={() => remove(plate)} />}
-          <Button
-            kind="primary"
-            label="Save plates"
-            onPress={() => void save()}
-            style={styles.grow}
-          />
-        </Inline>
-      }
+      saveLabel="Save plates"
+      hasTyping={formState.isDirty}
+      onSave={() => void save()}
+      onRemove={plate ? () => remove(plate) : undefined}
     >
       <Inline gap="lg">
         <View style={[styles.face, !preview && styles.noFace]}>
@@ -123,7 +107,7 @@ export function PlateSheet({ gym, plate, usualKind, onClose }: PlateSheetProps):
           ))}
         </Inline>
       </Field>
-    </Sheet>
+    </ItemSheet>
   );
 }
 

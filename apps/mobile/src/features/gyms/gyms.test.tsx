@@ -79,6 +79,17 @@ test('a gym started from nothing takes its plates one tap a size', async () => {
   expect(await screen.findByText('60 kg')).toBeOnTheScreen();
 });
 
+test('closing a bar’s sheet asks first, and keeping it keeps what was typed', async () => {
+  await renderApp({ url: EDITOR });
+  await press('Add bar');
+  await type('Bar name', 'Axle');
+  await press('Close');
+  await press('Keep editing');
+  await press('Squat', 'radio');
+  expect(screen.getByLabelText('Bar name')).toHaveDisplayValue('Axle');
+  expect(screen.getByLabelText('Bar weight')).toHaveDisplayValue('25');
+});
+
 test('a duplicate gets its own name and does not become the default', async () => {
   await renderApp({ url: '/gyms' });
   await press('Options for My gym');

@@ -76,6 +76,12 @@ const Line = memo(
 );
 
 const styles = StyleSheet.create({
-  line: { minHeight: size.touch, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  line: {
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.sm,
+  },
   words: { flex: 1, minWidth: 0 },
 });
