@@ -66,7 +66,7 @@ function GymEditor({ gym, otherNames }: { gym: Gym; otherNames: string[] }): Rea
   return (
     <Screen
       title={gym.name}
-      subtitle="Changes are saved as you go"
+      subtitle="Saved as you go"
       width="form"
       actions={<Button kind="quiet" label="Done" onPress={goBack} />}
       footer={<Range gym={gym} />}
