@@ -45,3 +45,16 @@ test('a second tab says where the log is open, and takes over once that closes',
   await button(second, 'Try again').click();
   await expect(second.getByRole('tab', { name: 'Train' })).toBeVisible();
 });
+
+test('the app opens with the server stopped, even once the browser has emptied its cache', async ({
+  page,
+  context,
+  ownServer,
+}) => {
+  await signUp(page, (await ownServer.start()).url);
+  await untilKeptOffline(page);
+  await ownServer.stop();
+  await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
+  await page.goto(`${ownServer.url}/progress`);
+  await expect(page.getByRole('heading', { name: 'Progress' })).toBeVisible();
+});

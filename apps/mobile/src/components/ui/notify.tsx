@@ -1,5 +1,7 @@
+import { isAxiosError } from 'axios';
 import type { ReactNode } from 'react';
 import { create } from 'zustand';
+import { reportError } from '@/platform/crash-reports';
 import { reasonOf } from './reason';
 import { Toasts, type Toast } from './Toasts';
 
@@ -12,6 +14,8 @@ export function notify(message: string, action?: Toast['action']): void {
 
 /** `what` is what did not happen: "The set was not saved". */
 export function notifyFailure(what: string, error: unknown): void {
+  // An unreachable server is everyday life, not a fault.
+  if (!isAxiosError(error)) reportError(error);
   useLatest.setState({ toast: { message: what, reason: reasonOf(error) } });
 }
 
