@@ -10,10 +10,11 @@ import {
   reopenSet,
   logSet,
   suggestLoad,
+  trueWeight,
   summariseRecent,
   updateSet,
 } from '.';
-import { presetGym } from '../plates';
+import { presetBar, presetGym } from '../plates';
 import { enter, lift, pastSet, planned, settingWith, weights } from './testing/sets';
 
 const setting = settingWith();
@@ -60,6 +61,14 @@ describe('switching gym', () => {
     const curls = enter(planned([null, null], setting, 'curl'), 0, { weight: 22 });
     expect(weights(refitLoads(curls, travel))).toEqual([22, 22]);
   });
+});
+
+test('a bar in the other unit logs its true total, and any other weight logs as typed', () => {
+  const mixed = settingWith({}, { ...setting.gym, bars: [presetBar('power', 'lb')] });
+  const typed = (weight) => enter(planned([null]), 0, { weight })[0];
+  expect(trueWeight(typed(100), mixed)).toBeCloseTo(100.41);
+  expect(trueWeight(typed(101.5), mixed)).toBe(101.5);
+  expect(trueWeight(typed(100), setting)).toBe(100);
 });
 
 describe('a load for an RPE target', () => {

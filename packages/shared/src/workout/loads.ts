@@ -1,3 +1,4 @@
+import { loadBar } from '../plates';
 import { isUntouched, withValues, type LoggedSet, type Sets } from './sets';
 import { isSameWeight, loadable, suggestLoad, type Setting, type Suggestion } from './suggestions';
 
@@ -45,4 +46,12 @@ export function refitLoads(sets: Sets, setting: Setting): Sets {
     const weight = agreed(suggestLoad(current, set, setting)) ?? set.weight;
     return weight ? loadable(weight, set, setting) : weight;
   });
+}
+
+/** What is really on the bar: 100 kg asked of a 45 lb bar and kilo plates is 100.41. */
+export function trueWeight(set: LoggedSet, setting: Setting): number | null {
+  const { bar } = setting.liftOf(set.exerciseId);
+  const loading = bar && set.weight ? loadBar(set.weight, setting.gym, bar) : null;
+  const isOff = loading?.outcome === 'met' && !isSameWeight(loading.totalKg, set.weight);
+  return isOff ? loading.totalKg : set.weight;
 }

@@ -1,8 +1,10 @@
 import type { SetTarget } from '../entities';
 import { isWorkDone, type LiftHistory } from './history';
+import { skipSet } from './logging';
 import {
   inOrder,
   isAttempted,
+  isUntouched,
   NO_TARGET,
   pendingSet,
   setsBefore,
@@ -46,7 +48,10 @@ export function addSetAfter(sets: Sets, source: LoggedSet, id: string): Sets {
   return inOrder([...sets, pendingSet(added)]);
 }
 
-/** Puts a ramp before the exercise's working sets that are still to come. */
+/**
+ * Puts a ramp before the exercise's working sets that are still to come. It takes over the rows of
+ * an earlier ramp that is still pending, and skips any left over, since they may have clips.
+ */
 export function addWarmups(
   sets: Sets,
   workSet: LoggedSet,
@@ -54,12 +59,16 @@ export function addWarmups(
   newId: NewId,
 ): Sets {
   const { sessionId, exerciseId, slot } = workSet;
-  const earlier = setsBefore(slotMates(sets, workSet), workSet);
+  const before = setsBefore(slotMates(sets, workSet), workSet);
+  const oldRamp = before.filter((set) => set.isWarmup && isUntouched(set) && !set.plannedSetId);
+  const oldIds = oldRamp.map((set) => set.id);
+  const reusedIds = oldIds.slice(0, ramp.length);
+  const earlier = removeSets(before, reusedIds);
   const firstWaiting = earlier.find((set) => set.status === 'pending' && !set.isWarmup) ?? workSet;
   const low = earlier.filter((set) => set.order < firstWaiting.order).at(-1)?.order;
   const warmups = ramp.map(({ weight, reps }, index) =>
     pendingSet({
-      id: newId(),
+      id: reusedIds[index] ?? newId(),
       sessionId,
       exerciseId,
       slot,
@@ -69,7 +78,7 @@ export function addWarmups(
       weight,
     }),
   );
-  return inOrder([...sets, ...warmups]);
+  return inOrder([...oldIds.reduce(skipSet, removeSets(sets, reusedIds)), ...warmups]);
 }
 
 export function addExercise(

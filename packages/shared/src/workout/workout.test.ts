@@ -98,6 +98,22 @@ describe('structure', () => {
     expect(ramped.map((set) => setNumber(ramped, set))).toEqual([1, 2, 1, 2, 3]);
   });
 
+  test('a second ramp replaces the first instead of doubling it', () => {
+    const ramp = (sets, ...loads) =>
+      addWarmups(
+        sets,
+        sets.at(-1),
+        loads.map((weight) => ({ weight, reps: 3 })),
+        newId,
+      );
+    const newId = counter();
+    const again = ramp(ramp(fives(), 20, 60, 100), 20, 80);
+    expect(weights(again.filter((set) => set.status === 'pending'))).toEqual([
+      20, 80, 150, 150, 150,
+    ]);
+    expect(again).toHaveLength(6);
+  });
+
   test('a moved exercise keeps its place once the rows are read back in any order', () => {
     const sets = withBench(fives());
     const moved = reorderSlots(sets, ['1:bench-press', '0:squat']);

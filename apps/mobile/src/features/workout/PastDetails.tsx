@@ -31,7 +31,8 @@ export function PastDetails(): ReactNode {
   }
 
   async function remove(): Promise<void> {
-    if (await deleteWorkout(session.id)) router.dismissTo('/history');
+    // Past the editor and the workout's own page, which is gone too.
+    if (await deleteWorkout(session.id)) router.dismiss(2);
   }
 
   return (

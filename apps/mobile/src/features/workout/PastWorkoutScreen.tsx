@@ -75,7 +75,7 @@ function Missing(): ReactNode {
         title="No finished workout here"
         message="It has been deleted, or is still under way."
       >
-        <Button label="Go to History" onPress={() => router.dismissTo('/history')} />
+        <Button label="Go to Train" onPress={() => router.dismissTo('/')} />
       </EmptyState>
     </Screen>
   );

@@ -8,12 +8,23 @@ import { completeRow, loggedSets, read, write } from '@/db';
 import { signOut } from '@/features/auth';
 import { readBests } from '@/features/records';
 import { startWorkout } from '.';
-import { beginWorkout, cell, fives, putAll, settle, shownWeights, storedSets, tap, type } from './testing/workout';
+import {
+  beginWorkout,
+  cell,
+  fives,
+  putAll,
+  settle,
+  shownWeights,
+  storedSets,
+  tap,
+  type,
+} from './testing/workout';
 
 const HOUR = 3_600_000;
 const alerts = () => [...phone.pending.values()];
 const restTime = () => screen.getByTestId('rest time');
-const sessions = (columns) => sqlite().prepare(`select ${columns} from Session order by startedAt`).raw().all();
+const sessions = (columns) =>
+  sqlite().prepare(`select ${columns} from Session order by startedAt`).raw().all();
 
 async function returnAfter(ms) {
   // A killed app runs no clean-up, so its last state is put back after the unmount.
@@ -36,7 +47,9 @@ describe('rest', () => {
     await tap('Complete Squat set 1');
     const [[completedAt]] = storedSets('completedAt');
     const deadline = Date.parse(completedAt) + 180_000;
-    expect(alerts()).toMatchObject([{ trigger: { type: 'date', date: deadline }, content: { body: 'Next: Squat, 150 × 5' } }]);
+    expect(alerts()).toMatchObject([
+      { trigger: { type: 'date', date: deadline }, content: { body: 'Next: Squat, 150 × 5' } },
+    ]);
     await tap('15 seconds more rest');
     expect(alerts()).toMatchObject([{ trigger: { date: deadline + 15_000 } }]);
     await tap('Skip rest');
@@ -46,12 +59,13 @@ describe('rest', () => {
   test.each([
     ['Finish', () => tap('Finish', 'Finish anyway')],
     ['Discard', () => tap('Workout options', /Discard workout/, 'Discard workout')],
-    ['signing out', () => act(signOut).then(settle)],
+    ['signing out', () => act(async () => void signOut())],
   ])('no alert is pending after %s', async (_, end) => {
     await beginWorkout();
     await tap('Complete Squat set 1');
     expect(alerts()).toHaveLength(1);
     await end();
+    await settle();
     expect(alerts()).toEqual([]);
   });
 
@@ -109,7 +123,9 @@ describe('a killed app', () => {
 describe('storage', () => {
   test('a failed write takes the tick back, says so, and keeps what was typed', async () => {
     await beginWorkout();
-    sqlite().exec(`create trigger full before update on LoggedSet begin select raise(abort, 'disk is full'); end`);
+    sqlite().exec(
+      `create trigger full before update on LoggedSet begin select raise(abort, 'disk is full'); end`,
+    );
     await type('Weight', '155');
     await tap('Log set');
     await screen.findByText('disk is full');
@@ -118,22 +134,37 @@ describe('storage', () => {
 
     sqlite().exec('drop trigger full');
     await tap('Complete Squat set 1');
-    expect(storedSets('status, weight')).toEqual([['done', 155], ['pending', 155], ['pending', 155]]);
+    expect(storedSets('status, weight')).toEqual([
+      ['done', 155],
+      ['pending', 155],
+      ['pending', 155],
+    ]);
   });
 
   test('a tick and a synced page that start together both commit and both show', async () => {
     await beginWorkout();
-    const [, , third] = await read((orm) => orm.select().from(loggedSets).orderBy(loggedSets.order));
+    const [, , third] = await read((orm) =>
+      orm.select().from(loggedSets).orderBy(loggedSets.order),
+    );
     const synced = write((tx) => tx.putUnmarked('LoggedSet', [{ ...third, weight: 140 }]));
     await tap('Complete Squat set 1');
     await synced;
-    expect(storedSets('status, weight')).toEqual([['done', 150], ['pending', 150], ['pending', 140]]);
+    expect(storedSets('status, weight')).toEqual([
+      ['done', 150],
+      ['pending', 150],
+      ['pending', 140],
+    ]);
     expect(shownWeights()).toEqual(['150', '150', '140']);
   });
 
   test("another device's open workout survives this one's, and can be carried on here", async () => {
     const startedAt = new Date(Date.now() - HOUR).toISOString();
-    const theirs = completeRow('Session', { id: 'theirs', name: 'On the tablet', startedAt, state: 'active' });
+    const theirs = completeRow('Session', {
+      id: 'theirs',
+      name: 'On the tablet',
+      startedAt,
+      state: 'active',
+    });
     await beginWorkout(fives(1), { rows: { Session: [theirs] } });
     await tap('Complete Squat set 1', 'Finish');
     expect(sessions('state').flat()).toEqual(['active', 'finished']);
@@ -145,7 +176,9 @@ describe('storage', () => {
   test('a workout that is finished elsewhere closes here and is not reopened', async () => {
     await beginWorkout();
     await tap('Complete Squat set 1');
-    await act(() => write((tx) => tx.patch('Session', sessions('id')[0][0], { state: 'finished' })));
+    await act(() =>
+      write((tx) => tx.patch('Session', sessions('id')[0][0], { state: 'finished' })),
+    );
     await screen.findByText('This workout was ended on another device');
     await tap('Go to Train');
     expect([sessions('state'), alerts()]).toEqual([[['finished']], []]);
@@ -154,14 +187,22 @@ describe('storage', () => {
   test("deleting a set that has a clip asks first, and takes the clip's row with it", async () => {
     await beginWorkout();
     const [[setId]] = storedSets('id');
-    const clip = { id: 'clip', setId, localUri: 'clip.mp4', durationSec: 9, uploadState: 'uploaded', createdAt: new Date().toISOString() };
+    const clip = {
+      id: 'clip',
+      setId,
+      localUri: 'clip.mp4',
+      durationSec: 9,
+      uploadState: 'uploaded',
+      createdAt: new Date().toISOString(),
+    };
     const clips = () => sqlite().prepare('select count(*) from Video').pluck().get();
     await act(() => write((tx) => tx.put('Video', clip)));
     await screen.findByText(/1 clip/);
     await tap('More', /Delete set/, 'Cancel');
     expect([storedSets('id').length, clips()]).toEqual([3, 1]);
-    await tap('More', /Delete set/, /^Delete/);
+    await tap('More', /Delete set/, 'Delete with video');
     expect([storedSets('id').length, clips()]).toEqual([2, 0]);
+    expect(screen.queryByLabelText('Undo')).toBeNull();
   });
 });
 
@@ -190,7 +231,9 @@ describe('a past workout', () => {
     await renderApp({ url: '/session/past-14/edit', fill: putAll(history()) });
     await screen.findByText('Squat');
   };
-  const bestTriple = async () => (await read((orm) => readBests(orm, ['squat'], new Date().toISOString()))).squat.weightByReps[3];
+  const bestTriple = async () =>
+    (await read((orm) => readBests(orm, ['squat'], new Date().toISOString()))).squat
+      .weightByReps[3];
 
   test('correcting a slip gives the record to the later workout, and starts no timer', async () => {
     await edit();

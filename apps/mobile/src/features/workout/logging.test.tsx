@@ -2,7 +2,17 @@ import { presetGym } from '@powerlog/shared/plates';
 import { squatHistory } from '@powerlog/shared/workout/testing';
 import { screen } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
-import { beginWorkout, cell, choose, fives, focus, shownWeights, storedSets, tap, type } from './testing/workout';
+import {
+  beginWorkout,
+  cell,
+  choose,
+  fives,
+  focus,
+  shownWeights,
+  storedSets,
+  tap,
+  type,
+} from './testing/workout';
 
 describe('taps per set', () => {
   test('one as prescribed, two with its RPE, four a plate step heavier', async () => {
@@ -89,7 +99,14 @@ describe('entry', () => {
 describe('autoregulation', () => {
   test("an RPE set's load says where it came from, and follows today's rating", async () => {
     const rows = squatHistory({ 7: [[180, 3, 8]], 60: [[220, 3, 8]] });
-    await beginWorkout([{ reps: 5, targetRpe: 8 }, { reps: 5, targetRpe: 8 }, { reps: 5, backoffPercent: 10 }], { rows });
+    await beginWorkout(
+      [
+        { reps: 5, targetRpe: 8 },
+        { reps: 5, targetRpe: 8 },
+        { reps: 5, backoffPercent: 10 },
+      ],
+      { rows },
+    );
     expect(shownWeights()).toEqual(['170', '170', '152.5']);
     expect(screen.getByText('From your recent 180 × 3 @ 8')).toBeTruthy();
     await tap('Complete Squat set 1', /^RPE 7:/);

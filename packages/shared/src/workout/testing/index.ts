@@ -8,8 +8,19 @@ export function programOf(sets: Partial<NewRow<'PlannedSet'>>[]) {
   const lifts = [...new Set(sets.map((set) => set.exerciseId ?? 'squat'))];
   const trainingMaxes = { squat: 200, 'bench-press': 140, deadlift: 240 };
   return {
-    Program: [{ id: 'program', name: 'Meet prep', source: 'custom', status: 'active', trainingMaxes, activatedAt: '2020-01-01T00:00:00Z' }] satisfies NewRow<'Program'>[],
-    Block: [{ id: 'block', programId: 'program', name: 'Strength', order: 0, type: 'custom' }] satisfies NewRow<'Block'>[],
+    Program: [
+      {
+        id: 'program',
+        name: 'Meet prep',
+        source: 'custom',
+        status: 'active',
+        trainingMaxes,
+        activatedAt: '2020-01-01T00:00:00Z',
+      },
+    ] satisfies NewRow<'Program'>[],
+    Block: [
+      { id: 'block', programId: 'program', name: 'Strength', order: 0, type: 'custom' },
+    ] satisfies NewRow<'Block'>[],
     PlannedSession: [{ id: PLANNED_DAY, blockId: 'block', week: 1, day: 1, name: 'Heavy day' }],
     PlannedSet: sets.map(({ exerciseId = 'squat', ...set }, order) => ({
       id: `planned-${order}`,
@@ -31,7 +42,13 @@ export function squatHistory(byDaysAgo: Record<number, Lifted[]>) {
     const sessionId = `past-${daysAgo}`;
     const start = Date.now() - Number(daysAgo) * 86_400_000;
     const at = (minutes: number) => new Date(start + minutes * 60_000).toISOString();
-    rows.Session.push({ id: sessionId, startedAt: at(0), endedAt: at(60), localDate: at(0).slice(0, 10), state: 'finished' });
+    rows.Session.push({
+      id: sessionId,
+      startedAt: at(0),
+      endedAt: at(60),
+      localDate: at(0).slice(0, 10),
+      state: 'finished',
+    });
     sets.forEach(([weight, reps, rpe], order) => {
       const values = { weight, reps, ...(rpe ? effortFromRpe(rpe) : NO_EFFORT) };
       rows.LoggedSet.push({

@@ -10,6 +10,7 @@ import {
   restoreSets,
   skipSet,
   startRest,
+  trueWeight,
   updateSet,
   type LoggedSet,
   type Offer,
@@ -42,7 +43,8 @@ function record(log: Log, setId: string, outcome: Outcome): void {
   const at = isLive ? new Date(now).toISOString() : (session.endedAt ?? session.startedAt);
   const isJustLifted = isLive && !isAttempted(set);
   const needsRating = isJustLifted && outcome === 'done' && !set.isWarmup && set.rpe === null;
-  change(log, (sets) => logSet(sets, set, outcome, at), {
+  const weight = isJustLifted ? trueWeight(set, settingOf(surroundings)) : set.weight;
+  change(log, (sets) => logSet(updateSet(sets, setId, { weight }), set, outcome, at), {
     entry: null,
     selectedId: null,
     ratingId: needsRating ? setId : null,
@@ -113,8 +115,13 @@ export function takeOffer(log: Log, offer: Offer): void {
   change(log, (sets) => acceptOffer(sets, offer, settingOf(log.getState().surroundings)));
 }
 
-/** Deleting can be undone, so only the loss of clips, which cannot, is asked about. */
-export async function deleteSets(log: Log, doomed: Sets, message: string): Promise<void> {
+/** Deleting can be undone, unless clips go too. That is final, so it is asked about instead. */
+export async function deleteSets(
+  log: Log,
+  doomed: Sets,
+  message: string,
+  hasClips: boolean,
+): Promise<void> {
   const ids = doomed.map((set) => set.id);
   try {
     if (!(await confirmClipLoss(ids))) return;
@@ -127,7 +134,7 @@ export async function deleteSets(log: Log, doomed: Sets, message: string): Promi
     (sets) => removeSets(sets, ids),
     without(log.getState(), doomed),
   );
-  if (isDeleted) notify(message, undo);
+  if (isDeleted) notify(message, hasClips ? undefined : undo);
 }
 
 export function selectSet(log: Log, setId: string): void {

@@ -5,9 +5,10 @@ import { StyleSheet } from 'react-native';
 import { Button, Column, MenuSheet, Sheet, Stepper, Text } from '@/components/ui';
 import { usePreferences } from '@/features/preferences';
 import { saveExercise } from '../commands/exercises';
-import { deleteSets, openSheet, skipSets } from '../commands/sets';
+import { openSheet, skipSets } from '../commands/sets';
 import { exerciseName, useLog, useLogged } from '../log/state';
 import { NoteSheet } from './NoteSheet';
+import { useDeleteSets } from './use-delete-sets';
 
 type ExerciseSheetProps = { slot: Slot; onClose(): void };
 
@@ -25,6 +26,7 @@ export function ExerciseMenu({ slot, onClose }: ExerciseSheetProps): ReactNode {
   const log = useLog();
   const { name, pinnedNote } = useExercise(slot);
   const hasOthers = useLogged((state) => state.sets.length > slot.sets.length);
+  const deleteSets = useDeleteSets();
   const pending = slot.sets.filter((set) => set.status === 'pending');
   return (
     <MenuSheet
@@ -55,7 +57,7 @@ export function ExerciseMenu({ slot, onClose }: ExerciseSheetProps): ReactNode {
           icon: 'trash-outline',
           tone: 'danger',
           title: 'Remove exercise',
-          onPress: () => void deleteSets(log, slot.sets, `${name} removed`),
+          onPress: () => deleteSets(slot.sets, `${name} removed`),
         },
       ]}
     />

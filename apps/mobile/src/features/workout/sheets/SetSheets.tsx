@@ -3,10 +3,11 @@ import type { ReactNode } from 'react';
 import { MenuSheet } from '@/components/ui';
 import { usePreferences } from '@/features/preferences';
 import { enter } from '../commands/entry';
-import { completeSet, deleteSets, markSet, openSheet } from '../commands/sets';
+import { completeSet, markSet, openSheet } from '../commands/sets';
 import { setName } from '../log/names';
 import { historyOf, useLog, useLogged } from '../log/state';
 import { NoteSheet } from './NoteSheet';
+import { useDeleteSets } from './use-delete-sets';
 
 type SetSheetProps = { set: LoggedSet; onClose(): void };
 
@@ -17,6 +18,7 @@ export function SetMenu({ set, onClose }: SetSheetProps): ReactNode {
   const last = useLogged((state) =>
     lastTimeFor(state.sets, set, historyOf(state.surroundings, set.exerciseId)),
   );
+  const deleteSets = useDeleteSets();
   const isMissed = set.status === 'missed';
   return (
     <MenuSheet
@@ -52,7 +54,7 @@ export function SetMenu({ set, onClose }: SetSheetProps): ReactNode {
           icon: 'trash-outline',
           tone: 'danger',
           title: 'Delete set',
-          onPress: () => void deleteSets(log, [set], `${name} deleted`),
+          onPress: () => deleteSets([set], `${name} deleted`),
         },
       ]}
     />

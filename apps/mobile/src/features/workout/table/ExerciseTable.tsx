@@ -89,7 +89,7 @@ function ColumnNames(): ReactNode {
         tone="faint"
         centered
         maxFontSizeMultiplier={1.4}
-        style={columns.edge}
+        style={columns.number}
       >
         Set
       </Text>
@@ -104,7 +104,7 @@ function ColumnNames(): ReactNode {
           {columnName(field, unit)}
         </Text>
       ))}
-      <View style={columns.edge} />
+      <View style={columns.tick} />
     </View>
   );
 }

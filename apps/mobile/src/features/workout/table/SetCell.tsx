@@ -42,6 +42,16 @@ export function SetCell({
     if (!entry && hasFocus) input.current?.blur();
   }, [entry]);
 
+  // The first key replaces the value. The web's own selectTextOnFocus comes late, and would select
+  // a digit already typed; the second try here is for a click, which places its caret after focus.
+  useEffect(() => {
+    if (Platform.OS !== 'web' || entry?.typed !== null) return;
+    const select = (): void => (input.current as unknown as HTMLInputElement | null)?.select();
+    select();
+    const timer = setTimeout(select);
+    return () => clearTimeout(timer);
+  }, [entry]);
+
   function onKeyPress(event: TextInputKeyPressEvent): void {
     const { key } = event.nativeEvent;
     if (key === 'Escape') closeEntry(log);
@@ -62,7 +72,7 @@ export function SetCell({
       autoComplete="off"
       autoCorrect={false}
       maxLength={MAX_FIELD_LENGTH}
-      selectTextOnFocus
+      selectTextOnFocus={Platform.OS !== 'web'}
       contextMenuHidden
       // On Android a centred single-line input swallows the drag that should scroll the table.
       multiline={Platform.OS === 'android'}

@@ -3,17 +3,19 @@ import { changeText, recordName } from '@powerlog/shared/progress';
 import { e1rmOrNull } from '@powerlog/shared/strength';
 import { weightText } from '@powerlog/shared/units';
 import { lastTimeFor, liftedText, recordsBroken, type LoggedSet } from '@powerlog/shared/workout';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
 import { usePreferences } from '@/features/preferences';
 import { space } from '@/theme';
 import { historyOf, useLogged } from '../log/state';
+import { ColumnsContext, twoLines } from './columns';
 
 type SetFactsProps = {
   set: LoggedSet;
   clips: number;
   isCurrent: boolean;
+  isEdited: boolean;
   error: string | null;
   prompt: string | undefined;
 };
@@ -21,8 +23,16 @@ type SetFactsProps = {
 const STATUS_WORDS = { pending: null, done: null, skipped: 'Skipped', missed: 'Missed' };
 
 /** The quiet line under the fields: target, last time and e1RM, or what is wrong with the entry. */
-export function SetFacts({ set, clips, isCurrent, error, prompt }: SetFactsProps): ReactNode {
+export function SetFacts({
+  set,
+  clips,
+  isCurrent,
+  isEdited,
+  error,
+  prompt,
+}: SetFactsProps): ReactNode {
   const { unit } = usePreferences();
+  const isLargeText = use(ColumnsContext) === twoLines;
   const history = useLogged((state) => historyOf(state.surroundings, set.exerciseId));
   const lastTime = useLogged((state) => lastTimeFor(state.sets, set, history));
   const records = useLogged((state) =>
@@ -32,7 +42,8 @@ export function SetFacts({ set, clips, isCurrent, error, prompt }: SetFactsProps
   const hasEstimate = !set.isWarmup && (set.status === 'pending' || set.status === 'done');
   const estimate = hasEstimate ? e1rmOrNull(set) : null;
   const best = history.bests.e1rm;
-  const isInPlay = isCurrent || set.status === 'done';
+  // Until a set is rated or touched, its estimate is only the plan's.
+  const isInPlay = isEdited || set.status === 'done' || set.rpe !== null;
   const distance = estimate && best && isInPlay ? changeText(estimate - best, unit) : null;
   const context = [
     STATUS_WORDS[set.status],
@@ -59,8 +70,8 @@ export function SetFacts({ set, clips, isCurrent, error, prompt }: SetFactsProps
         {!!records && <Icon name="trophy" size={13} tone="record" />}
         <Text
           variant={records ? 'labelStrong' : 'label'}
-          tone={records ? 'record' : 'muted'}
-          style={styles.context}
+          tone={records ? 'record' : isCurrent ? 'text' : 'faint'}
+          style={[styles.context, isLargeText && styles.ownLine]}
         >
           {records ? `New ${records} PR` : context.filter(Boolean).join(' · ')}
         </Text>
@@ -70,13 +81,17 @@ export function SetFacts({ set, clips, isCurrent, error, prompt }: SetFactsProps
           </Text>
         )}
         {estimate !== null && (
-          <Text variant={isInPlay ? 'labelStrong' : 'label'} tone={isInPlay ? 'text' : 'faint'}>
+          <Text
+            testID="e1RM"
+            variant={isInPlay ? 'labelStrong' : 'label'}
+            tone={isInPlay ? 'text' : 'faint'}
+          >
             {`e1RM ${weightText(estimate, unit, 1)}`}
           </Text>
         )}
         {!!distance && (
           <Text
-            accessibilityLabel={`${distance} from your best`}
+            accessibilityHint="From your best"
             variant="label"
             tone={distance.startsWith('+') ? 'done' : 'muted'}
           >
@@ -99,8 +114,9 @@ const styles = StyleSheet.create({
     minHeight: 18,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
+    alignItems: 'baseline',
     columnGap: 6,
   },
-  context: { flexGrow: 1, flexShrink: 1 },
+  context: { flexGrow: 1, flexBasis: '30%' },
+  ownLine: { flexBasis: '80%' },
 });

@@ -45,7 +45,11 @@ export function SetRow({ set, clips, currentRef }: SetRowProps): ReactNode {
   const look = isAttempted(set) ? 'logged' : set.status === 'skipped' ? 'skipped' : 'open';
 
   return (
-    <View ref={isCurrent ? currentRef : undefined} collapsable={false}>
+    <View
+      ref={isCurrent ? currentRef : undefined}
+      collapsable={false}
+      style={isCurrent && styles.current}
+    >
       <View style={[styles.row, styles[set.status]]}>
         <View style={columns.line}>
           <Touchable
@@ -54,7 +58,7 @@ export function SetRow({ set, clips, currentRef }: SetRowProps): ReactNode {
             onPress={() =>
               isCurrent ? openSheet(log, { kind: 'set', setId: set.id }) : selectSet(log, set.id)
             }
-            style={[columns.edge, styles.number]}
+            style={[columns.number, styles.number]}
           >
             <Text
               variant="figure"
@@ -86,6 +90,7 @@ export function SetRow({ set, clips, currentRef }: SetRowProps): ReactNode {
           set={shown}
           clips={clips}
           isCurrent={isCurrent}
+          isEdited={!!entry}
           error={error}
           prompt={entry?.typed === null ? entry.prompt : undefined}
         />
@@ -96,7 +101,8 @@ export function SetRow({ set, clips, currentRef }: SetRowProps): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: { paddingVertical: space.xs },
+  current: { backgroundColor: colors.card },
+  row: { paddingTop: 6, paddingBottom: space.sm },
   pending: {},
   skipped: {},
   done: { backgroundColor: colors.doneTint },

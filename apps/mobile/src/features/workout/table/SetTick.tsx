@@ -4,6 +4,7 @@ import { Icon, Touchable, type IconName } from '@/components/ui';
 import { corner, size, themedStyles, useColors } from '@/theme';
 import { completeSet, undoSet } from '../commands/sets';
 import { useLog } from '../log/state';
+import { oneLine } from './columns';
 
 type SetTickProps = { set: LoggedSet; name: string; isCurrent: boolean };
 
@@ -32,7 +33,7 @@ export function SetTick({ set, name, isCurrent }: SetTickProps): ReactNode {
     <Touchable
       aria-label={isPending ? `Complete ${name}` : `Undo ${name}, ${set.status}`}
       onPress={() => (isPending ? completeSet(log, set.id) : undoSet(log, set))}
-      style={[styles.tick, styles[look]]}
+      style={[oneLine.tick, styles.tick, styles[look]]}
     >
       <Icon name={ICONS[set.status]} size={22} color={ink} />
     </Touchable>
@@ -41,7 +42,6 @@ export function SetTick({ set, name, isCurrent }: SetTickProps): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   tick: {
-    width: size.touch,
     height: size.touch,
     alignItems: 'center',
     justifyContent: 'center',

@@ -59,7 +59,7 @@ function Tool({ icon, label, onPress }: ToolProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tools: { paddingHorizontal: space.sm, paddingVertical: space.xs, gap: space.xs },
+  tools: { paddingHorizontal: space.sm, paddingBottom: space.xs, gap: space.xs },
   buttons: { flexDirection: 'row', flexWrap: 'wrap' },
   tool: {
     flexGrow: 1,

@@ -8,11 +8,13 @@ import { size, space } from '@/theme';
 export const LARGEST_SCALE_ON_ONE_LINE = 1.2;
 
 const line = { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.sm } as const;
-const edge = { width: size.touch };
+const number = { width: size.touch };
+const tick = { width: size.touch, marginLeft: space.xs };
 
 export const oneLine = StyleSheet.create({
   line,
-  edge,
+  number,
+  tick,
   weight: { flex: 1.6, minWidth: size.touch },
   other: { flex: 1, minWidth: size.touch },
 });
@@ -20,7 +22,8 @@ export const oneLine = StyleSheet.create({
 /** Number, weight and reps; then RPE, RIR and the tick. */
 export const twoLines = StyleSheet.create({
   line: { ...line, flexWrap: 'wrap' },
-  edge,
+  number,
+  tick,
   weight: { flexGrow: 1, flexBasis: '45%', minWidth: 0 },
   other: { flexGrow: 1, flexBasis: '32%', minWidth: 0 },
 });

@@ -3,7 +3,8 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { renderApp, sqlite } from '~testing';
 import { startWorkout } from '..';
 
-export const fives = (count = 3, more = {}) => Array(count).fill({ reps: 5, targetPercent: 75, ...more });
+export const fives = (count = 3, more = {}) =>
+  Array(count).fill({ reps: 5, targetPercent: 75, ...more });
 
 export function putAll(...batches) {
   return async (tx) => {
@@ -22,12 +23,16 @@ export const settle = () => act(() => jest.advanceTimersByTimeAsync(200));
 
 export async function tap(...names) {
   for (const name of names) {
-    fireEvent.press(await screen.findByRole('button', { name }));
+    // By label first: the keypad's 1 and set number 1 show the same text.
+    fireEvent.press(
+      await waitFor(() => screen.queryByLabelText(name) ?? screen.getByRole('button', { name })),
+    );
     await settle();
   }
 }
 
-export const cell = (field, set = 'Squat set 1') => screen.getByLabelText(new RegExp(`^${field}.*, ${set}$`));
+export const cell = (field, set = 'Squat set 1') =>
+  screen.getByLabelText(new RegExp(`^${field}.*, ${set}$`));
 
 export async function focus(field, set) {
   fireEvent(cell(field, set), 'focus');
@@ -40,7 +45,8 @@ export async function type(field, text, set) {
   await settle();
 }
 
-export const shownWeights = () => screen.getAllByLabelText(/^Weight in .*, /).map((input) => input.props.value);
+export const shownWeights = () =>
+  screen.getAllByLabelText(/^Weight in .*, /).map((input) => input.props.value);
 
 export function storedSets(columns) {
   return sqlite()
@@ -51,8 +57,6 @@ export function storedSets(columns) {
     .raw()
     .all();
 }
-
-export const eventually = (read, expected) => waitFor(() => expect(read()).toEqual(expected));
 
 export async function choose(name) {
   fireEvent.press(await screen.findByRole('radio', { name }));
