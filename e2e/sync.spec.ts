@@ -20,6 +20,7 @@ test('a new device shows its download, takes up where it was cut off, and adds n
   await expect(page.getByRole('progressbar', { name: 'Downloading your log' })).toBeVisible();
   cutOff();
   await expect(shown(page, 'Part of your log has not downloaded yet.')).toBeVisible();
+  await page.reload();
   await button(page, 'Review').click();
   await expect(shown(page, 'Not synced yet')).toBeVisible();
 

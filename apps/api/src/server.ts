@@ -18,6 +18,8 @@ import type { Settings } from './settings';
 
 const SHUTDOWN_GRACE_MS = 5_000;
 const IDLE_CHECK_MS = 20;
+/** Longer than a proxy's usual minute, or it would reuse a connection just as it closes. */
+const KEEP_ALIVE_MS = 65_000;
 
 /** Rows repeat their field names, so the quickest setting already shrinks them about tenfold. */
 const QUICK_COMPRESSION = {
@@ -86,6 +88,7 @@ export async function startServer(
 ): Promise<RunningServer> {
   const app = await createApp(settings, connection, first);
   const server = app.getHttpServer();
+  server.keepAliveTimeout = KEEP_ALIVE_MS;
   try {
     const url = await listen(server, settings);
     return { url, close: () => drain(server).then(() => app.close()) };

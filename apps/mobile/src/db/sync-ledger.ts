@@ -15,7 +15,7 @@ export type SyncState = {
 
 /** What the sync engine asks of one account's database. */
 export type SyncLedger = {
-  cursor(): Promise<string | null>;
+  state(): Promise<SyncState>;
   unsent(limit: number, exceptIds: string[]): Promise<Change[]>;
   keepCurrent<Kept extends Omit<Change, 'payload'>>(changes: Kept[]): Promise<Kept[]>;
   /** Marks, rows and cursor commit together, so a kill at any moment leaves them in step. */
@@ -44,7 +44,7 @@ function isSameJson(a: object | null, b: object | null): boolean {
 
 export function createSyncLedger(store: LocalStore): SyncLedger {
   return {
-    cursor: async () => (await store.read(readSyncState)).cursor,
+    state: () => store.read(readSyncState),
     unsent: (limit, exceptIds) => store.read((orm) => readUnsent(orm, limit, exceptIds)),
     keepCurrent: (changes) => store.read((orm) => keepCurrent(orm, changes)),
     settle: (accepted, reply, receivedAt) =>

@@ -21,7 +21,7 @@ export type EngineParts = {
   storage: OutboxStorage;
   transport: Transport;
   now(): number;
-  /** Called after each page that more follow, with a fraction from 0 to 1. */
+  /** Called while more pages are to come, with a fraction from 0 to 1. */
   onDownload?(fraction: number): void;
   onFailed?(changes: FailedChange[]): void;
 };
@@ -40,16 +40,23 @@ export class SyncEngine {
 
   /** Sends the whole backlog and fetches all that is new, or rejects and can be run again. */
   async cycle(): Promise<void> {
-    const { ledger, storage, accountId } = this.parts;
-    const outbox = (this.outbox ??= await loadOutbox(storage, accountId));
+    const outbox = (this.outbox ??= await this.resume());
     if (this.retriesFailed) outbox.failed = [];
     this.retriesFailed = false;
     try {
       await this.drain(outbox);
     } finally {
-      outbox.failed = await ledger.keepCurrent(outbox.failed);
+      outbox.failed = await this.parts.ledger.keepCurrent(outbox.failed);
       this.parts.onFailed?.(outbox.failed);
     }
+  }
+
+  private async resume(): Promise<Outbox> {
+    const { ledger, storage, accountId, onDownload } = this.parts;
+    const { cursor, syncedAt } = await ledger.state();
+    const wasFirstDownloadCutShort = cursor !== null && syncedAt === null;
+    if (wasFirstDownloadCutShort) onDownload?.(0);
+    return loadOutbox(storage, accountId);
   }
 
   private async drain(outbox: Outbox): Promise<void> {
@@ -78,7 +85,7 @@ export class SyncEngine {
   private async exchange(outbox: Outbox): Promise<SyncReply | null> {
     const { ledger, transport, now } = this.parts;
     const { batch } = outbox;
-    const request = { cursor: await ledger.cursor(), limit: ROWS_A_PAGE };
+    const request = { cursor: (await ledger.state()).cursor, limit: ROWS_A_PAGE };
     for (const change of batch) change.attempts += 1;
     if (batch.length > 0) await this.save(outbox);
     let reply: SyncReply;
