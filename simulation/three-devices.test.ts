@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, expect, it } from 'vitest';
+import { afterAll, beforeAll, expect, it, vi } from 'vitest';
 import { users } from '../apps/api/src/accounts/schema';
 import { startStandIn, type StandIn } from '../apps/api/src/testing/stand-in';
 import { pullAll } from '../apps/api/src/testing/sync-client';
@@ -11,6 +11,8 @@ const STEPS = 80;
 let api: StandIn;
 beforeAll(async () => {
   api = await startStandIn();
+  // The server's clock and the devices' move only when told to, so a seed always runs the same.
+  vi.useFakeTimers({ toFake: ['Date'] });
 });
 afterAll(() => api.close());
 
@@ -20,7 +22,7 @@ it.each(Array.from({ length: SEEDS }, (_, index) => FIRST_SEED + index))(
     await api.db.delete(users);
     const account = await api.signUp();
     const world = await World.create(api, account, seed);
-    await world.run(STEPS);
+    await world.run(STEPS, (ms) => vi.setSystemTime(Date.now() + ms));
     await world.calmDown();
 
     const { rows } = await pullAll(account);

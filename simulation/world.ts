@@ -11,6 +11,8 @@ import { Random } from './random';
 
 const HOUR = 3_600_000;
 const CLOCK_ERRORS = [0, 0, 300, -300, HOUR, -HOUR, 9_000 * HOUR, -9_000 * HOUR];
+/** Often none, so that stamps tie. */
+const PAUSES = [0, 0, 0, 1, 50, 400, 60_000, HOUR];
 /** Few ids, so that conflicts are common. */
 const SHARED_IDS = ['shared-1', 'shared-2', 'shared-3'];
 
@@ -42,7 +44,7 @@ export class World {
     return new World(api, random, link, devices);
   }
 
-  async run(steps: number): Promise<void> {
+  async run(steps: number, passTime: (ms: number) => void): Promise<void> {
     const { random, link } = this;
     const actions: [weight: number, act: (device: Device) => unknown][] = [
       [12, (device) => this.writeOwnSet(device)],
@@ -57,7 +59,10 @@ export class World {
     ];
     const weighted = actions.flatMap(([weight, act]) => Array<typeof act>(weight).fill(act));
     link.faultRate = 0.3;
-    for (let step = 0; step < steps; step++) await random.pick(weighted)(random.pick(this.devices));
+    for (let step = 0; step < steps; step++) {
+      passTime(random.pick(PAUSES));
+      await random.pick(weighted)(random.pick(this.devices));
+    }
     if (this.backup) await this.backUpOrRestore();
   }
 
@@ -98,7 +103,9 @@ export class World {
     await device.sync();
   }
 
-  private eraseOutbox(device: Device): void {
+  // No request stays in the network through a wiped outbox or a restore: see docs/sync.md.
+  private async eraseOutbox(device: Device): Promise<void> {
+    await this.link.deliverDelayed();
     device.storage.items.clear();
     device.launch();
   }
@@ -106,6 +113,7 @@ export class World {
   private async backUpOrRestore(): Promise<void> {
     const { db, settings } = this.api;
     if (this.backup) {
+      await this.link.deliverDelayed();
       await restore(db, settings, this.backup, { replace: true });
       await rm(this.backup);
       this.backup = undefined;

@@ -39,6 +39,7 @@ describe('the web app', () => {
   it('is not sent for a share link or a missing script', async () => {
     expect((await get('/s/unknown', NAVIGATION)).status).toBe(404);
     expect((await get('/gone.js')).status).toBe(404);
+    expect((await get('/s/%E0')).status).toBe(400);
   });
 
   it('sends hashed files compressed and for good, but the service worker fresh', async () => {
@@ -46,6 +47,13 @@ describe('the web app', () => {
     expect(headers.get('content-encoding')).toBe('br');
     expect(headers.get('cache-control')).toContain('immutable');
     expect((await get('/sw.js')).headers.get('cache-control')).toBe('no-cache');
+  });
+
+  it('varies by Accept only for a screen, or the service worker would miss its cache', async () => {
+    const vary = async (path) => (await get(path, NAVIGATION)).headers.get('vary');
+    expect(await vary(`/${BUNDLE}`)).toBe('Accept-Encoding');
+    expect(await vary('/index.html')).toBe('Accept-Encoding');
+    expect(await vary('/meets')).toBe('Accept, Accept-Encoding');
   });
 
   it('restricts scripts without forcing HTTPS on a home network', async () => {

@@ -3,6 +3,7 @@ import type { Request, RequestHandler } from 'express';
 import sirv from 'sirv';
 
 const HASHED_NAME = /[.-][0-9a-f]{16,}[.@]/;
+const FALLBACK = '/index.html?screen';
 const SERVER_PAGES = /^\/(s\/|health$)/;
 
 /** `/meets` is both a screen and an API route; only a browser's navigation asks for HTML. */
@@ -20,7 +21,8 @@ export function serveWebApp(folder: string): RequestHandler {
     setHeaders(response, path) {
       const cache = HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache';
       response.setHeader('Cache-Control', cache);
-      response.setHeader('Vary', 'Accept, Accept-Encoding');
+      // On a real file this would make the service worker's cache miss.
+      if (response.req.url === FALLBACK) response.setHeader('Vary', 'Accept, Accept-Encoding');
     },
   });
   return (request, response, next) => {
@@ -34,7 +36,7 @@ export function serveWebApp(folder: string): RequestHandler {
         response.setHeader('Cache-Control', 'no-store');
         return next();
       }
-      request.url = '/index.html';
+      request.url = FALLBACK;
       serveFile(request, response, () =>
         next(new NotFoundException('The web app is not built. Run "npm start" to build it.')),
       );
