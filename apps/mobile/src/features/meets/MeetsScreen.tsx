@@ -127,7 +127,8 @@ export function MeetsScreen(): ReactNode {
         <OfflineNotice shown={meets} />
       </Column>
       <MeetList
-        key={JSON.stringify(filter)}
+        // A fresh list starts at its top, and a browser's tab order then follows what is seen.
+        key={JSON.stringify([filter, saved.map(({ id }) => id)])}
         saved={saved}
         meets={meets.data ?? []}
         empty={whenEmpty()}

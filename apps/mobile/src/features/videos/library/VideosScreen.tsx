@@ -28,7 +28,7 @@ export function VideosScreen(): ReactNode {
       const clips = await readClips(orm, await conditionOf(orm, filter, unit), limit);
       const hasAny =
         clips.length > 0 || (await orm.select({ id: videos.id }).from(videos).limit(1)).length > 0;
-      return { clips, hasAny };
+      return { clips, hasAny, filter };
     },
     { keepPrevious: true },
   );
@@ -52,7 +52,7 @@ export function VideosScreen(): ReactNode {
         <>
           <ClipFilters />
           <FlashList
-            key={columns}
+            key={JSON.stringify([columns, data.filter])}
             data={data.clips}
             numColumns={columns}
             keyExtractor={(clip) => clip.id}

@@ -1,7 +1,7 @@
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { EmptyState, FailedState, goBack, IconButton } from '@/components/ui';
-import { isAmong, useLocalQuery, videos } from '@/db';
+import { isAmong, readRow, useLocalQuery, videos } from '@/db';
 import { usePreferences } from '@/features/preferences';
 import { Cinema } from '../Cinema';
 import { useClipFilter } from '../clip-filter';
@@ -21,8 +21,7 @@ export function PlayerScreen(): ReactNode {
   const order = useLocalQuery(['clip order', filter, unit, openedId], CLIP_TABLES, async (orm) => {
     const kept = await readClipIds(orm, await conditionOf(orm, filter, unit));
     // A link can open a clip that the grid's filter hides.
-    const isHidden =
-      !kept.includes(openedId) && (await orm.$count(videos, isAmong(videos.id, [openedId]))) > 0;
+    const isHidden = !kept.includes(openedId) && (await readRow(orm, 'Video', openedId));
     return isHidden ? readClipIds(orm, undefined) : kept;
   });
   const ids = order.data ?? [];
