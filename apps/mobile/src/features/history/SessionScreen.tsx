@@ -9,7 +9,9 @@ import {
   FailedState,
   goBack,
   Inline,
+  ListRow,
   Notice,
+  RowGroup,
   Screen,
   Section,
   Stat,
@@ -17,6 +19,7 @@ import {
 } from '@/components/ui';
 import { useLocalQuery } from '@/db';
 import { usePreferences } from '@/features/preferences';
+import { deleteWorkout, startWorkout, useOpenWorkout } from '@/features/workout';
 import { ExerciseCard } from './ExerciseCard';
 import { NewRecords } from './NewRecords';
 import { readSessionReport, type SessionReport } from './session-report';
@@ -64,6 +67,7 @@ export function SessionScreen(): ReactNode {
           ))}
         </Section>
       )}
+      {isFinished && <WorkoutActions sessionId={id} />}
     </Screen>
   );
 }
@@ -71,6 +75,7 @@ export function SessionScreen(): ReactNode {
 function Overview({ report }: { report: SessionReport }): ReactNode {
   const { unit } = usePreferences();
   const { session, plannedSets, plannedSetsDone } = report;
+  const isOpenHere = useOpenWorkout()?.id === session.id;
   const date = dayOf(session);
   const place = dotted(
     session.programName,
@@ -86,7 +91,16 @@ function Overview({ report }: { report: SessionReport }): ReactNode {
         </Text>
         {!!place && <Text tone="muted">{place}</Text>}
       </Column>
-      {session.state !== 'finished' && <Notice message="This workout is still under way." />}
+      {session.state !== 'finished' && (
+        <Notice
+          message="This workout is still under way."
+          action={
+            isOpenHere && (
+              <Button kind="quiet" label="Resume" onPress={() => router.navigate('/workout')} />
+            )
+          }
+        />
+      )}
       <Inline wrap gap="lg">
         {session.endedAt && (
           <Stat label="Duration" value={durationText(session.startedAt, session.endedAt)} />
@@ -100,5 +114,27 @@ function Overview({ report }: { report: SessionReport }): ReactNode {
       </Inline>
       {!!session.note && <Notice icon="document-text-outline" message={session.note} />}
     </>
+  );
+}
+
+function WorkoutActions({ sessionId }: { sessionId: string }): ReactNode {
+  async function remove(): Promise<void> {
+    if (await deleteWorkout(sessionId)) goBack();
+  }
+  return (
+    <RowGroup>
+      <ListRow
+        icon="repeat"
+        title="Repeat workout"
+        onPress={() => startWorkout({ repeatSessionId: sessionId })}
+      />
+      <ListRow
+        icon="trash-outline"
+        tone="danger"
+        title="Delete workout"
+        trailing={null}
+        onPress={remove}
+      />
+    </RowGroup>
   );
 }

@@ -74,6 +74,16 @@ test("an edit to an earlier workout takes away a later one's PRs", async () => {
   await waitFor(() => expect(screen.queryByText(/, was /)).toBeNull());
 });
 
+test('deleting a workout asks first, and returns to a History without it', async () => {
+  await open('/history');
+  await press(/^Heavy day/);
+  await press('Delete workout');
+  await screen.findByText('Delete this workout?');
+  await press('Delete workout');
+  await waitFor(() => expect(rows()).toHaveLength(2));
+  expect(sqlite().prepare("select * from LoggedSet where sessionId = 'third'").all()).toEqual([]);
+});
+
 test('a link to a workout that is gone says so', async () => {
   await open('/session/gone');
   await screen.findByText('Workout not found');

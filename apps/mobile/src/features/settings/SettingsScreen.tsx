@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { attempt, ListRow, RowGroup, Screen, Section } from '@/components/ui';
 import { useAccount } from '@/features/auth';
 import { SyncRows } from '@/features/sync';
+import { MobileDataRow } from '@/features/videos';
 import { signOutWithCare } from './account';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { ExportRows } from './ExportRows';
@@ -19,6 +20,7 @@ export function SettingsScreen(): ReactNode {
       <Section title="Sync">
         <RowGroup>
           <SyncRows />
+          <MobileDataRow />
         </RowGroup>
       </Section>
       <Section title="Account">

@@ -1,6 +1,7 @@
 import { confirm } from '@/components/ui';
 import { deleteAccount, signOut } from '@/features/auth';
 import { countUnsent, eraseOutbox } from '@/features/sync';
+import { eraseLocalVideos } from '@/features/videos';
 import { eraseSharedFiles } from '@/platform/share-file';
 
 export async function signOutWithCare(): Promise<void> {
@@ -22,5 +23,5 @@ export async function signOutWithCare(): Promise<void> {
 /** The server goes first, so a wrong password or a lost connection erases nothing. */
 export async function eraseAccount(accountId: string, password: string): Promise<void> {
   await deleteAccount(password);
-  await Promise.all([eraseOutbox(accountId), eraseSharedFiles()]);
+  await Promise.all([eraseOutbox(accountId), eraseLocalVideos(accountId), eraseSharedFiles()]);
 }
