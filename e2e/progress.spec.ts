@@ -38,7 +38,7 @@ test('marks stand at their date and value, and a touch reads them', async ({ pag
   await choose(page, 'Volume');
   await choose(page, 'Bar');
   await expect(page.getByTestId('chart-figure')).toHaveText('810 kg');
-  const lastBar = chart.locator('[style*="border-top-left-radius"]').last();
+  const lastBar = chart.locator('[style*="radius"]').last();
   expect(Math.abs((await centreOf(lastBar)).x - (await label('2 Feb')).x)).toBeLessThan(2);
 });
 

@@ -7,7 +7,7 @@ import { space } from '@/theme';
 import { LiftChart } from './chart/LiftChart';
 import { LiftPicker } from './LiftPicker';
 import { LiftTables } from './LiftTables';
-import { readLiftLog, readRecordList } from './queries';
+import { readLiftLog, readStandingRecords } from './queries';
 import { RecordCard } from './RecordCard';
 
 const SOURCES: TableName[] = ['LoggedSet', 'Session', 'Exercise'];
@@ -17,7 +17,7 @@ export function ProgressScreen(): ReactNode {
   const log = useLocalQuery(['lift-log', chosenId], SOURCES, (orm) => readLiftLog(orm, chosenId), {
     keepPrevious: true,
   });
-  const records = useLocalQuery(['record-list'], SOURCES, readRecordList);
+  const records = useLocalQuery(['standing-records'], SOURCES, readStandingRecords);
   const failed = [log, records].find((query) => query.isError);
 
   function content(): ReactNode {
@@ -44,12 +44,12 @@ export function ProgressScreen(): ReactNode {
             <LiftTables key={lift.id} days={days} />
           </Column>
         }
-        data={records.data}
-        keyExtractor={(item) => item.lift.id}
+        data={records.data && lifts}
         renderItem={({ item, index }) => (
           <RecordCard
-            {...item}
-            opensGroup={item.lift.isMain !== records.data?.[index - 1]?.lift.isMain}
+            lift={item}
+            records={records.data?.[item.id] ?? []}
+            opensGroup={item.isMain !== lifts[index - 1]?.isMain}
           />
         )}
         initialNumToRender={1}

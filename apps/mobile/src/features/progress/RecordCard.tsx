@@ -6,9 +6,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Column, Icon, RowGroup, Section, Text, Touchable } from '@/components/ui';
 import { usePreferences } from '@/features/preferences';
 import { corner, size, space } from '@/theme';
-import type { Lift, LiftRecords, StandingRecord } from './queries';
+import type { Lift, StandingRecord } from './queries';
 
-type RecordCardProps = LiftRecords & {
+type RecordCardProps = {
+  lift: Lift;
+  records: StandingRecord[];
   /** The first of the main lifts, or of the accessories, carries their heading. */
   opensGroup: boolean;
 };

@@ -15,8 +15,6 @@ export interface StandingRecord extends RecordMark {
   set: { weight: number; reps: number; rpe: number | null };
 }
 
-export type LiftRecords = { lift: Lift; records: StandingRecord[] };
-
 /** Exercises with a working set: the main lifts in competition order, then the rest by name. */
 async function readTrainedLifts(orm: Orm): Promise<Lift[]> {
   const { id, name, isMain, category } = exercises;
@@ -69,8 +67,8 @@ export async function readLiftLog(orm: Orm, chosenId: string | null): Promise<Li
   return lift ? { lifts, lift, days: await readLiftDays(orm, lift.id) } : null;
 }
 
-/** The records that stand today: for each lift its e1RM, then its rep maxes from singles up. */
-export async function readRecordList(orm: Orm): Promise<LiftRecords[]> {
+/** The records that stand today, by exercise id: the e1RM, then rep maxes from singles up. */
+export async function readStandingRecords(orm: Orm): Promise<Record<string, StandingRecord[]>> {
   await refreshRecords(orm);
   const { exerciseId, kind, reps, previous, setId } = personalRecords;
   // Beside max(), SQLite takes the other columns from the row that holds the maximum.
@@ -105,9 +103,5 @@ export async function readRecordList(orm: Orm): Promise<LiftRecords[]> {
     .innerJoin(loggedSets, eq(loggedSets.id, best.setId))
     .innerJoin(sessions, isInKeptSession())
     .orderBy(best.reps);
-  const byLift = groupBy(records, (record) => record.exerciseId);
-  return (await readTrainedLifts(orm)).map((lift) => ({
-    lift,
-    records: byLift.get(lift.id) ?? [],
-  }));
+  return Object.fromEntries(groupBy(records, (record) => record.exerciseId));
 }

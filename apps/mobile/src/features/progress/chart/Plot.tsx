@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import {
   Platform,
   StyleSheet,
+  useWindowDimensions,
   View,
   type GestureResponderEvent,
   type StyleProp,
@@ -10,7 +11,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { Text } from '@/components/ui';
-import { space, themedStyles } from '@/theme';
+import { maxWidth, space, themedStyles } from '@/theme';
 import { Marks, WIDEST_BAR, type ChartType } from './Marks';
 
 export const PLOT_HEIGHT = 180;
@@ -19,6 +20,8 @@ const DATE_LABEL_WIDTH = 56;
 const LABEL_HEIGHT = 15;
 const DIGIT_WIDTH = 8;
 const CURSOR_DOT = 12;
+/** The screen's margins and the card's padding. */
+const SIDE_MARGINS = 3 * space.lg + space.sm;
 const LARGEST_LABEL_SCALE = 1.15;
 
 type PlotProps = {
@@ -40,7 +43,9 @@ export function Plot({
   onTouch,
 }: PlotProps): ReactNode {
   const styles = useStyles();
-  const [outerWidth, setOuterWidth] = useState(0);
+  // The guess is exact on a phone, which saves drawing the chart a frame late.
+  const guessedWidth = Math.min(useWindowDimensions().width, maxWidth.list) - SIDE_MARGINS;
+  const [outerWidth, setOuterWidth] = useState(guessedWidth);
   const ticks = valueTicks(
     points.map(({ value }) => value),
     startsAtZero,
@@ -66,56 +71,57 @@ export function Plot({
   return (
     <View
       testID="chart-frame"
-      onLayout={({ nativeEvent }) => setOuterWidth(nativeEvent.layout.width)}
+      // A covered screen has no width in a browser.
+      onLayout={({ nativeEvent }) =>
+        setOuterWidth(Math.round(nativeEvent.layout.width) || outerWidth)
+      }
       style={styles.frame}
     >
-      {outerWidth > 0 && (
-        <View
-          accessible
-          role="img"
-          aria-label={label}
-          style={[styles.plot, { marginLeft: axisWidth }]}
-        >
-          {ticks.map((tick) => (
-            <View key={tick} style={[styles.rule, { bottom: yOf(tick) }]}>
-              <AxisLabel
-                text={tickText(tick)}
-                style={[styles.value, { left: -axisWidth, width: axisWidth - space.xs }]}
-              />
-            </View>
-          ))}
-          {dateTicks(firstDay, lastDay).map((tick) => (
+      <View
+        accessible
+        role="img"
+        aria-label={label}
+        style={[styles.plot, { marginLeft: axisWidth }]}
+      >
+        {ticks.map((tick) => (
+          <View key={tick} style={[styles.rule, { bottom: yOf(tick) }]}>
             <AxisLabel
-              key={tick.day}
-              text={tick.label}
-              style={[styles.date, { left: xOf(tick.day) - DATE_LABEL_WIDTH / 2 }]}
+              text={tickText(tick)}
+              style={[styles.value, { left: -axisWidth, width: axisWidth - space.xs }]}
             />
-          ))}
-          <View style={[styles.cursor, { left: xOf(selected.day) - 0.5 }]} />
-          <Marks
-            type={type}
-            width={width}
-            height={PLOT_HEIGHT}
-            spots={points.map(({ day, value }) => ({ x: xOf(day), y: yOf(value) }))}
+          </View>
+        ))}
+        {dateTicks(firstDay, lastDay).map((tick) => (
+          <AxisLabel
+            key={tick.day}
+            text={tick.label}
+            style={[styles.date, { left: xOf(tick.day) - DATE_LABEL_WIDTH / 2 }]}
           />
-          <View
-            style={[
-              styles.dot,
-              {
-                left: xOf(selected.day) - CURSOR_DOT / 2,
-                bottom: yOf(selected.value) - CURSOR_DOT / 2,
-              },
-            ]}
-          />
-          <View
-            testID="chart-surface"
-            onStartShouldSetResponder={() => true}
-            onResponderGrant={touch}
-            onResponderMove={touch}
-            style={[StyleSheet.absoluteFill, Platform.OS === 'web' && SCRUBBED_SIDEWAYS]}
-          />
-        </View>
-      )}
+        ))}
+        <View style={[styles.cursor, { left: xOf(selected.day) - 0.5 }]} />
+        <Marks
+          type={type}
+          width={width}
+          height={PLOT_HEIGHT}
+          spots={points.map(({ day, value }) => ({ x: xOf(day), y: yOf(value) }))}
+        />
+        <View
+          style={[
+            styles.dot,
+            {
+              left: xOf(selected.day) - CURSOR_DOT / 2,
+              bottom: yOf(selected.value) - CURSOR_DOT / 2,
+            },
+          ]}
+        />
+        <View
+          testID="chart-surface"
+          onStartShouldSetResponder={() => true}
+          onResponderGrant={touch}
+          onResponderMove={touch}
+          style={[StyleSheet.absoluteFill, Platform.OS === 'web' && SCRUBBED_SIDEWAYS]}
+        />
+      </View>
     </View>
   );
 }
