@@ -63,6 +63,7 @@ describe('matching a name', () => {
 
   test.each([
     ['sqaut', 'squat'],
+    ['claf raise', 'calf-raise'],
     ['Romainian deadlfit', 'romanian-deadlift'],
     ['Pause squat (2 sec)', 'paused-squat'],
     ['Bench press (10% less)', 'bench-press'],

@@ -11,9 +11,11 @@ function letters(word: string): string {
 function isSlipOf(typed: string, word: string): boolean {
   const longer = Math.max(typed.length, word.length);
   const shorter = Math.min(typed.length, word.length);
-  if (shorter < SHORTEST_CORRECTED || longer - shorter > 2 || typed[0] !== word[0]) return false;
+  if (longer - shorter > 2 || typed[0] !== word[0]) return false;
   const edits = distance(typed, word);
-  return edits === 1 || (edits === 2 && (shorter >= LONG_WORD || letters(typed) === letters(word)));
+  if (edits === 2 && shorter > 3 && letters(typed) === letters(word)) return true;
+  // One letter turns a short word into another: hack, back, rack.
+  return shorter >= SHORTEST_CORRECTED && edits <= (shorter >= LONG_WORD ? 2 : 1);
 }
 
 /** The one known word that `typed` misspells; otherwise `typed` itself. */

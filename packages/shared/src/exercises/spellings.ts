@@ -36,6 +36,7 @@ export const SPELLINGS: Record<string, string> = {
   row: 'rowing, rudern, remo, remada, тяга штанги в наклоне, 划船, 로우',
   lunge: 'ausfallschritt*, zancada*, fente*, afundo, выпады, 弓箭步, 런지',
   hyperextension: 'гиперэкстензи*, 山羊挺身',
+  pec: 'peck',
   fly: 'flye*, flies',
   barbell: 'bb, langhantel, barra, barre, штанг*, 杠铃, 바벨',
   dumbbell: 'db, dbs, dumbell*, kurzhantel*, mancuerna*, haltere*, halter, гантел*, 哑铃, 덤벨',

@@ -1,5 +1,5 @@
-export * from './grid';
-export * from './maxes';
+export { filledPart, NO_MAPPING, repeatsAcross, rowsLike, withMapping, withRole } from './grid';
+export { maxesOnOffer } from './maxes';
 export { isUnconfirmedMatch, namesInUse, type FileName } from './names';
-export * from './review';
-export * from './settle';
+export { setsIn, startReview, withChoices, withUnit, type Review } from './review';
+export { settleNames } from './settle';

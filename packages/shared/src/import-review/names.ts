@@ -63,6 +63,7 @@ export function matchNames(
     const identity = identityOf(found);
     const entry = names.get(identity) ?? { ...found, spellings: [] };
     entry.spellings.push(spelling);
+    if (found.name.length < entry.name.length) entry.name = found.name;
     names.set(identity, entry);
   }
   return [...names.values()];

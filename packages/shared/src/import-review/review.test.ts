@@ -11,7 +11,7 @@ import {
   settleNames,
   startReview,
   withMapping,
-  withName,
+  withChoices,
   withUnit,
 } from '.';
 
@@ -46,7 +46,7 @@ function settle(review, exercises = CATALOGUE) {
   return { rows, after, saved: draft.weeks[0].days[0].exercises };
 }
 
-const choosing = (review, exerciseId) => withName(review, { ...review.names[0], exerciseId });
+const choosing = (review, exerciseId) => withChoices(review, [{ ...review.names[0], exerciseId }]);
 
 describe('names', () => {
   test('several spellings of one new lift create one exercise', () => {

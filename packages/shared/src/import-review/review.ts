@@ -2,7 +2,7 @@ import type { NamedExercise } from '../exercises';
 import type { ImportedDraft, ReadOptions } from '../import';
 import { mapExercises, type DraftSet, type ProgramDraft } from '../programs';
 import type { Unit } from '../units';
-import { exercisesIn, matchNames, withNames, type FileName } from './names';
+import { bySpelling, exercisesIn, matchNames, withNames, type FileName } from './names';
 
 /** A reading and all that the lifter has done to it. Plain data, so that it survives a restart. */
 export type Review = Pick<
@@ -66,14 +66,13 @@ export function withUnit(review: Review, unit: Unit): Review {
   };
 }
 
-/** Takes the lifter's word for what one of the file's names is. */
-export function withName(review: Review, choice: FileName): Review {
-  const chosen: FileName = { ...choice, basis: 'chosen' };
+/** Takes the lifter's word for what these of the file's names are. */
+export function withChoices(review: Review, choices: readonly FileName[]): Review {
+  const chosen = choices.map((choice): FileName => ({ ...choice, basis: 'chosen' }));
+  const entries = bySpelling(chosen);
   return {
     ...review,
-    names: review.names.map((entry) =>
-      entry.spellings[0] === chosen.spellings[0] ? chosen : entry,
-    ),
-    draft: withNames(review.draft, [chosen]),
+    names: review.names.map((entry) => entries.get(entry.spellings[0] ?? '') ?? entry),
+    draft: withNames(review.draft, chosen),
   };
 }

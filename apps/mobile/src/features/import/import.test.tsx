@@ -81,7 +81,7 @@ test('a phone sends the file by its address, and nothing is stored until Save', 
 });
 
 test.each([
-  ['too large', { size: 11 * 2 ** 20 }, undefined, /up to 10 MB/],
+  ['too large', { size: 11 * 2 ** 20 }, undefined, /larger than 10 MB/],
   ['unsent for want of a connection', {}, undefined, /paste the program as text/],
   [
     'locked',

@@ -2,7 +2,7 @@ import { fold, similarExercises } from '@powerlog/shared/exercises';
 import {
   isUnconfirmedMatch,
   namesInUse,
-  withName,
+  withChoices,
   type FileName,
   type Review,
 } from '@powerlog/shared/import-review';
@@ -34,8 +34,8 @@ import { changeReview } from '../pending';
 
 const SUGGESTIONS = 3;
 
-function choose(choice: FileName): void {
-  changeReview((review) => withName(review, choice));
+function choose(...choices: FileName[]): void {
+  changeReview((review) => withChoices(review, choices));
 }
 
 function urgency(entry: FileName): number {
@@ -56,6 +56,7 @@ export function NamesSheet({ review, onClose }: { review: Review; onClose(): voi
 
   const byFirstSpelling = new Map(review.names.map((entry) => [entry.spellings[0], entry]));
   const names = order.flatMap((spelling) => byFirstSpelling.get(spelling) ?? []);
+  const unconfirmed = names.filter(isUnconfirmedMatch);
 
   const drawName = ({ item }: { item: FileName }): ReactElement => {
     const isOpen = item.name === opened;
@@ -102,9 +103,21 @@ export function NamesSheet({ review, onClose }: { review: Review; onClose(): voi
         tall
         flush
         title="Exercise names"
-        subtitle="Each is settled once for the whole file, and remembered."
+        subtitle="Settled once for the file, and remembered."
         onClose={onClose}
-        footer={<Button label="Done" onPress={onClose} style={styles.done} />}
+        footer={
+          <Inline style={styles.footer}>
+            {unconfirmed.length > 1 && (
+              <Button
+                kind="primary"
+                label={`Confirm all ${unconfirmed.length}`}
+                onPress={() => choose(...unconfirmed)}
+                style={styles.action}
+              />
+            )}
+            <Button label="Done" onPress={onClose} style={styles.action} />
+          </Inline>
+        }
       >
         <FlashList
           data={names}
@@ -174,5 +187,6 @@ function NameChoice({ entry, exercises, onSearch }: NameChoiceProps): ReactNode 
 const styles = StyleSheet.create({
   choice: { paddingHorizontal: space.lg, paddingBottom: space.lg },
   chips: { rowGap: 0 },
-  done: { marginTop: space.sm },
+  footer: { marginTop: space.sm },
+  action: { flexGrow: 1 },
 });

@@ -34,8 +34,8 @@ export type Panel = 'guesses' | 'unread' | 'names' | 'parts' | 'grid';
 type SummaryProps = { pending: Pending; onOpen(panel: Panel): void };
 
 const LOAD_SOURCES = [
-  { value: 'maxes', label: 'From my maxes' },
-  { value: 'file', label: 'The file’s loads' },
+  { value: 'maxes', label: 'Loads from my maxes' },
+  { value: 'file', label: 'Loads from the file' },
 ] as const;
 
 function update(changes: Partial<Review>): void {

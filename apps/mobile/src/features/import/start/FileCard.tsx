@@ -1,9 +1,12 @@
+import { IMPORT_LIMITS } from '@powerlog/shared/import';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Button, Column, Icon, ProgressBar, Text, type IconName } from '@/components/ui';
 import { fileDrop } from '@/platform/file-drop';
 import { corner, space, themedStyles, useColors, type Tone } from '@/theme';
-import { LIMIT_MB, type Failure } from './upload';
+import type { Failure } from './upload';
+
+const LIMIT_MB = IMPORT_LIMITS.fileBytes / 2 ** 20;
 
 type FrameProps = {
   mark: ReactNode;

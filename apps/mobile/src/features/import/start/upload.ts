@@ -1,4 +1,5 @@
 import {
+  failure,
   IMPORT_LIMITS,
   type FailureReason,
   type ImportJob,
@@ -14,7 +15,6 @@ export type Failure = Omit<Extract<Reading, { state: 'failed' }>, 'reason'> & {
 };
 export type Outcome = Extract<Reading, { state: 'parsed' }> | Failure;
 
-export const LIMIT_MB = IMPORT_LIMITS.fileBytes / 2 ** 20;
 /** Enough for the largest file on a weak signal. The lifter can cancel sooner. */
 const TIMEOUT_MS = 300_000;
 
@@ -41,10 +41,7 @@ export async function uploadFile(
   signal: AbortSignal,
   onSent: (fraction: number) => void,
 ): Promise<Outcome> {
-  if ((file.size ?? 0) > IMPORT_LIMITS.fileBytes) {
-    const error = `Files can be up to ${LIMIT_MB} MB. Save a copy with only the program’s sheets or pages, and import that.`;
-    return { state: 'failed', reason: 'tooLarge', error };
-  }
+  if ((file.size ?? 0) > IMPORT_LIMITS.fileBytes) return failure('tooLarge');
   const form = new FormData();
   // A phone percent-encodes the name that goes with the file itself.
   form.append('fileName', file.name);
