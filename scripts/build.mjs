@@ -2,7 +2,15 @@ import { run } from './run.mjs';
 import { whenStale } from './stamps.mjs';
 
 const common = ['package-lock.json', 'packages/shared/src'];
-const mobile = ['src', 'assets', 'public', 'app.config.ts', 'babel.config.js', 'metro.config.js'];
+const mobile = [
+  'index.web.ts',
+  'src',
+  'assets',
+  'public',
+  'app.config.ts',
+  'babel.config.js',
+  'metro.config.js',
+];
 // Standard output stays free for the command that follows the build.
 const quietly = { stdio: ['ignore', 2, 2] };
 

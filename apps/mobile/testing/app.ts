@@ -6,9 +6,12 @@ import { files } from 'expo-sqlite';
 import { openDatabase, write } from '@/db';
 import { api, useSignIn } from '@/features/auth';
 import { loadPreferences } from '@/features/preferences';
-import { useStage } from '@/features/shell/stage';
+import { followSignIn, useStage } from '@/features/shell/stage';
 
 export const ACCOUNT = { id: 'account-1', email: 'lifter@example.com' };
+
+let stopFollowing = () => undefined;
+afterEach(() => stopFollowing());
 
 /** Signs in and opens a seeded database, with no screen. `fill` adds the test's own rows. */
 export async function openLog({ unit = 'kg', fill = undefined } = {}) {
@@ -22,9 +25,11 @@ export async function openLog({ unit = 'kg', fill = undefined } = {}) {
 
 /** Starts the real app on whatever is stored, as a launch does. Timers are fake from here on. */
 export async function launchApp(url = '/') {
+  stopFollowing();
   useSignIn.setState(useSignIn.getInitialState());
   useStage.setState(useStage.getInitialState(), true);
   const app = renderRouter('./src/app', { initialUrl: url });
+  stopFollowing = followSignIn();
   await waitFor(() => expect(useStage.getState().name).not.toBe('opening'), { timeout: 30_000 });
   return app;
 }

@@ -11,7 +11,7 @@ import { startCrashReports } from '@/platform/crash-reports';
 import { keepAppOffline } from '@/platform/offline-app';
 import { loadFonts, paperTheme, SchemeContext, themedStyles } from '@/theme';
 import { SignedInApp } from './SignedInApp';
-import { followSignIn, openAccount, useStage } from './stage';
+import { openAccount, useStage } from './stage';
 
 void preventAutoHideAsync();
 
@@ -20,7 +20,6 @@ export function AppRoot(): ReactNode {
   useEffect(() => {
     startCrashReports();
     keepAppOffline();
-    return followSignIn();
   }, []);
   return (
     <SchemeContext value={scheme}>

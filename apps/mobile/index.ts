@@ -1,0 +1,4 @@
+import 'expo-router/entry';
+import { followSignIn } from '@/features/shell/stage';
+
+followSignIn();
