@@ -34,7 +34,7 @@ function plainName(name: string): string {
   return name.trim().replace(/\s+/g, ' ').toLowerCase();
 }
 
-export function isNameTaken(name: string, taken: readonly string[]): boolean {
+function isNameTaken(name: string, taken: readonly string[]): boolean {
   return taken.some((other) => plainName(other) === plainName(name));
 }
 

@@ -4,7 +4,7 @@ import type { BarKind, PlateKind } from '../vocabulary';
 import { presetBar } from './bars';
 
 export const GYM_PRESET_KEYS = ['home', 'commercial', 'travel', 'competition'] as const;
-export type GymPresetKey = (typeof GYM_PRESET_KEYS)[number];
+type GymPresetKey = (typeof GYM_PRESET_KEYS)[number];
 
 type Inventory = { collar?: number; pairs: [weight: number, pairs: number][] };
 type GymPreset = { name: string; bars: BarKind[]; kind: PlateKind } & Record<Unit, Inventory>;

@@ -7,7 +7,7 @@ export type PlateStock = { weight: number; pairs: number };
 export type Rack = { size: number; count: number }[];
 
 /** The heaviest stack that is not over the goal, and the lightest sum that is. */
-export type SideFit = { stack: number[]; sum: number; nextSum: number | null };
+type SideFit = { stack: number[]; sum: number; nextSum: number | null };
 
 /** Ten tonnes a side, in thousandths. It bounds the search's memory. */
 const MAX_SEARCHED_SUM = 10_000_000;

@@ -5,8 +5,8 @@ import type { Stack } from './loading';
 import { type PlateSpec, plateSpec } from './plate-specs';
 
 /** `offsetMm` runs from the sleeve's shoulder to the piece's inner face. */
-export type SeatedPlate = PlateSpec & { weight: number; offsetMm: number };
-export type SeatedCollar = { offsetMm: number; thicknessMm: number; diameterMm: number };
+type SeatedPlate = PlateSpec & { weight: number; offsetMm: number };
+type SeatedCollar = { offsetMm: number; thicknessMm: number; diameterMm: number };
 
 export type SleeveLayout = {
   plates: SeatedPlate[];
@@ -38,7 +38,7 @@ export function layOutSleeve(stack: Stack, gym: Equipment, bar: Bar): SleeveLayo
   return { plates, collar, sleeveMm, overhangMm: Math.max(0, usedMm - sleeveMm) };
 }
 
-export function specInGym(weight: number, gym: Equipment): PlateSpec {
+function specInGym(weight: number, gym: Equipment): PlateSpec {
   const plate = gym.plates.find((owned) => owned.weight === weight);
   return plateSpec(plate ?? { weight, kind: 'calibrated', color: null }, gym.unit);
 }

@@ -2,7 +2,7 @@ import { fitSide, type PlateStock, rackOf } from './side';
 import { fromThousandths, toThousandths } from './thousandths';
 
 /** All in the gym's unit. `collar` is one collar. */
-export type LoadingProblem = {
+type LoadingProblem = {
   target: number;
   bar: number;
   collar: number;

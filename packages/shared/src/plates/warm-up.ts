@@ -4,7 +4,7 @@ import { barWeight, type Equipment } from './bars';
 import { changeTo, moveCount, type PlannedLoading, platesLeftBy } from './change-over';
 import { type Loading, loadBar, stackKg } from './loading';
 
-export type WarmUpSet = { weight: number; reps: number; loading: PlannedLoading };
+type WarmUpSet = { weight: number; reps: number; loading: PlannedLoading };
 
 /** The loadings so far, and what they cost in plate moves. */
 type Climb = { rungs: PlannedLoading[]; cost: number };

@@ -6,7 +6,7 @@ import { type Loading, type Stack, stackKg } from './loading';
 import { heaviestLoad, smallestStep } from './rounding';
 
 /** Equal plates side by side. `start` is the index of the first. */
-export type PlateRun = { weight: number; count: number; start: number };
+type PlateRun = { weight: number; count: number; start: number };
 
 export function plateRuns(weights: readonly number[]): PlateRun[] {
   const runs: PlateRun[] = [];

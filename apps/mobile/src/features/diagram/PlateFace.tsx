@@ -2,11 +2,11 @@ import type { Plate } from '@powerlog/shared/entities';
 import { FULL_DIAMETER_MM, plateSpec, plateText } from '@powerlog/shared/plates';
 import type { Unit } from '@powerlog/shared/units';
 import type { ReactNode } from 'react';
-import Svg, { Circle, Text } from 'react-native-svg';
-import { fonts, useScheme } from '@/theme';
+import Svg, { Circle } from 'react-native-svg';
+import { useScheme } from '@/theme';
 import { textEms } from './callout-layout';
 import { edgeOf, inkOn } from './paint';
-import { FIGURE_RISE } from './pieces';
+import { Stamp } from './Stamp';
 
 type PlateFaceProps = { plate: Omit<Plate, 'pairs'>; unit: Unit; size: number };
 
@@ -33,16 +33,7 @@ export function PlateFace({ plate, unit, size }: PlateFaceProps): ReactNode {
         stroke={inkOn(color)}
         strokeOpacity={0.22}
       />
-      <Text
-        x={centre}
-        y={centre + fontSize * FIGURE_RISE}
-        textAnchor="middle"
-        fontFamily={fonts.heavy}
-        fontSize={fontSize}
-        fill={inkOn(color)}
-      >
-        {stamp}
-      </Text>
+      <Stamp text={stamp} fontSize={fontSize} plateColor={color} x={centre} y={centre} />
     </Svg>
   );
 }

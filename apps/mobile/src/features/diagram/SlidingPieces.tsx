@@ -9,6 +9,8 @@ type Piece = Box & { id: string; weight?: number; color?: string };
 type Shown = { on: Piece[]; leaving: Piece[]; isFirst: boolean };
 
 const TRAVEL = 90;
+/** Never invisible, so that the first frame after a key press already holds the plates. */
+const FAINTEST = 0.25;
 
 function piecesOf({ plates, collar }: Drawing): Piece[] {
   let inside = '';
@@ -33,7 +35,7 @@ export function SlidingPieces({ drawing }: { drawing: Drawing }): ReactNode {
 
   useEffect(() => {
     if (shown.leaving.length === 0) return;
-    const timer = setTimeout(() => setShown({ ...shown, leaving: [] }), duration.content);
+    const timer = setTimeout(() => setShown({ ...shown, leaving: [] }), duration.state);
     return () => clearTimeout(timer);
   }, [shown]);
 
@@ -49,7 +51,7 @@ const SlidingPiece = memo(function SlidingPiece(piece: SlidingPieceProps): React
   const { x, y, width, height, weight, color, isOn, slidesOn } = piece;
   const [away] = useState(() => new Animated.Value(slidesOn ? 1 : 0));
   const [motion] = useState(() => ({
-    opacity: away.interpolate({ inputRange: [0, 1], outputRange: [1, 0] }),
+    opacity: away.interpolate({ inputRange: [0, 1], outputRange: [1, FAINTEST] }),
     transform: [{ translateX: away.interpolate({ inputRange: [0, 1], outputRange: [0, TRAVEL] }) }],
   }));
 

@@ -1,11 +1,12 @@
 import { plateText } from '@powerlog/shared/plates';
 import { type ReactNode, useId } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Path, Rect, Text } from 'react-native-svg';
-import { fonts, useScheme } from '@/theme';
+import Svg, { Path, Rect } from 'react-native-svg';
+import { useScheme } from '@/theme';
 import { textEms } from './callout-layout';
-import { edgeOf, inkOn, rimShades, STEEL, steelShades } from './paint';
+import { edgeOf, rimShades, STEEL, steelShades } from './paint';
 import { Shading } from './Shading';
+import { Stamp } from './Stamp';
 
 type Size = { width: number; height: number };
 
@@ -13,8 +14,6 @@ type Size = { width: number; height: number };
 const BLEED = 1;
 const SMALLEST_STAMP = 10;
 const LARGEST_STAMP = 22;
-/** Half a figure's height, in ems: what centres it without a baseline property. */
-export const FIGURE_RISE = 0.35;
 
 /** A plate seen edge on, stamped with its weight where that can be read. */
 export function PlateEdge(plate: Size & { weight: number; color: string }): ReactNode {
@@ -36,15 +35,14 @@ export function PlateEdge(plate: Size & { weight: number; color: string }): Reac
         stroke={edgeOf(color, scheme)}
       />
       {fontSize >= SMALLEST_STAMP && (
-        <Text
-          transform={`translate(${BLEED + width / 2 + fontSize * FIGURE_RISE} ${BLEED + height / 2}) rotate(-90)`}
-          textAnchor="middle"
-          fontFamily={fonts.heavy}
+        <Stamp
+          text={stamp}
           fontSize={fontSize}
-          fill={inkOn(color)}
-        >
-          {stamp}
-        </Text>
+          plateColor={color}
+          x={BLEED + width / 2}
+          y={BLEED + height / 2}
+          angle={-90}
+        />
       )}
     </Svg>
   );

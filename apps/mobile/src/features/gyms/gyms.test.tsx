@@ -1,6 +1,6 @@
 import { presetGym } from '@powerlog/shared/plates';
 import { SEEDED_GYM_ID } from '@powerlog/shared/vocabulary';
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { renderApp, sqlite } from '~testing';
 import { read } from '@/db';
 import { readDefaultGym, readGyms } from '.';
@@ -84,7 +84,8 @@ test('closing a bar’s sheet asks first, and keeping it keeps what was typed', 
   await press('Add bar');
   await type('Bar name', 'Axle');
   await press('Close');
-  await press('Keep editing');
+  const keep = await screen.findByRole('button', { name: 'Keep editing' });
+  await act(async () => fireEvent.press(keep));
   await press('Squat', 'radio');
   expect(screen.getByLabelText('Bar name')).toHaveDisplayValue('Axle');
   expect(screen.getByLabelText('Bar weight')).toHaveDisplayValue('25');
