@@ -4,7 +4,7 @@ import { renderApp, sqlite } from '~testing';
 import { activateProgram, saveDraft } from '@/features/programs';
 
 const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+  void fireEvent.press(await screen.findByRole(role, { name }));
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const statuses = () => sqlite().prepare('select status from Program order by rowid').pluck().all();
 

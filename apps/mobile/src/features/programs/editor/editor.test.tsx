@@ -8,7 +8,7 @@ import { queryClient } from '@/db';
 import { ProgramEditor } from './ProgramEditor';
 
 const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+  void fireEvent.press(await screen.findByRole(role, { name }));
 
 function weekOf(reps, origin?) {
   const sets = [1, 2, 3].map(() => ({ reps, isAmrap: false, targetPercent: 70, origin }));
