@@ -3,6 +3,7 @@ export { mentions } from './language/match';
 export { columnLetters } from './layout/grid';
 export * from './limits';
 export { readSheets, readText } from './read';
-export { alignLines, type Line, type Span } from './text/align';
+export type { Piece } from './text/page-cells';
+export { sheetFromPages } from './text/sheet-from-pages';
 export { sheetFromText } from './text/sheet-from-text';
 export * from './types';

@@ -23,9 +23,11 @@ function entriesOf({ weeks }: Candidate): PlacedEntry[] {
 
 function offer({ weeks }: Candidate, index: number, count: number, fileName = ''): ProgramOnOffer {
   const sheets = [...new Set(weeks.map(({ sheet }) => sheet.grid.sheet.name))];
-  const title = weeks[0]?.titles
-    .filter(({ text }) => mentions(text, 'program'))
-    .at(count > 1 ? -1 : 0)?.text;
+  const title =
+    entriesOf({ weeks })[0]?.program?.text ??
+    weeks[0]?.titles
+      .filter(({ text }) => mentions(text, 'program') && text.split(' ').length <= 7)
+      .at(count > 1 ? -1 : 0)?.text;
   const ofFile = fileName
     .replace(/\.\w+$/, '')
     .replace(/[_\s]+/g, ' ')
@@ -95,7 +97,7 @@ export function readSheets(sheets: Sheet[], options: ReadOptions = {}): Reading 
     (sum, week) =>
       sum +
       repeatsOf(week) *
-        entriesOf({ ...program, weeks: [week] })
+        entriesOf({ weeks: [week] })
           .flatMap((entry) => entry.groups)
           .reduce((sets, group) => sets + countSets(settle(group)), 0),
     0,

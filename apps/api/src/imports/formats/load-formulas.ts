@@ -90,6 +90,7 @@ export class LoadFormulas {
     const [beside, above] = [nearestText(0, 1), nearestText(1, 0)];
     if (mentions(`${beside} ${above}`, 'rounding') || /%/.test(this.cellAt(address)?.w ?? ''))
       return false;
+    if (/\b([2-9]|1\d) ?rm/i.test(`${beside} ${above}`)) return false;
     const namesLift = mentions(`${beside} ${above}`, 'mainLift', 'lift');
     if (mentions(`${beside} ${above}`, 'max') && !/%/.test(above.replace(/\(.*/, '')))
       return figure > 0 || namesLift;

@@ -5,7 +5,7 @@ import { fold, lazy, mentions, otherWords, saysOnly, wordsOf } from './match';
 import { keyOf, unitIn } from './names';
 
 /** `series` is a column under "Week 2" or "Set 3" alone, whose cells must speak for themselves. */
-export type Role = ColumnRole | 'repsMax' | 'series' | 'session' | 'date';
+export type Role = ColumnRole | 'repsMax' | 'series' | 'session' | 'date' | 'program';
 
 export type ColumnTitle = {
   role: Role;
@@ -18,6 +18,8 @@ export type ColumnTitle = {
   isPlanned?: boolean;
   /** "Reps x sets". */
   isRepsFirst?: boolean;
+  /** The lift whose loads the column holds. */
+  lift?: string;
 };
 
 const LONGEST_TITLE = 48;
@@ -47,7 +49,12 @@ function valueRole(text: string): Role | undefined {
 function roleOf(text: string): Role | undefined {
   const head = text.replace(/(?<=\S)\s*[([].*/, '');
   const isTotalLoad = mentions(head, 'load') && /^total/.test(head);
-  if (mentions(text, 'logged') || (mentions(head, 'unplanned') && !isTotalLoad)) {
+  if (/last.set rpe/.test(head)) return 'rpe';
+  if (
+    mentions(text, 'logged') ||
+    /rep out/.test(head) ||
+    (mentions(head, 'unplanned') && !isTotalLoad)
+  ) {
     return /set order/.test(text) ? 'setNumber' : 'ignore';
   }
   if (mentions(head, 'note', 'rest', 'tempo')) return 'note';
@@ -58,6 +65,7 @@ function roleOf(text: string): Role | undefined {
   if (mentions(head, 'date')) return 'date';
   if (saysOnly(head.replace('name', ''), 'block')) return 'block';
   if (saysOnly(head.replace(/name|title|focus/, ''), 'session')) return 'session';
+  if (saysOnly(head.replace(/name|title/, ''), 'program')) return 'program';
   return mentions(head, 'exercise') ? 'exercise' : undefined;
 }
 
@@ -78,7 +86,7 @@ function isTitleLike(text: string): boolean {
       'max',
       'trainingMax',
     ] as const),
-    ...(['week', 'day', 'date', 'block', 'session', 'lowest', 'highest'] as const),
+    ...(['week', 'day', 'date', 'block', 'session', 'program', 'lowest', 'highest'] as const),
   );
   return (
     strangers.length <= (/[/%]/.test(head) ? 2 : 1) &&
@@ -94,7 +102,7 @@ export function parseColumnTitle(cell: string): ColumnTitle | undefined {
   const whole = fold(heading ? heading.rest : spaced);
   const unnumbered = whole.replace(patterns().numberedSet, '').trim();
   const isOfOneSet = unnumbered !== whole.trim();
-  const text = unnumbered.replace(/(?<=[a-z]) ?\d$/, '');
+  const text = unnumbered.replace(/(?<=[a-z])(?: ?\d| [a-f])$/, '');
   const role = isTitleLike(text) ? roleOf(text) : undefined;
   if (
     (heading || isOfOneSet) &&
@@ -108,7 +116,7 @@ export function parseColumnTitle(cell: string): ColumnTitle | undefined {
     key: keyOf(text) || role,
     unit: unitIn(text),
     isOfOneSet,
-    isPlanned: /target|prescribed|planned|goal|working/.test(text),
+    isPlanned: /target|prescribed|planned|goal|working/.test(text) && !/\bout\b/.test(text),
     isRepsFirst: role === 'scheme' && patterns().repsFirst.test(text),
   };
 }

@@ -36,13 +36,17 @@ const patterns = lazy(() => {
         `(?:第\\s?|^)(\\d+|${spelled})(?:[-~](\\d+))?\\s?(?:${ORDINAL}\\s?${week}|(?=[^a-z ])${week})`,
       ),
       new RegExp(`^(\\d\\d?|${spelled}) (?!weeks)${week}$`),
-      new RegExp(`(?:^|(?<=[\\d ]))w ?(\\d\\d?)(?:-w?(\\d\\d?)(?!\\d))?(?=$|[\\s:/_-]|d\\d)`),
+      new RegExp(
+        `(?:^|(?<=\\d ?|^[a-z]+ (?:- )?))w ?(\\d\\d?)(?:-w?(\\d\\d?)(?!\\d))?(?=$|[\\s:/_-]|d\\d)`,
+      ),
     ],
     namedWeek: new RegExp(
       `^(?:${week} [a-d]${WORD_END}|${wordsOf('deload', 'peak')} ${week}|\\d+ weeks? out)`,
     ),
     day: [
-      new RegExp(`${WORD_START}${day}${gap}${figure}(?![a-z]{2})([a-d]${WORD_END})?`),
+      new RegExp(
+        `${WORD_START}${day}${gap}(?:\\d\\d?\\.(?=\\d))?${figure}(?![a-z]{2})([a-d]${WORD_END})?`,
+      ),
       new RegExp(`(?:第\\s?|^)(\\d+|${spelled})\\s?(?:${ORDINAL}\\s?${day}|(?=[^a-z ])${day})`),
       new RegExp(`^(\\d|${spelled}) day(?= ?$| ?[(:,-])`),
     ],
@@ -111,6 +115,7 @@ function standsAsHeading(before: string, after: string): boolean {
   if (/^\s+[a-z]+\s/.test(after) && mentions(after.split(/[:(–—-]/)[0] ?? '', 'prose'))
     return false;
   if (!/[\p{L}\d]/u.test(before)) return true;
+  if (/[\u4e00-\u9fff]/.test(before) && (before + after).length > 16) return false;
   return (
     before.trim().split(/[\s-]+/).length <= MOST_WORDS_BEFORE &&
     after.length < 50 &&

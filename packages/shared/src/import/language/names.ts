@@ -5,17 +5,22 @@ import { fold, mentions, mentionsIn, saysOnly } from './match';
 const LONGEST_NAME = 90;
 const BULLET = /^(?:[^\p{L}\d#([@%.+-]+|[-+.](?![\d.])|\[[ xX]?\])\s*/u;
 /** "1.", "2a)", "A1)", "B:" or "A1 " before a name. */
-const LIST_NUMBER = /^(?:\(?\d{1,2}[a-e]?[.)](?!\d)|[A-H]\d?[.)]|[A-H]\d[: ]|\d{1,2}[a-e]:)\s*/i;
+const LIST_NUMBER =
+  /^(?:\(?\d{1,2}[a-e]?[.)](?!\d)|[A-H]\d?[.)]|[A-H]\d[: ]|\d{1,2}[a-e]:|\d\d?(?: -|\.\d) (?=[a-zа-я]{4}))\s*/i;
+
+/** "T1:", "Main lift -" or "Exercise 2:" before a name. */
+const SLOT =
+  /^(?:t[1-3][a-c]?[ :)-]|(?:tier|exercise|superset|ss) ?[\da-d]\d?[:)-]|(?:main|primary|secondary|accessory|assistance|supplemental|superset|finisher)(?: lifts?| work)?(?: \d)?(?::| -))[ :-]*(?=\p{L}|\d+ ?[x×] ?\d+ \p{L}{4})/iu;
 
 /** Takes off the bullets, check boxes and numbering before a line's own words. */
 export function withoutBullet(text: string): string {
-  const shorter = text.replace(BULLET, '').replace(LIST_NUMBER, '');
+  const shorter = text.replace(BULLET, '').replace(LIST_NUMBER, '').replace(SLOT, '');
   return shorter === text ? text : withoutBullet(shorter);
 }
 
 /** Takes off the punctuation that joined a piece of a line to the rest. */
 export function trimJoints(text: string): string {
-  const trimmed = text.replace(/^[\s\-–—:;,.=|/>)\]]+|[\s\-–—:;,.=|/@>→([*]+$/g, '');
+  const trimmed = text.replace(/^[\s\-–—:;,.=|/>)\]]+|[\s\-–—:;,.=|/@>→([*~]+$/g, '');
   return /^\([^()]*\)?$/.test(trimmed) ? trimmed.replace(/[()]/g, '') : trimmed;
 }
 
@@ -26,7 +31,11 @@ export function hasLetters(text: string): boolean {
 export function isProse(text: string): boolean {
   const outsideBrackets = text.replace(/\([^()]*\)?/g, '');
   const words = outsideBrackets.split(/\s+/).filter(hasLetters).length;
-  if (words > 10 || outsideBrackets.length > LONGEST_NAME || /[。，]/.test(outsideBrackets))
+  if (
+    words > 10 ||
+    outsideBrackets.length > LONGEST_NAME ||
+    /。|[\u4e00-\u9fff]{12}/.test(outsideBrackets)
+  )
     return true;
   const sentenceWords = mentionsIn(outsideBrackets, 'prose').filter(
     (word) => !/^(the|i)$/i.test(word),

@@ -11,7 +11,7 @@ export const WORDS = {
     treino sessao ficha allenamento seduta trening тренировка занятие 训练日 训练`,
   block: `block phase cycle mesocycle meso wave month stage zyklus bloque fase ciclo mesociclo bloc
     bloco blocco блок фаза цикл мезоцикл этап 阶段 周期 블록 단계`,
-  program: `program programme plan template routine variant version option split generator
+  program: `program programme plan template routine variant version option generator
     programm trainingsplan programa rutina программа план вариант 计划 프로그램 루틴`,
   date: `date datum fecha data дата 日期 날짜`,
   restDay: `rest off rest_day day_off recovery ruhetag pause descanso libre repos folga riposo отдых
@@ -20,9 +20,9 @@ export const WORDS = {
   exercise: `exercise* excercise* exersise* lift lifts movement* name ubung* uebung* ejercicio*
     exercice* mouvement* exercicio* eserciz* oefening* cwiczeni* ovning* nombre nome упражнени*
     название 动作 锻炼 项目 练习 種目 운동 종목`,
-  sets: `sets set rounds satz satze saetze serie series serien serii подход* подх сет* 组数 组 組 セット 세트`,
+  sets: `sets set rounds satz satze saetze serie series serien serii подход* подх п сет* 组数 组 組 セット 세트`,
   reps: `reps rep repetition* wiederholung* wdh wh repeticion* repeticoes repeticao repes rip
-    ripetizioni herhalingen powtorzeni* повтор* повт раз раза 次数 次 回数 回 반복 횟수 회`,
+    ripetizioni herhalingen powtorzeni* повтор* повт раз раза р 次数 次 下 个 개 回数 回 반복 횟수 회`,
   load: `weight weights load loads wt wgt gewicht peso pesos carga cargas charge poids carico ciezar
     vikt вес нагрузка 重量 负重 무게 중량`,
   percent: `percent* pct perc intensity intensit* intensidad* prozent porcentaje pourcentage процент*
@@ -35,7 +35,7 @@ export const WORDS = {
   rest: `rest pause descanso repos recup* intervalo отдых 休息 间歇 휴식`,
   tempo: `tempo cadencia темп 节奏`,
   planned: `target prescribed planned goal working work suggested recommended programmed range of per
-    x no number num nr top in de soll ziel objetivo cible план 目标 목표`,
+    x no number num nr normal each top in de soll ziel objetivo cible план 目标 목표`,
   logged: `actual* performed done completed achieved result* logged log used last previous prev
     real ist realizado факт 实际 실제`,
   unplanned: `id unit units volume tonnage e1rm estimated est total inol nl warm_up warmup increase

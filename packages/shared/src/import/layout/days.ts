@@ -77,6 +77,33 @@ function tableHeadings(grid: Grid, entries: Entry[]): Heading[] {
   return [...tables.values()].sort(inReadingOrder);
 }
 
+/** A cycle that lists three or four main lifts, each working up in weight, trains one a day. */
+function mainLiftDays(entries: Entry[]): Days {
+  const days: Days = new Map();
+  const headings = new Map<string, Heading>();
+  const worksUp = new Map<string, Set<number | undefined>>();
+  let day: Heading | undefined;
+  for (const entry of entries) {
+    const { row, column, name = '', groups } = entry;
+    if (saysOnly(name, 'mainLift') || /^(military |shoulder |standing )?press$/i.test(name)) {
+      const key = keyOf(name);
+      day = headings.get(key) ?? { kind: 'day', row, column, key, text: name };
+      headings.set(key, day);
+      const loads = groups
+        .flatMap(({ percent, load }) => percent ?? load ?? [])
+        .map(({ low }) => low);
+      if (entry.continues || loads.length > 1)
+        worksUp.set(key, new Set([...(worksUp.get(key) ?? []), ...loads]));
+    }
+    if (day) days.set(entry, day);
+  }
+  const endsInAmrap = entries.some(({ groups }) =>
+    groups.some(({ reps, endsInAmrap }) => endsInAmrap ?? reps?.at(-1)?.isOpen),
+  );
+  const ramps = [...worksUp.values()].filter(({ size }) => size >= 3).length;
+  return ramps >= (endsInAmrap ? 3 : 4) && days.size === entries.length ? days : new Map();
+}
+
 /** Finds each entry's day, by the first kind of heading that parts the sheet into several. */
 export function findDays(
   grid: Grid,
@@ -98,5 +125,5 @@ export function findDays(
     const isFineGrained = count(days) * 1.5 > days.size && headings !== found.dates;
     if (count(days) > 1 && covers(days, 0.6) && !isFineGrained) return days;
   }
-  return named;
+  return named.size === 0 ? mainLiftDays(entries) : named;
 }

@@ -29,7 +29,7 @@ export type Label = Position & {
 };
 
 export type Heading = Position &
-  Mark & { kind: 'week' | 'day' | 'block'; text: string; level?: number };
+  Mark & { kind: 'week' | 'day' | 'block' | 'program'; text: string; level?: number };
 
 export function inReadingOrder(a: Position, b: Position): number {
   return a.row - b.row || a.column - b.column;

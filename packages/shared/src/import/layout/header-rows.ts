@@ -1,5 +1,6 @@
 import { headsTable, parseColumnTitle, type ColumnTitle } from '../language/column-titles';
 import { mentions } from '../language/match';
+import { looksLikeLift } from '../language/names';
 import { figureIn } from '../notation/cells';
 import { parsePrescription } from '../notation/prescription';
 import { isRule, remembering, textAt, type Grid } from './grid';
@@ -67,6 +68,19 @@ export function findHeaderRows(grid: Grid): HeaderRow[] {
     if (isOnlyRowAbove) {
       titlesIn(row - 1).forEach((title, column) => {
         if (title && title.role !== 'series' && !cells[column]) titles[column] = title;
+      });
+    }
+    if (!titles.some((title) => title?.role === 'exercise')) {
+      const body = grid.rows[row + (isRule(grid.rows[row + 1]) ? 2 : 1)] ?? [];
+      cells.forEach((text, column) => {
+        if (
+          !titles[column] &&
+          /^\d/.test(body[column] ?? '') &&
+          !looksLikeLift(body[column] ?? '') &&
+          looksLikeLift(text) &&
+          column > 0
+        )
+          titles[column] = { ...SERIES, lift: text };
       });
     }
     if (headers.at(-1)?.row === row - 1) headers.pop();

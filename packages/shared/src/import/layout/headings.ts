@@ -19,7 +19,7 @@ export type Headings = {
   restOf: (text: string) => string;
 };
 
-const DAY_ROLES: Role[] = ['day', 'session'];
+const DAY_ROLES: Role[] = ['day', 'session', 'program'];
 
 /** Columns titled "Week", "Day" or "Block", whose every cell is a heading. */
 export function findHeadingColumns(grid: Grid, panels: Panel[]): HeadingColumn[] {
@@ -52,15 +52,21 @@ export function findHeadingColumns(grid: Grid, panels: Panel[]): HeadingColumn[]
       panels.filter((panel) => panel.headerRow === row && !panel.previous).length,
     );
     const days = DAY_ROLES.map(titled).find((columns) => columns.length > 0) ?? [];
-    const found = { week: titled('week'), day: days, block: isHeader ? titled('block') : [] };
-    return (['week', 'day', 'block'] as const).flatMap((kind) =>
+    const found = {
+      week: titled('week'),
+      day: days,
+      block: isHeader ? titled('block') : [],
+      program: isHeader ? titled('program').filter((column) => !days.includes(column)) : [],
+    };
+    return (['week', 'day', 'block', 'program'] as const).flatMap((kind) =>
       found[kind].slice(0, tables).map((column) => ({ kind, row, column })),
     );
   });
 }
 
 function markInColumn(text: string, kind: Heading['kind'], parsed?: HeadingText): Mark | undefined {
-  if (kind !== 'block' && parsed?.[kind]) return parsed[kind];
+  if (kind === 'block' || kind === 'program') return { key: keyOf(text) };
+  if (parsed?.[kind]) return parsed[kind];
   const figures = parseDate(text)
     ? null
     : /^(?:[a-z]{1,2} ?)?(\d{1,3})(?:\.0)?(?: ?[-–&] ?(\d\d?)$|$|[ .:(])/i.exec(text);

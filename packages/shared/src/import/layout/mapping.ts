@@ -68,6 +68,6 @@ export function describePanels(panels: Panel[], headingColumns: HeadingColumn[])
     if (panel.nameColumn !== undefined) columns[panel.nameColumn] = 'exercise';
   }
   for (const { kind, column } of headingColumns.filter(({ row }) => row === headerRow))
-    columns[column] = kind;
+    if (kind !== 'program') columns[column] = kind;
   return { columns, rows: {} };
 }

@@ -24,13 +24,15 @@ function sourceOf(label: Label): Source | undefined {
     isSetLabel(text) ||
     (!isLift &&
       (label.isOfHeading ||
+        /: /.test(text) ||
         parseColumnTitle(text) ||
         mentions(text, 'section') ||
         looksLikeDayTitle(text)))
   )
     return undefined;
   // "Squat day" and "Russian squat program" name the squat.
-  const isTitle = mentions(text, 'program', 'day', 'session', 'block', 'max') || /: /.test(text);
+  const isTitle =
+    mentions(text, 'program', 'day', 'session', 'block', 'max') || /: | for /.test(text);
   const name = (isTitle && mentionsIn(text, 'mainLift')[0]) || text;
   return { row: label.row, column: label.column, name, isLift, label };
 }

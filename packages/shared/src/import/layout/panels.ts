@@ -137,7 +137,8 @@ export function findPanels(grid: Grid, headers: HeaderRow[]): Panel[] {
       );
       const isSetIndexed =
         run[0]?.role === 'setNumber' ||
-        (left?.nameColumn === undefined &&
+        (!run[0]?.lift &&
+          left?.nameColumn === undefined &&
           first > (left?.last ?? first) + 1 &&
           !run[0]?.isOfOneSet);
       const previous = own || (isSetIndexed && left?.nameColumn === undefined) ? undefined : left;

@@ -16,13 +16,21 @@ import { BOLD_LEVEL, buildGrid, Cells, originAt, type Grid } from './grid';
 import { findHeaderRows } from './header-rows';
 import { findHeadingColumns, findHeadings } from './headings';
 import { readLooseCells } from './loose-cells';
+import { spreadOverLoads } from './load-matrix';
+import { repeatInEveryWeek } from './nested-weeks';
+import { readSideways } from './sideways';
 import { describePanels, mappedHeadingColumns, mappedPanels, withMappedRows } from './mapping';
 import { nameEntries } from './naming';
 import { findPanels, type Panel } from './panels';
 import { headingsOver, sortedHeadings, type SectionStart } from './scope';
 import { readTables } from './tables';
 
-export type PlacedEntry = Entry & { week?: Heading; day?: Heading; block?: Heading };
+export type PlacedEntry = Entry & {
+  week?: Heading;
+  day?: Heading;
+  block?: Heading;
+  program?: Heading;
+};
 
 export type SheetReading = {
   grid: Grid;
@@ -49,6 +57,19 @@ function withoutMentions(headings: Heading[], entryRows: Set<number>): Heading[]
     : headings.filter(
         ({ level, row, text }) => level !== undefined || entryRows.has(row) || text.length < 12,
       );
+}
+
+/** Dates that all stand a week apart head weeks, not days. */
+function weeksFromDates(dates: Heading[]): Heading[] {
+  const days = [...new Set(dates.map(({ number = 0 }) => number))];
+  const isWeekly =
+    days.length > 1 &&
+    days.every((day, i) => i === 0 || Math.abs(day - (days[i - 1] ?? 0) - 7) <= 1);
+  if (!isWeekly) return [];
+  return dates.map((date) => {
+    const number = days.indexOf(date.number ?? 0) + 1;
+    return { ...date, kind: 'week', number, key: String(number) };
+  });
 }
 
 /** A lift listed without sets is still an exercise, with blank targets. */
@@ -111,6 +132,7 @@ export function readSheet(sheet: Sheet, mapping?: SheetMapping, fileName?: strin
   const explained = new Cells();
   for (const { row, columns } of headers)
     for (const { index } of columns) if (!headings.cells.has(row, index)) explained.add(row, index);
+  const sideways = own ? [] : readSideways(grid, explained);
   const tables = readTables(
     grid,
     panels,
@@ -145,9 +167,25 @@ export function readSheet(sheet: Sheet, mapping?: SheetMapping, fileName?: strin
     .map((label) => ({ ...label, isInNameColumn: nameCells.has(label.row, label.column) }))
     .sort(inReadingOrder);
 
-  const found = [...tables.entries, ...loose.entries].sort(inReadingOrder);
+  // Where tables hold the program, figures in the words around them are only examples.
+  const isRemark = ({ name = '' }: Entry): boolean =>
+    tables.entries.length > loose.entries.length * 2 &&
+    !looksLikeLift(name) &&
+    (name !== '' || !grid.isText);
+  const found = [
+    ...tables.entries,
+    ...sideways,
+    ...spreadOverLoads(
+      grid,
+      loose.entries,
+      new Set(sortedHeadings(headings.marks, 'week').map(({ row }) => row)),
+    ).filter((entry) => !isRemark(entry)),
+  ].sort(inReadingOrder);
   const entryRows = new Set(found.map(({ row }) => row));
-  const allMarks = [...headings.marks, ...tables.headings];
+  const datedWeeks = headings.marks.some(({ kind }) => kind === 'week')
+    ? []
+    : weeksFromDates(headings.dates);
+  const allMarks = [...headings.marks, ...tables.headings, ...datedWeeks];
   const marks = mapping ? withMappedRows(grid, allMarks, mapping) : allMarks;
   const [weeks, days] = (['week', 'day'] as const).map((kind) =>
     withoutMentions(sortedHeadings(marks, kind), entryRows),
@@ -166,7 +204,7 @@ export function readSheet(sheet: Sheet, mapping?: SheetMapping, fileName?: strin
   const dayOf = findDays(
     grid,
     entries,
-    { days, dates: headings.dates, labels: titles, sections },
+    { days, dates: datedWeeks.length > 0 ? [] : headings.dates, labels: titles, sections },
     isOneDay,
   );
   const dayRows = new Set([...days, ...dayOf.values()].map(({ row }) => row));
@@ -176,6 +214,7 @@ export function readSheet(sheet: Sheet, mapping?: SheetMapping, fileName?: strin
     sections.filter(({ row }) => !dayRows.has(row) || weeks.some((week) => week.row === row)),
   );
   const blockOf = headingsOver(entries, sortedHeadings(marks, 'block'));
+  const programOf = headingsOver(entries, sortedHeadings(marks, 'program'));
   const sheetHeading = { row: -1, column: 0, text: sheet.name, key: keyOf(sheet.name) };
   const sheetWeek: Heading | undefined = named?.week && {
     ...sheetHeading,
@@ -192,14 +231,17 @@ export function readSheet(sheet: Sheet, mapping?: SheetMapping, fileName?: strin
 
   return {
     grid,
-    entries: entries.map((entry) => ({
-      ...entry,
-      week: isOneWeek ? sheetWeek : weekOf.get(entry),
-      day: dayOf.get(entry) ?? (isOneDay || (!named && weekOf.size === 0) ? sheetDay : undefined),
-      block: blockOf.get(entry),
-    })),
+    entries: repeatInEveryWeek(
+      entries.map((entry) => ({
+        ...entry,
+        week: isOneWeek ? sheetWeek : weekOf.get(entry),
+        day: dayOf.get(entry) ?? (isOneDay || (!named && weekOf.size === 0) ? sheetDay : undefined),
+        block: blockOf.get(entry),
+        program: programOf.get(entry),
+      })),
+    ),
     titles: titles.filter(({ row }) => !dayRows.has(row)),
-    unread: loose.unread,
+    unread: [...loose.unread, ...loose.entries.filter(isRemark).map(({ origin }) => origin)],
     mapping: own ?? describePanels(panels, headingColumns),
   };
 }

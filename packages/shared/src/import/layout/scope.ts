@@ -28,6 +28,7 @@ export function headingsOver(
 ): Map<Entry, Heading> {
   const over = new Map<Entry, Heading>();
   let inForce: Heading[] = [];
+  const usedRows = new Set<number>();
   let [nextHeading, nextSection] = [0, 0];
 
   function putInForce(row: Heading[], from: number): void {
@@ -39,10 +40,7 @@ export function headingsOver(
     if (
       row.length === 1 &&
       current?.key === first.key &&
-      (inForce.length > 1 ||
-        (current.text === first.text &&
-          first.row - current.row < Infinity &&
-          isRunning(current, from)))
+      (inForce.length > 1 || (current.text === first.text && isRunning(current, from)))
     )
       return;
     const headed = below.find(({ lastColumn }) => lastColumn >= first.column);
@@ -54,8 +52,9 @@ export function headingsOver(
       lastColumn,
       below.find((entry) => entry.lastColumn >= lastColumn)?.lastColumn ?? Infinity,
     );
-    const isBeside = ({ column }: Heading): boolean =>
-      column > reach || (!isLeftmost && column < (headed?.column ?? 0) && column < first.column);
+    const isBeside = ({ column, row: at }: Heading): boolean =>
+      (usedRows.has(at) || first.row - at <= 3) &&
+      (column > reach || (!isLeftmost && column < (headed?.column ?? 0) && column < first.column));
     const placed = headed
       ? row
       : row.map((heading) => ({ ...heading, column: row.length === 1 ? 0 : heading.column }));
@@ -85,7 +84,9 @@ export function headingsOver(
       } else break;
     }
     const heading = inForce.filter(({ column }) => column <= entry.lastColumn).at(-1);
-    if (heading) over.set(entry, heading);
+    if (!heading) return;
+    over.set(entry, heading);
+    usedRows.add(heading.row);
   });
   return over;
 }

@@ -2,19 +2,14 @@ import type { Role } from '../language/column-titles';
 import { parseHeading } from '../language/headings';
 import { mentions } from '../language/match';
 import { hasLetters, isSetLabel, withoutBullet } from '../language/names';
-import {
-  figureIn,
-  isPlaceholder,
-  overlay,
-  rangeFromDate,
-  readCell,
-  readUntitledCells,
-} from '../notation/cells';
-import { fillFrom, hasIntensity, isCounted, joinNotes, type SetGroup } from '../notation/group';
+import { figureIn, isPlaceholder, overlay, rangeFromDate, readCell } from '../notation/cells';
+import { readUntitledCells } from '../notation/figures';
+import { hasIntensity, isCounted, joinNotes, type SetGroup } from '../notation/group';
 import { parseItems } from '../notation/items';
 import { swapSetsAndReps } from '../notation/order';
 import type { BareKind } from '../notation/prescription';
 import type { Entry } from './entry';
+import { withFormula } from './formula-percent';
 import { factsAt, originAt, remembering, textAt, type Grid } from './grid';
 import type { Column } from './header-rows';
 import type { Panel } from './panels';
@@ -85,21 +80,6 @@ function spanOf(grid: Grid, panel: Panel, column: Column): number[] {
   );
 }
 
-/** A load's formula gives the percent behind it, even where the cached load is 0 or an error. */
-export function withFormula(
-  groups: SetGroup[],
-  grid: Grid,
-  row: number,
-  columns: number[],
-): SetGroup[] {
-  const { percent, added } =
-    columns.map((column) => factsAt(grid, row, column)).find((facts) => facts.percent) ?? {};
-  const [group = {}] = groups;
-  if (!percent || groups.length > 1 || group.rpe) return groups;
-  const isSame = !group.percent || group.percent[0]?.low === percent;
-  return isSame ? [fillFrom(group, { percent: [{ low: percent }], added })] : groups;
-}
-
 function isRead(group: SetGroup): boolean {
   return isCounted(group) || hasIntensity(group);
 }
@@ -113,6 +93,16 @@ export function readPanel(grid: Grid, panel: Panel): Entry[] {
       readCell(text, column.role === 'scheme' ? 'reps' : (column.role as BareKind)),
     ),
   }));
+  // A load column that holds "85%" may have the weight itself in an untitled column beside it.
+  for (const load of columns.filter(
+    ({ role, index }) =>
+      role === 'load' && panel.headerRow >= 0 && !textAt(grid, panel.headerRow, index + 1),
+  )) {
+    const holdsEffort = [1, 2, 3].some((step) =>
+      /%|rpe/i.test(textAt(grid, panel.headerRow + step, load.index)),
+    );
+    if (holdsEffort) columns.push({ ...load, index: load.index + 1, span: [load.index + 1] });
+  }
   const withRole = (role: Role): typeof columns => columns.filter((column) => column.role === role);
   const targets = READING_ORDER.flatMap(withRole);
   const itemIn = remembering((text) => parseItems(text.replace(/\n/g, ' '))[0]);
@@ -188,7 +178,8 @@ export function readPanel(grid: Grid, panel: Panel): Entry[] {
     .filter(({ index }) => index >= panel.first || !panel.previous)
     .filter(({ role }) => READING_ORDER.includes(role))
     .flatMap(({ span }) => span);
-  const column = panel.nameColumn ?? panel.first;
+  const { lift, index: liftColumn } = panel.columns.find((own) => own.lift) ?? {};
+  const column = panel.nameColumn ?? liftColumn ?? panel.first;
   for (let row = panel.headerRow + 1; row < panel.endRow; row += 1) {
     if ((grid.levels[row] ?? Infinity) <= 6) break;
     const ownTexts = ownCells.map((at) => textAt(grid, row, at)).filter(Boolean);
@@ -199,7 +190,7 @@ export function readPanel(grid: Grid, panel: Panel): Entry[] {
       continue;
     const written =
       panel.nameColumn === undefined
-        ? ''
+        ? (lift ?? '')
         : withoutBullet(textAt(grid, row, column)).replace(/\n/g, ' ');
     const heading = hasLetters(written) ? parseHeading(written) : undefined;
     const item = itemIn(heading ? heading.rest : written);
@@ -213,6 +204,7 @@ export function readPanel(grid: Grid, panel: Panel): Entry[] {
       /^(sub)?totals?\b|^итого/i.test(written)
     )
       continue;
+    if (!groups.some(isCounted) && mentions(written, 'max')) continue;
     if (mentions(written, 'warmup') && !isNamed)
       groups = groups.map((group) => ({ ...group, isWarmup: true }));
 
@@ -224,7 +216,7 @@ export function readPanel(grid: Grid, panel: Panel): Entry[] {
         ? ((hasOwnSets ? item.name : undefined) ?? (heading ? heading.rest : written))
         : undefined,
       nameOrigin: originAt(grid, { row, column }),
-      continues: panel.previous !== undefined,
+      continues: panel.previous !== undefined || lift !== undefined,
       groups: groups.filter(isRead),
       note: noteIn(row),
       origin: originAt(grid, { row, column: panel.first }, Math.max(panel.last, ...ownCells)),

@@ -23,7 +23,7 @@ function tablesOf(panels: Panel[]): Panel[][] {
 /** What panels side by side stand for, when no week or day is written over them. */
 function meaningOfRepeats([first, ...others]: Panel[]): 'weeks' | 'sets' | 'log' {
   const counts = (panel: Panel): boolean => has(panel, 'sets') || has(panel, 'scheme');
-  if (!first || !counts(first)) return 'sets';
+  if (!first || !counts(first) || first.columns.some(({ lift }) => lift)) return 'sets';
   if (!others.every(counts)) return has(first, 'reps') || has(first, 'scheme') ? 'log' : 'sets';
   return others.length > 1 ? 'weeks' : 'sets';
 }
@@ -53,7 +53,9 @@ export function readTables(
         ? undefined
         : (repeatsAre ?? meaningOfRepeats(table));
     const read = meaning === 'log' ? table.slice(0, 1) : table;
-    const entries = read.flatMap((panel) => readPanel(grid, panel));
+    const entries = read
+      .flatMap((panel) => readPanel(grid, panel))
+      .filter(({ row, lastColumn }) => !explained.has(row, lastColumn));
     const implied = (meaning === 'weeks' || meaning === 'days' ? table : []).map(
       ({ headerRow, first }, i): Heading => {
         const kind = meaning === 'weeks' ? 'week' : 'day';

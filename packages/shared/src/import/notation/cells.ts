@@ -1,6 +1,6 @@
 import { parseDate } from '../language/dates';
 import { hasLetters } from '../language/names';
-import { clash, fillFrom, hasIntensity, isCounted, type SetGroup } from './group';
+import { clash, fillFrom, hasIntensity, type SetGroup } from './group';
 import { parsePrescription, type BareKind } from './prescription';
 
 const PLACEHOLDER = /^(?:[-–—?x/_.]+|n\/?a|none|#.*[!?a])$/i;
@@ -72,36 +72,4 @@ export function overlay(groups: SetGroup[], more: SetGroup[]): SetGroup[] {
       rpe: own(only.rpe),
     });
   });
-}
-
-/** Bare figures with no titles: a weight stands out by its size, and sets come before reps. */
-function kindsOfFigures(figures: number[], known: SetGroup): BareKind[] {
-  const isCount = (figure: number): boolean =>
-    Number.isInteger(figure) && figure >= 1 && figure <= 30;
-  const missing = (['sets', 'reps'] as const).filter((kind) => !known[kind]);
-  const counts = known.reps && known.sets ? 0 : figures.filter(isCount).length;
-  const wanted: BareKind[] = counts === 1 ? missing.filter((kind) => kind === 'reps') : missing;
-  if (known.percent && counts === 2 && wanted.length === 2) wanted.reverse();
-  return figures.map((figure) => {
-    if (figure > 0 && figure <= 1.1 && !Number.isInteger(figure)) return 'percent';
-    return (isCount(figure) && wanted.shift()) || 'load';
-  });
-}
-
-/** Reads neighbouring cells that have no titles of their own, such as `80` and `x6`. */
-export function readUntitledCells(texts: string[], known: SetGroup = {}): SetGroup[] {
-  const written = texts
-    .filter((text) => figureIn(text) === undefined)
-    .map((text) => readCell(text));
-  const said = written.flat().reduce(fillFrom, known);
-  const figures = texts.flatMap((text) => figureIn(text) ?? []);
-  const kinds = kindsOfFigures(figures, said);
-  const cells = [...written, ...figures.map((figure, i) => readCell(String(figure), kinds[i]))];
-  const isWhole = (groups: SetGroup[]): boolean =>
-    groups.some((group) => isCounted(group) && group.reps);
-  return cells.reduce(
-    (groups, more) =>
-      isWhole(groups) && isWhole(more) ? [...groups, ...more] : overlay(groups, more),
-    [],
-  );
 }

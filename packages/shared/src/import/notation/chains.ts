@@ -104,6 +104,7 @@ export function readChain({ links, opensWithTimes }: Chain, amongLoads: boolean)
   const group: SetGroup = {};
   for (const link of links) Object.assign(group, targetOf(link, link.kind));
   let bare = links.filter(({ kind }) => kind === 'bare');
+  if (bare.length > 3) return { ...group, reps: bare.flatMap(({ values }) => values) };
   const isTimed = links.some(({ kind }) => kind === 'timed');
   const isRepCount = (link: Quantity): boolean =>
     group.sets !== undefined && bare.length === 1 && lowOf(link) <= 100;

@@ -24,7 +24,12 @@ export type Item = {
 const JOINTS = /(;|,\s|\s(?:[+/&|•·]|and|then)\s|\.\s(?=\p{Lu}))/u;
 
 function readItem(piece: string): Item {
-  const text = withoutBullet(piece.trim());
+  // "Squat 5 5 100" has sets, reps and a load in that order.
+  const text = withoutBullet(piece.trim()).replace(
+    /^(\D{3,}),? (\d\d?),? (\d\d?(?:-\d\d?)?),? (\d{2,3}(?:\.\d+)?(?: ?(?:kg|lbs?|%))?)$/i,
+    (whole, name, sets, reps, load) =>
+      parseFloat(load) > 20 && Number(sets) <= 10 ? `${name} ${sets}x${reps} @${load}` : whole,
+  );
   const { groups, before, after, isExplicit } = parsePrescription(text);
   if (groups.length === 0)
     return { text, name: couldBeName(before) ? before : undefined, groups, isExplicit };
@@ -41,6 +46,13 @@ function readItem(piece: string): Item {
     const note = /\d/.test(before) || isWarmup ? undefined : before;
     return { ...item, groups: groups.map((group) => ({ ...group, isWarmup, note })) };
   }
+  // "Keep the back flat. 3 sets of 10." gives sets to the lift named above.
+  if (
+    /\p{L}{3}\.\s*$/u.test(text.slice(0, before.length + 2)) &&
+    before.split(' ').length > 4 &&
+    isExplicit
+  )
+    return { ...item, note: joinNotes(before, after) };
   const name = trimJoints(
     before.replace(/[\s:–—-]+(work(ing)? up to( an?)?|top set|for|do)$/i, ''),
   );

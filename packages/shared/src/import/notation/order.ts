@@ -26,12 +26,27 @@ export function swapSetsAndReps(group: SetGroup): SetGroup {
  * that this file, taken as a whole, writes the other way round.
  */
 export function reversedForms(groups: SetGroup[]): PairForm[] {
-  return PAIR_FORMS.filter((form) => {
-    const votes = groups.filter(({ pair }) => pair === form).map(plausibility);
+  const reversed = PAIR_FORMS.filter((form) => {
+    const own = groups.filter(({ pair }) => pair === form).map(plausibility);
+    // With nothing of its own to go by, a pair after a load is written as the file's other pairs are.
+    const votes =
+      form === 'afterLoad' && !own.includes(1) && own.length > 0
+        ? [
+            ...own,
+            ...groups
+              .filter(({ pair }) => pair === 'plain')
+              .map(plausibility)
+              .filter((vote) => vote < 0 || !own.includes(-1)),
+          ]
+        : own;
     const [against, inFavour] = [
       votes.filter((vote) => vote < 0),
       votes.filter((vote) => vote > 0),
     ];
     return against.length >= 2 && against.length > inFavour.length * 2;
   });
+  const isPlainSettled = groups.some((group) => group.pair === 'plain' && plausibility(group) > 0);
+  return reversed.includes('afterLoad') && !isPlainSettled
+    ? [...new Set<PairForm>([...reversed, 'plain'])]
+    : reversed;
 }

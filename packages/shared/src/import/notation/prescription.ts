@@ -41,7 +41,12 @@ function kindOfBare(chain: Chain, link: Quantity, open: SetGroup, column?: BareK
   if (after?.type === 'at') return low <= 30 ? 'reps' : 'load';
   if (column && before?.type === 'filler' && !isCounted(open) && !hasIntensity(open))
     return kindInColumn(link, column);
-  if (!open.reps && (open.sets || hasIntensity(open)) && before?.type !== 'word' && low <= 100)
+  if (
+    !open.reps &&
+    (open.sets || hasIntensity(open)) &&
+    before?.type !== 'word' &&
+    low <= (open.sets ? 100 : 30)
+  )
     return 'reps';
   if (after?.type === 'word') return 'aside';
   if (link.values.length > 2 || link.values.some(({ isOpen }) => isOpen))
@@ -50,7 +55,9 @@ function kindOfBare(chain: Chain, link: Quantity, open: SetGroup, column?: BareK
     after?.type === 'quantity' ||
     after?.type === 'filler' ||
     (isCounted(open) && before?.type !== 'word');
-  return standsByCount && low >= 20 && !chain.isBracketed ? 'load' : 'aside';
+  return standsByCount && low >= 20 && (!chain.isBracketed || (open.percent && !open.reps))
+    ? 'load'
+    : 'aside';
 }
 
 function readLone(chain: Chain, link: Quantity, open: SetGroup, column?: BareKind): SetGroup {

@@ -115,7 +115,7 @@ function firstAt<Name>(
 /** One spelling for each sign, at the same offsets as the text. */
 function respell(text: string): string {
   return fold(text)
-    .replace(/[×✕✖*]|(?<![а-я])х(?![а-я])|(?<=кг)х/g, 'x')
+    .replace(/[×✕✖*]|(?<![а-я])х(?![а-я])|(?<=кг|\dр)х/g, 'x')
     .replace(/[–—−‑‒]/g, '-')
     .replace(
       /(?<!\d,\d*|x ?\d\d?(?=,\d+ ?x))(?<=\d),(?=(?:5|25|75|50?(?= ?(?:kg|%))|0)(?!\d|,\d))/g,

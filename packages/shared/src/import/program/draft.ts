@@ -11,10 +11,14 @@ export type DraftRules = { unit?: Unit; settle: (group: SetGroup) => SetGroup };
 
 function draftDay({ heading, entries }: Day, rules: DraftRules): DraftDay {
   const exercises: DraftExercise[] = [];
-  for (const { name = '', nameOrigin, groups, note, origin } of entries) {
+  // Tables side by side take turns row by row, so each column has its own last exercise.
+  const lastIn = new Map<number, DraftExercise>();
+  for (const { name = '', nameOrigin, groups, note, origin, column, continues } of entries) {
     const sets = groups.flatMap((group) => expandGroup(rules.settle(group), origin, rules.unit));
-    const last = exercises.at(-1);
-    if (last && keyOf(last.name) === keyOf(name)) {
+    const last = [continues ? lastIn.get(column) : undefined, exercises.at(-1)].find(
+      (exercise) => exercise && keyOf(exercise.name) === keyOf(name),
+    );
+    if (last) {
       const ownNote = last.note?.includes(note ?? '') ? undefined : note;
       last.sets.push(
         ...sets.map((set) =>
@@ -31,6 +35,8 @@ function draftDay({ heading, entries }: Day, rules: DraftRules): DraftDay {
         }),
       );
     }
+    const own = last ?? exercises.at(-1);
+    if (own) lastIn.set(column, own);
   }
   const text =
     (heading && heading.row !== entries[0]?.row) || /^[^\d]*\d?[^\d]*$/.test(heading?.text ?? '')

@@ -22,12 +22,14 @@ function maxTitleFor(grid: Grid, row: number, column: number): string | undefine
   if (ownTitle && ownTitle.length < 60 && mentions(ownTitle, 'max')) return ownTitle;
   if (ownTitle && mentions(ownTitle, 'load', 'reps', 'sets', 'percent', 'week')) return undefined;
   return above
-    .flatMap((cells) => (cells.filter(Boolean).length <= 2 ? cells : []))
+    .flatMap((cells) =>
+      cells.filter(Boolean).length <= 2 ? cells : cells.slice(Math.max(0, column - 1), column + 1),
+    )
     .find((text) => text.length < 90 && mentions(text, 'max'));
 }
 
 function liftIn(label: string): string | undefined {
-  if (!looksLikeLift(label) || label.length > 45) return undefined;
+  if (!looksLikeLift(label) || label.length > 45 || mentions(label, 'unplanned')) return undefined;
   const words = mentionsIn(label, 'max', 'trainingMax', 'kg', 'lb');
   const name = trimJoints(
     words
@@ -46,7 +48,7 @@ function maxesIn(grid: Grid): FoundMax[] {
       if (!weight) return [];
       const beside =
         cells
-          .slice(Math.max(0, column - 4), column)
+          .slice(Math.max(0, column - 8), column)
           .filter((text) => /\p{L}{2}/u.test(text))
           .at(-1) ?? '';
       const over = textAt(grid, row - (isRule(grid.rows[row - 1]) ? 2 : 1), column);

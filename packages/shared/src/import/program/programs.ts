@@ -5,8 +5,7 @@ import type { SheetReading } from '../layout/read-sheet';
 import { isCounted } from '../notation/group';
 import { addDay, isBlockTitle, shareALift, weeksOf, type Week } from './weeks';
 
-/** Weeks in training order. `cycle` holds those since the numbers last restarted. */
-export type Candidate = { weeks: Week[]; cycle: Week[] };
+export type Candidate = { weeks: Week[] };
 
 /** Whether two stretches with one week number are two weeks, rather than parts of one. */
 function collide(earlier: Week, later: Week): boolean {
@@ -39,39 +38,65 @@ function startsProgram(week: Week, last: Week): boolean {
   if (titles.some(({ text }) => mentions(text, 'block'))) return false;
   if (Boolean(week.heading) !== Boolean(last.heading))
     return week.heading
-      ? week.heading.number === 1
+      ? (week.heading.number ?? 2) !== 2
       : !titles.some(({ text }) => isBlockTitle(text));
   return titles.some(
     ({ text }) => mentions(text, 'program') || (!week.heading && !isBlockTitle(text)),
   );
 }
 
-function addWeek(candidates: Candidate[], week: Week, isOneProgram: boolean): void {
-  const current = candidates.at(-1);
-  const last = current?.weeks.at(-1);
-  if (!current || !last) return void candidates.push({ weeks: [week], cycle: [week] });
-  const isDaySheet = week.days[0]?.heading?.row === -1 && last.days[0]?.heading?.row === -1;
-  const twin = week.heading
-    ? current.cycle.find(({ heading }) => heading?.key === week.heading?.key)
-    : isDaySheet && !last.heading && !isBlockTitle(week.sheet.grid.sheet.name)
-      ? last
-      : undefined;
-  const isOtherBlock =
-    twin && twin.days[0]?.entries[0]?.block?.key !== week.days[0]?.entries[0]?.block?.key;
-  if (twin && !isOtherBlock && !collide(twin, week)) {
-    for (const day of week.days) addDay(twin.days, day);
-    return;
+/** The week already in the cycle that this stretch has the number of, or whose day it is. */
+function twinOf(week: Week, cycle: Week[]): Week | undefined {
+  if (week.heading) return cycle.find(({ heading }) => heading?.key === week.heading?.key);
+  const last = cycle.at(-1);
+  const isDaySheet = (each: Week): boolean => !each.heading && each.days[0]?.heading?.row === -1;
+  return last && isDaySheet(week) && isDaySheet(last) && !isBlockTitle(week.sheet.grid.sheet.name)
+    ? last
+    : undefined;
+}
+
+/** Joins the parts of each week, and starts a cycle wherever the count of weeks starts again. */
+function cyclesOf(stretches: Week[]): Week[][] {
+  const cycles: Week[][] = [];
+  const blockOf = ({ days }: Week): string | undefined => days[0]?.entries[0]?.block?.key;
+  for (const week of stretches) {
+    const cycle = cycles.at(-1) ?? [];
+    const [twin, last] = [twinOf(week, cycle), cycle.at(-1)];
+    const number = week.heading?.number ?? Infinity;
+    const goesOn =
+      week.heading &&
+      last?.heading &&
+      (number > 1 || last.heading.number === 0 || !last.heading.number);
+    if (twin && blockOf(twin) === blockOf(week) && !collide(twin, week)) {
+      for (const day of week.days) addDay(twin.days, day);
+    } else if (!twin && goesOn) {
+      const later = cycle.findIndex(({ heading }) => (heading?.number ?? 0) > number);
+      cycle.splice(later < 0 || number === 1 ? cycle.length : later, 0, week);
+    } else {
+      cycles.push([week]);
+    }
   }
-  const goesOn = !twin && week.heading && last.heading;
-  if (!goesOn && !isOneProgram && startsProgram(week, last))
-    return void candidates.push({ weeks: [week], cycle: [week] });
-  if (!goesOn) current.cycle = [];
-  const number = week.heading?.number ?? Infinity;
-  const later = current.cycle.find(
-    ({ heading }) => (heading?.number ?? 0) > number && heading?.row === undefined,
-  );
-  current.weeks.splice(later ? current.weeks.indexOf(later) : current.weeks.length, 0, week);
-  current.cycle.push(week);
+  return cycles;
+}
+
+/** Strings cycles into programs. A cycle far slighter than its neighbour is an outline of it. */
+function programsOf(cycles: Week[][]): Candidate[] {
+  const programs: Candidate[] = [];
+  let previous = 0;
+  for (const cycle of cycles) {
+    const [current, first] = [programs.at(-1), cycle[0]];
+    const last = current?.weeks.at(-1);
+    const weight = weightOf({ weeks: cycle });
+    const isLopsided =
+      Math.min(weight, previous) < Math.max(weight, previous) * 0.12 &&
+      first?.sheet === last?.sheet &&
+      first?.heading?.number !== 2;
+    if (current && first && last && !isLopsided && !startsProgram(first, last))
+      current.weeks.push(...cycle);
+    else programs.push({ weeks: [...cycle] });
+    previous = weight;
+  }
+  return programs;
 }
 
 /** "Week 1" and "4-day week 1" are sheets of two programs. */
@@ -86,6 +111,18 @@ function familiesOf(sheets: SheetReading[]): SheetReading[][] {
     families.set(family, [...(families.get(family) ?? []), sheet]);
   });
   return [...families.values()];
+}
+
+/** A long table may hold several programs, told apart by a column. */
+function byProgramColumn(sheets: SheetReading[]): SheetReading[][] {
+  const keys = new Set(sheets.flatMap(({ entries }) => entries.map(({ program }) => program?.key)));
+  if (keys.size < 2 || keys.size > 100) return [sheets];
+  return [...keys].map((key) =>
+    sheets.map((sheet) => ({
+      ...sheet,
+      entries: sheet.entries.filter(({ program }) => program?.key === key),
+    })),
+  );
 }
 
 /** How much training a candidate explains. Sets of a known lift in a headed day count most. */
@@ -107,11 +144,11 @@ export function weightOf({ weeks }: Candidate): number {
 
 /** The programs in a file, in the order to offer them: the first of any substance leads. */
 export function findPrograms(sheets: SheetReading[], isOneProgram: boolean): Candidate[] {
-  const candidates = (isOneProgram ? [sheets] : familiesOf(sheets)).flatMap((family) => {
-    const found: Candidate[] = [];
-    for (const week of family.flatMap(weeksOf)) addWeek(found, week, isOneProgram);
-    return found;
-  });
+  const candidates = isOneProgram
+    ? [{ weeks: cyclesOf(sheets.flatMap(weeksOf)).flat() }]
+    : familiesOf(sheets)
+        .flatMap(byProgramColumn)
+        .flatMap((family) => programsOf(cyclesOf(family.flatMap(weeksOf))));
   const weights = candidates.map(weightOf);
   const heaviest = Math.max(...weights);
   const hasWeeks = ({ weeks }: Candidate): boolean => weeks.some(({ heading }) => heading);

@@ -81,20 +81,41 @@ export function addDay(days: Day[], day: Day): void {
 }
 
 export function isBlockTitle(text: string): boolean {
+  const words = text.split(' ').length;
+  if (words > 8 || looksLikeLift(text)) return false;
   return (
     mentions(text, 'block') ||
-    (blockTypeOf(text) !== undefined &&
-      text.split(' ').length <= 3 &&
-      !looksLikeLift(text) &&
-      !mentions(text, 'program', 'day'))
+    (blockTypeOf(text) !== undefined && words <= 3 && !mentions(text, 'program', 'day'))
   );
 }
 
-function isTraining({ entries }: Day): boolean {
+function isTraining({ entries, heading }: Day): boolean {
+  // A workbook's chart of reps and percents has figures too, but names no lift.
+  if (heading?.row === -1 && entries.every(({ nameOrigin }) => nameOrigin?.doubt)) return false;
   return entries.some(
     ({ groups, name = '', headerRow }) =>
       groups.some(isCounted) || (headerRow !== undefined && looksLikeLift(name)),
   );
+}
+
+/** Whether a title stands between a week and the one before it, above or to its left. */
+function isAbove(
+  title: Label,
+  week: Heading,
+  previous: PlacedEntry | undefined,
+  lastRow: number,
+  { entries: [first] }: Day,
+): boolean {
+  if (
+    !first ||
+    title.row > Math.max(week.row, 0) + (week.row < 0 ? first.row : 0) ||
+    title.column > first.lastColumn
+  )
+    return false;
+  const isAcross = previous?.week?.row === week.row && previous.lastColumn < first.lastColumn;
+  return isAcross
+    ? title.column > previous.lastColumn && week.row - title.row <= 3
+    : title.row > lastRow;
 }
 
 /** Splits a sheet's entries into weeks and days, in the order that they stand. */
@@ -110,17 +131,22 @@ export function weeksOf(sheet: SheetReading): Week[] {
     let week: Week | undefined;
     days.forEach((day, i) => {
       // Sets outside every day are examples, unless the first day merely lacks its heading.
+      const isUntitledStart =
+        day.entries.length > 2 &&
+        day.entries[0] === sheet.entries[0] &&
+        !sheet.titles.some((title) => title.row < (day.entries[0]?.row ?? 0));
       const isFirstDay =
-        days[i + 1]?.heading?.number === 2 && !days[i + 1]?.heading?.key.startsWith('weekday');
+        isUntitledStart ||
+        (days[i + 1]?.heading?.number === 2 && !days[i + 1]?.heading?.key.startsWith('weekday'));
       const isStray =
         !day.heading && hasDays && !isFirstDay && (!heading || weeksWithDays.has(heading.key));
       if (isStray || !isTraining(day)) return;
       const row = day.entries[0]?.row ?? 0;
-      const titles = sheet.titles.filter(
-        (title) =>
-          title.row > lastRow &&
-          title.row <= row &&
-          title.row <= (day.heading?.row ?? row) + (heading ? Infinity : 0),
+      const previous = weeks.at(-1)?.days[0]?.entries[0];
+      const titles = sheet.titles.filter((title) =>
+        heading
+          ? isAbove(title, heading, previous, lastRow, day)
+          : title.row > lastRow && title.row <= (day.heading?.row ?? row),
       );
       const opensBlock =
         !heading && titles.some(({ text }) => mentions(text, 'block') && /\d|\bI+\b/.test(text));

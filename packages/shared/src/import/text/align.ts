@@ -2,7 +2,6 @@ import { headsTable, parseColumnTitle } from '../language/column-titles';
 import { parseHeading } from '../language/headings';
 import { isProse } from '../language/names';
 import type { Sheet } from '../types';
-import { joinWrapped } from './wrapped';
 
 /** A run of text and where it stands across the line, in characters or points. */
 export type Span = { text: string; left: number; right: number };
@@ -12,8 +11,6 @@ export type Line = {
   spans: Span[];
   /** Its cells are given, as between pipes, and need no lining up. */
   isSplit?: boolean;
-  /** How far down the document a PDF's line stands, and the size of its type. */
-  position?: { top: number; size: number };
 };
 
 function wordsOfSpan({ text, left, right }: Span): Span[] {
@@ -53,7 +50,11 @@ function columnsOf({ spans }: Line): Span[] | undefined {
   const split = spans.flatMap(splitTitles);
   const isTitled = (titles: Span[]): boolean =>
     headsTable(titles.map(({ text }) => parseColumnTitle(text)));
-  const titles = [split, spans].find(
+  const isRunTogether = spans.some(
+    ({ text }) =>
+      parseColumnTitle(text)?.role === 'scheme' && !/[x×/&]/i.test(text.replace(/exercise/i, '')),
+  );
+  const titles = (isRunTogether ? [split, spans] : [spans, split]).find(
     (candidate) => isTitled(candidate) && (spans.length > 1 || candidate.length > 2),
   );
   const isAcross =
@@ -70,7 +71,7 @@ function columnsOf({ spans }: Line): Span[] | undefined {
   const hasNameColumn = titles
     ? /exercise|day|week|session|date|ignore|block/.test(role) ||
       (role === 'series' && !parseColumnTitle(first.text)?.isOfOneSet)
-    : true;
+    : false;
   return hasNameColumn ? columns : [{ text: '', left: 0, right: first.left / 2 }, ...columns];
 }
 
@@ -115,31 +116,25 @@ function snap(spans: Span[], columns: Span[]): string[] {
 export function alignLines(lines: Line[]): Sheet {
   let columns: Span[] | undefined;
   let isAcross = false;
-  const aligned = lines.map((line) => {
+  const rows = lines.map((line) => {
     const texts = line.spans.map(({ text }) => text);
-    if (line.isSplit || (texts[0]?.startsWith('#') && texts[0] !== '#')) columns = undefined;
+    if (line.isSplit || /^#+ /.test(texts[0] ?? '')) columns = undefined;
     const titles = line.isSplit ? undefined : columnsOf(line);
     if (titles) {
       columns = titles;
       isAcross = !headsTable(titles.map(({ text }) => parseColumnTitle(text)));
-      return { line, cells: titles.map(({ text }) => text), isHeader: true };
+      return titles.map(({ text }) => text);
     }
     const [only, second] = line.spans;
-    if (!columns || !only) return { line, cells: texts };
+    if (!columns || !only) return texts;
     const crossed = columns.filter((column) => overlap(only, column) > 0).length;
     const heading = parseHeading(only.text);
     const standsApart =
       !second &&
       (heading ? !isAcross || heading.week : crossed > 1 && !splitFigures([only], columns));
-    if (standsApart && isProse(only.text)) columns = undefined;
-    return standsApart || !columns
-      ? { line, cells: texts }
-      : { line, cells: snap(line.spans, columns), isInTable: !isAcross };
+    if (!standsApart) return snap(line.spans, columns);
+    if (isProse(only.text)) columns = undefined;
+    return texts;
   });
-  const rows = joinWrapped(aligned);
-  return {
-    name: '',
-    rows: rows.map(({ cells }) => cells),
-    places: rows.map(({ line }) => line.place),
-  };
+  return { name: '', rows, places: lines.map(({ place }) => place) };
 }

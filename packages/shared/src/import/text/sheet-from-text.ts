@@ -26,7 +26,7 @@ function toLine(text: string, index: number): Line {
     spans: cells.map((cell) => ({ text: cell.trim(), left: 0, right: 0 })),
   });
   if (text.length > LONGEST_ALIGNED_LINE) return whole([text]);
-  if (BAR.test(text) && !/^\s*(#+ |[-*] )/.test(text))
+  if (BAR.test(text) && !/^\s*#+ [^|]/.test(text))
     return whole(
       text
         .trim()

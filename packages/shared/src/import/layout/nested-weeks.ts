@@ -1,0 +1,29 @@
+import type { Entry, Heading } from './entry';
+
+type InWeek = Entry & { week?: Heading; day?: Heading };
+
+/**
+ * Within one day, the main lift may have a line for each week and the other lifts one line for all.
+ * Those are repeated into every week of the day.
+ */
+export function repeatInEveryWeek<T extends InWeek>(entries: T[]): T[] {
+  const weeksOfDay = new Map<Heading, Map<string, Heading>>();
+  const isOnWeekLine = ({ week, day, row }: T): boolean =>
+    week?.row === row && day !== undefined && day.row < row;
+  for (const { week, day } of entries.filter(isOnWeekLine)) {
+    if (!week || !day) continue;
+    const weeks = weeksOfDay.get(day) ?? new Map<string, Heading>();
+    weeksOfDay.set(day, weeks.has(week.key) ? weeks : weeks.set(week.key, week));
+  }
+  const lined = new Set(entries.filter(isOnWeekLine).map(({ week }) => week));
+  return entries.flatMap((entry) => {
+    const weeks = entry.day && weeksOfDay.get(entry.day);
+    if (!weeks || weeks.size < 2 || (entry.week && !lined.has(entry.week))) return [entry];
+    const isOfOneWeek =
+      isOnWeekLine(entry) ||
+      (entry.week &&
+        (entry.continues || (entry.headerRow !== undefined && entry.headerRow < entry.week.row)));
+    if (isOfOneWeek) return [{ ...entry, week: weeks.get(entry.week?.key ?? '') ?? entry.week }];
+    return [...weeks.values()].map((week) => ({ ...entry, week }));
+  });
+}

@@ -1,0 +1,61 @@
+import { figureIn, overlay, readCell } from './cells';
+import { fillFrom, type SetGroup } from './group';
+import type { BareKind } from './prescription';
+
+const MOST_COUNT = 30;
+const COUNT = /^\d\d?(?:\+|\s?[-–]\s?\d\d?)$/;
+
+/** A number alone, or a count such as "5+" or "8-12": its place must say what it is. */
+export function isFigure(text: string): boolean {
+  return figureIn(text) !== undefined || COUNT.test(text);
+}
+
+function isCount(text: string): boolean {
+  const figure = figureIn(text) ?? 1;
+  return Number.isInteger(figure) && figure >= 1 && figure <= MOST_COUNT;
+}
+
+/** A weight stands out by its size, and sets come before reps unless a percent leads. */
+function kindsOfFigures(figures: string[], known: SetGroup): BareKind[] {
+  const missing = (['sets', 'reps'] as const).filter((kind) => !known[kind]);
+  const counts = figures.filter(isCount).length;
+  const wanted: BareKind[] = counts === 1 ? missing.filter((kind) => kind === 'reps') : missing;
+  if (known.percent && wanted.length === 2) wanted.reverse();
+  return figures.map((text) => {
+    const figure = figureIn(text) ?? 0;
+    if (figure > 0 && figure <= 1.1 && !Number.isInteger(figure)) return 'percent';
+    return (isCount(text) && wanted.shift()) || 'load';
+  });
+}
+
+/** Reads neighbouring cells that have no titles of their own, such as `80` and `x6`. */
+export function readUntitledCells(texts: string[], known: SetGroup = {}): SetGroup[] {
+  const written = texts.filter((text) => !isFigure(text)).map((text) => readCell(text));
+  const figures = texts.filter(isFigure);
+  const kinds = kindsOfFigures(figures, written.flat().reduce(fillFrom, known));
+  const cells = [...written, ...figures.map((figure, i) => readCell(figure, kinds[i]))];
+  const hasReps = (groups: SetGroup[]): boolean => groups.some(({ reps }) => reps);
+  return cells.reduce(
+    (groups, more) =>
+      hasReps(groups) && hasReps(more) ? [...groups, ...more] : overlay(groups, more),
+    [],
+  );
+}
+
+/** Where figures are loads and reps by turns, whether the loads stand at the even or odd places. */
+export function loadPlaceInPairs(figures: string[]): 0 | 1 | undefined {
+  if (figures.length < 4 || figures.length % 2 > 0) return undefined;
+  const sum = (texts: string[]): number =>
+    texts.reduce((total, text) => total + parseFloat(text), 0);
+  return ([0, 1] as const).find((place) => {
+    const [loads, reps] = [
+      figures.filter((_, i) => i % 2 === place),
+      figures.filter((_, i) => i % 2 !== place),
+    ];
+    return (
+      reps.every(isCount) &&
+      loads.every((load) => figureIn(load) !== undefined) &&
+      sum(loads) > sum(reps) * 2
+    );
+  });
+}
