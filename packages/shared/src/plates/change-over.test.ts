@@ -1,17 +1,11 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { fromKg, toKg } from '../units';
-import {
-  describeChangeOver,
-  loadBar,
-  moveCount,
-  movesBetween,
-  planLoading,
-  platesLeftBy,
-  stackKg,
-  starterGym,
-  warmUpRamp,
-} from '.';
+import { moveCount, movesBetween, planLoading, platesLeftBy } from './change-over';
+import { starterGym } from './gym-presets';
+import { loadBar, stackKg } from './loading';
+import { warmUpRamp } from './warm-up';
+import { describeChangeOver } from './words';
 import { anyKg, anySetup, gymWith } from './test-gyms';
 
 const lb = (weight: number) => toKg(weight, 'lb');

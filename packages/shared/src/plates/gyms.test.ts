@@ -1,17 +1,11 @@
 import { expect, test } from 'vitest';
 import { entitySchemas } from '../entities';
 import { UNITS } from '../units';
-import {
-  barFor,
-  changeGymUnit,
-  freeName,
-  GYM_PRESET_KEYS,
-  gymFields,
-  presetBar,
-  presetGym,
-  withBar,
-  withoutBar,
-} from '.';
+import { barFor, presetBar } from './bars';
+import { withBar, withoutBar } from './gym-edits';
+import { freeName, gymFields } from './gym-form';
+import { GYM_PRESET_KEYS, presetGym } from './gym-presets';
+import { changeGymUnit } from './gym-unit';
 
 const commercial = presetGym('commercial', 'kg');
 

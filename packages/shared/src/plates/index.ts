@@ -1,13 +1,31 @@
-export * from './bars';
-export * from './change-over';
-export * from './gym-edits';
-export * from './gym-form';
-export * from './gym-presets';
-export * from './gym-unit';
+export {
+  BAR_PRESETS,
+  barFor,
+  barUnit,
+  barWeight,
+  type Equipment,
+  everydayBar,
+  formatBarWeight,
+  presetBar,
+  sleeveLength,
+} from './bars';
+export { planLoading, type PlannedLoading } from './change-over';
+export { withBar, withoutBar, withoutPlate, withPairs, withPlate } from './gym-edits';
+export { freeName, gymFields, MAX_GYM_ITEMS, MAX_PAIRS } from './gym-form';
+export { blankGym, GYM_PRESET_KEYS, presetGym, starterGym } from './gym-presets';
+export { changeGymUnit, type UnitChange } from './gym-unit';
 export { loadBar, type Loading, type Stack, stackKg } from './loading';
-export * from './plate-specs';
-export * from './rounding';
-export * from './sleeve';
-export * from './solve';
-export * from './warm-up';
-export * from './words';
+export { FULL_DIAMETER_MM, PLATE_COLORS, plateSpec, USUAL_PLATE_WEIGHTS } from './plate-specs';
+export { heaviestLoad, nextLoadable, roundDownToLoadable, smallestStep } from './rounding';
+export { layOutSleeve, type SleeveLayout } from './sleeve';
+export { solveLoading } from './solve';
+export { warmUpRamp } from './warm-up';
+export {
+  describeChangeOver,
+  describeGym,
+  describeSide,
+  describeStack,
+  listPlates,
+  plateRuns,
+  plateText,
+} from './words';

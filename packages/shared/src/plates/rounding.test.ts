@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { fromKg, toKg } from '../units';
-import { heaviestLoad, loadBar, nextLoadable, presetBar, roundDownToLoadable, stackKg } from '.';
+import { presetBar } from './bars';
+import { loadBar, stackKg } from './loading';
+import { heaviestLoad, nextLoadable, roundDownToLoadable } from './rounding';
 import { anyKg, anySetup, gymWith } from './test-gyms';
 
 const metric = gymWith('kg', { 25: 2, 20: 2, 10: 2, 5: 2, 2.5: 2, 1.25: 1 });

@@ -1,13 +1,9 @@
 import { expect, test } from 'vitest';
-import {
-  describeStack,
-  layOutSleeve,
-  listPlates,
-  loadBar,
-  PLATE_COLORS,
-  plateSpec,
-  presetGym,
-} from '.';
+import { presetGym } from './gym-presets';
+import { loadBar } from './loading';
+import { PLATE_COLORS, plateSpec } from './plate-specs';
+import { layOutSleeve } from './sleeve';
+import { describeStack, listPlates } from './words';
 
 const meet = presetGym('competition', 'kg');
 const bar = meet.bars[0]!;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { solveLoading } from '.';
+import { solveLoading } from './solve';
 
 const stock = (...rows: [number, number][]) => rows.map(([weight, pairs]) => ({ weight, pairs }));
 const twoOfEach = stock([25, 2], [20, 2], [10, 2], [5, 2], [2.5, 2]);

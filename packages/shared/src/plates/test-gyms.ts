@@ -2,7 +2,9 @@ import fc from 'fast-check';
 import type { Bar, Payload } from '../entities';
 import { type Unit, UNITS } from '../units';
 import { BAR_KINDS, PLATE_KINDS } from '../vocabulary';
-import { blankGym, presetBar, USUAL_PLATE_WEIGHTS } from '.';
+import { presetBar } from './bars';
+import { blankGym } from './gym-presets';
+import { USUAL_PLATE_WEIGHTS } from './plate-specs';
 
 type Setup = { gym: Payload<'GymProfile'>; bar: Bar };
 
