@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { button, field } from './app';
+import { button } from './app';
 
 export type TestFile = { name: string; content: string | Buffer };
 
@@ -19,7 +19,9 @@ export async function saveAndActivate(
 ): Promise<void> {
   await button(page, 'Save').click();
   await button(page, 'Activate').click();
-  for (const [lift, max] of Object.entries(maxes)) await field(page, lift).fill(String(max));
+  for (const [name, max] of Object.entries(maxes)) {
+    await page.getByRole('textbox', { name, exact: true }).fill(String(max));
+  }
   await button(page, 'Start program').click();
   await button(page, 'Start').waitFor();
 }
