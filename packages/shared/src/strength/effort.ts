@@ -1,4 +1,4 @@
-export type Effort = { rpe: number | null; rir: number | null };
+type Effort = { rpe: number | null; rir: number | null };
 
 export const NO_EFFORT: Effort = { rpe: null, rir: null };
 export const MAX_RPE = 10;

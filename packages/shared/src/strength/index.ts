@@ -1,2 +1,2 @@
-export * from './e1rm';
-export * from './effort';
+export { e1rm, e1rmOrNull, loadForEffort, repsToFailure } from './e1rm';
+export { effortFromRir, effortFromRpe, MAX_RIR, MAX_RPE, NO_EFFORT } from './effort';

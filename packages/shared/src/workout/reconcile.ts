@@ -5,7 +5,7 @@ function byId(sets: Sets): Map<string, LoggedSet> {
 }
 
 /** The fields in which `next` differs from `base`. */
-export function changedFields<T extends object>(base: T, next: T): Partial<T> {
+function changedFields<T extends object>(base: T, next: T): Partial<T> {
   if (base === next) return {};
   const changed = (Object.keys(next) as (keyof T)[]).filter(
     (key) => base[key] !== next[key] && JSON.stringify(base[key]) !== JSON.stringify(next[key]),
@@ -13,7 +13,7 @@ export function changedFields<T extends object>(base: T, next: T): Partial<T> {
   return Object.fromEntries(changed.map((key) => [key, next[key]])) as Partial<T>;
 }
 
-export function isSameRow<T extends object>(a: T, b: T): boolean {
+function isSameRow<T extends object>(a: T, b: T): boolean {
   return Object.keys(changedFields(a, b)).length === 0;
 }
 

@@ -94,12 +94,12 @@ export function hasSameTarget(a: LoggedSet, b: LoggedSet): boolean {
 }
 
 /** An AMRAP starts blank: one tap must not log its minimum as what was lifted. */
-export function startingReps(target: SetTarget | null): number | null {
+function startingReps(target: SetTarget | null): number | null {
   if (!target?.reps || target.isAmrap || target.reps > MAX_REPS) return null;
   return target.reps;
 }
 
-export type SetSeed = Pick<LoggedSet, 'id' | 'sessionId' | 'exerciseId' | 'slot' | 'order'> &
+type SetSeed = Pick<LoggedSet, 'id' | 'sessionId' | 'exerciseId' | 'slot' | 'order'> &
   Partial<Pick<LoggedSet, 'plannedSetId' | 'target' | 'isWarmup'>> &
   Partial<Pick<LoggedSet, 'weight' | 'reps' | 'isWeightTyped'>>;
 
