@@ -3,6 +3,7 @@ import { runsOf, weeksOf, type Plan } from '@powerlog/shared/programs';
 import { useState, type ReactNode } from 'react';
 import { Badge, Card, Column, Divider, Inline, Text } from '@/components/ui';
 import { PlannedExercises, type LoadContext } from './PlannedExercises';
+import { useFirstThenAll } from './use-first-then-all';
 import { WeekStrip } from './WeekStrip';
 import { dateText } from './words';
 
@@ -59,6 +60,7 @@ export function ProgramWeeks({ plan, loads, firstShown = 0 }: ProgramWeeksProps)
   const weeks = weeksOf(plan.sessions);
   const [chosen, setChosen] = useState(firstShown);
   const week = Math.min(chosen, weeks.length - 1);
+  const days = useFirstThenAll(weeks[week] ?? []);
   return (
     <Column>
       <StoredWeekStrip
@@ -68,7 +70,7 @@ export function ProgramWeeks({ plan, loads, firstShown = 0 }: ProgramWeeksProps)
         selected={week}
         onSelect={setChosen}
       />
-      {weeks[week]?.map((session) => (
+      {days.map((session) => (
         <Card key={session.day} role="group" aria-label={`Day ${session.day}`}>
           <Inline>
             <Column grow>

@@ -1,13 +1,30 @@
 import { originsAt, type Origin, type ProgramDraft } from '@powerlog/shared/programs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button, Inline, Text } from '@/components/ui';
+import { Inline, Text, Touchable } from '@/components/ui';
 import { size, space, themedStyles } from '@/theme';
 import { counted } from '../words';
 import { useEditor, useEditorState } from './editor-context';
+import type { EditorState } from './editor-store';
 
 export function sourceText(origins: Origin[]): string {
   return origins.map(({ place, text }) => `${place}: “${text}”`).join(' · ');
+}
+
+function offerText({ last }: EditorState): string | null {
+  if (last?.twins.length) return `Apply to ${counted(last.twins.length, 'other week')}`;
+  return last?.unlike.length ? `Overwrite ${counted(last.unlike.length, 'other week')}` : null;
+}
+
+/** Lighter than the kit's button, since the bar appears on a keystroke. */
+function BarButton({ label, onPress }: { label: string; onPress(): void }): ReactNode {
+  return (
+    <Touchable onPress={onPress} style={useStyles().button}>
+      <Text variant="strong" tone="accent">
+        {label}
+      </Text>
+    </Touchable>
+  );
 }
 
 /** Under the grid: where the selected value came from, and what can follow the last change. */
@@ -16,7 +33,7 @@ export function ChangeBar({ draft }: { draft: ProgramDraft }): ReactNode {
   const styles = useStyles();
   const selection = useEditorState((state) => state.selection);
   const summary = useEditorState(({ last }) => last?.edit.summary);
-  const twins = useEditorState(({ last }) => last?.twins.length ?? 0);
+  const offer = useEditorState(offerText);
   const source = selection && sourceText(originsAt(draft, selection.place));
   if (!source && !summary) return null;
   return (
@@ -32,14 +49,8 @@ export function ChangeBar({ draft }: { draft: ProgramDraft }): ReactNode {
             {summary}
           </Text>
           <Inline gap="none" style={styles.actions}>
-            {twins > 0 && (
-              <Button
-                kind="quiet"
-                label={`Apply to ${counted(twins, 'other week')}`}
-                onPress={editor.applyToTwins}
-              />
-            )}
-            <Button kind="quiet" label="Undo" onPress={editor.undo} />
+            {offer && <BarButton label={offer} onPress={editor.applyToTwins} />}
+            <BarButton label="Undo" onPress={editor.undo} />
           </Inline>
         </Inline>
       )}
@@ -57,5 +68,6 @@ const useStyles = themedStyles((colors) => ({
   source: { paddingVertical: space.sm, paddingRight: space.lg },
   change: { minHeight: size.touch, justifyContent: 'flex-end' },
   summary: { flexGrow: 1, paddingVertical: space.xs },
+  button: { minHeight: size.touch, justifyContent: 'center', paddingHorizontal: space.lg },
   actions: { flexShrink: 1, flexWrap: 'wrap' },
 }));

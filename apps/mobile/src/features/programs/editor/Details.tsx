@@ -127,11 +127,11 @@ export function BlockDetails({ draft, place, editor }: PanelProps): ReactNode {
       title="Block"
       editor={editor}
       initial={mark}
-      onChanged={({ name, type = mark.type }) =>
+      onChanged={({ name, type }) =>
         editor.change(place, {
           summary: 'Block changed',
           apply: (before) =>
-            markBlock(before, firstWeek, { ...mark, type, name: name?.trim() || mark.name }),
+            markBlock(before, firstWeek, { ...mark, type: type ?? mark.type, name: name?.trim() || mark.name }),
         })
       }
     >

@@ -37,7 +37,8 @@ function opening(
 }
 
 function withBlockAt(draft: ProgramDraft, week: number): ProgramDraft {
-  return markBlock(draft, week, numberedBlock(blocksOf(draft).length + 1));
+  const long = week < draft.weeks.length ? draft : addWeek(draft);
+  return markBlock(long, week, numberedBlock(blocksOf(draft).length + 1));
 }
 
 /** What can be done to a week, a day, an exercise or a row of sets. */
@@ -93,8 +94,8 @@ export function BlockMenu(props: PanelProps): ReactNode {
   const { draft, place, editor } = props;
   const { mark, firstWeek, weeks } = blockAt(draft, place.week);
 
-  function startBlock(week: number, summary: string, prepare = (same: ProgramDraft) => same): void {
-    editor.change(place, { summary, apply: (before) => withBlockAt(prepare(before), week) });
+  function startBlock(week: number, summary: string): void {
+    editor.change(place, { summary, apply: (before) => withBlockAt(before, week) });
     editor.showWeek(week);
     editor.open('blockDetails', { week });
   }
@@ -123,7 +124,7 @@ export function BlockMenu(props: PanelProps): ReactNode {
         {
           title: 'Add a block at the end',
           icon: 'add',
-          onPress: () => startBlock(draft.weeks.length, 'Block added', addWeek),
+          onPress: () => startBlock(draft.weeks.length, 'Block added'),
         },
         blocksOf(draft).length > 1 &&
           opening(props, 'reorderBlocks', 'Reorder blocks', 'swap-vertical'),

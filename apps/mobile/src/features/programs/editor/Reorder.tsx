@@ -8,6 +8,7 @@ import {
   reorderBlocks,
   setRows,
   type DraftDay,
+  type DraftSet,
   type Level,
 } from '@powerlog/shared/programs';
 import type { ReactNode } from 'react';
@@ -41,7 +42,7 @@ export function ReorderPlaces({ draft, place, editor }: PanelProps): ReactNode {
   const level = levelOf(place);
   const liftsOf = (day?: DraftDay): string =>
     (day?.exercises ?? []).map((exercise) => shownName(exercise, exercises)).join(', ');
-  const rowsOf = (sets = exerciseAt(draft, place)?.sets ?? []): string[] =>
+  const rowsOf = (sets: DraftSet[] = []): string[] =>
     setRows(sets).map((row) => describeRow(row, unit));
   const entries: Record<Level, () => Entry[] | undefined> = {
     week: () =>
@@ -60,7 +61,7 @@ export function ReorderPlaces({ draft, place, editor }: PanelProps): ReactNode {
         title: shownName(exercise, exercises),
         detail: rowsOf(exercise.sets).join(', '),
       })),
-    row: () => rowsOf().map((title) => ({ title })),
+    row: () => rowsOf(exerciseAt(draft, place)?.sets).map((title) => ({ title })),
   };
   return (
     <OrderSheet

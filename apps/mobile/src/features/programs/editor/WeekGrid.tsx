@@ -1,6 +1,6 @@
 import { addDay, COLUMNS, type DraftDay } from '@powerlog/shared/programs';
 import type { BlockType } from '@powerlog/shared/vocabulary';
-import { memo, useDeferredValue, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Button,
@@ -13,6 +13,7 @@ import {
   Touchable,
 } from '@/components/ui';
 import { size, space } from '@/theme';
+import { useFirstThenAll } from '../use-first-then-all';
 import { BLOCK_TYPE_NAMES } from '../words';
 import { columnName, gridStyles } from './Cell';
 import { useEditor, useRevealWhenSelected } from './editor-context';
@@ -55,11 +56,10 @@ export function WeekHeading({ week, blockName, blockType }: WeekHeadingProps): R
 
 export function WeekGrid({ week, days }: { week: number; days: DraftDay[] }): ReactNode {
   const { editor } = useEditor();
-  // The first day fills a phone's screen, so it is painted before the others are built.
-  const isWhole = useDeferredValue(true, false);
+  const shown = useFirstThenAll(days);
   return (
     <Column gap="lg">
-      {(isWhole ? days : days.slice(0, 1)).map((content, day) => (
+      {shown.map((content, day) => (
         <DayGrid key={day} week={week} day={day} content={content} />
       ))}
       <Divider />

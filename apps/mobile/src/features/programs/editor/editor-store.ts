@@ -11,6 +11,7 @@ import {
 } from '@powerlog/shared/programs';
 import type { Unit } from '@powerlog/shared/units';
 import { createStore, type StoreApi } from 'zustand';
+import { counted } from '../words';
 
 export type Edit = {
   /** What happened, for the bar that offers to undo it. */
@@ -18,6 +19,8 @@ export type Edit = {
   apply(draft: ProgramDraft, place: DraftPlace): ProgramDraft;
   /** Offers the edit for the same place in other weeks, wherever this holds before it. */
   suits?(draft: ProgramDraft, twin: DraftPlace): boolean;
+  /** Also offers it, as a second step, for the weeks that it does not suit. */
+  mayOverwrite?: boolean;
 };
 
 export type Panel =
@@ -40,23 +43,33 @@ export type EditorState = {
   /** Why the text in the selected cell is refused. */
   fault: string | null;
   panel: { kind: Panel; place: DraftPlace } | null;
-  last: { edit: Edit; before: ProgramDraft; twins: DraftPlace[] } | null;
+  last: { edit: Edit; before: ProgramDraft; twins: DraftPlace[]; unlike: DraftPlace[] } | null;
 };
 
-export type Editor = ReturnType<typeof actionsOf> & { store: StoreApi<EditorState> };
+export type Editor = {
+  store: StoreApi<EditorState>;
+  /** A draft that the editor did not make puts Undo and the open cell out of date. */
+  receive(source: Source): void;
+  showWeek(week: number): void;
+  jumpTo(place: DraftPlace): void;
+  open(panel: Panel, place: DraftPlace): void;
+  close(): void;
+  change(place: DraftPlace, edit: Edit): void;
+  select(place: DraftPlace, column: Column): void;
+  /** The whole text of the selected cell. */
+  type(text: string): void;
+  applyToTwins(): void;
+  undo(): void;
+};
 
 const IDLE = { selection: null, fault: null, panel: null };
 
 export const everywhere = (): boolean => true;
 
 /** The draft belongs to the editor's owner; this holds where the lifter is in it. */
-export function createEditor(source: Source): Editor {
+export function createEditor(initial: Source): Editor {
   const store = createStore<EditorState>(() => ({ ...IDLE, week: 0, last: null }));
-  return { store, ...actionsOf(store, source) };
-}
-
-// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- it defines `Editor`
-function actionsOf({ getState, setState }: StoreApi<EditorState>, initial: Source) {
+  const { getState, setState } = store;
   let source = initial;
   let isOwnChange = false;
   /** Each keystroke edits the draft as it was when the cell was opened: "1" then "12" sets. */
@@ -68,14 +81,16 @@ function actionsOf({ getState, setState }: StoreApi<EditorState>, initial: Sourc
   }
 
   function record(before: ProgramDraft, place: DraftPlace, edit: Edit): void {
-    const twins = twinsOf(before, place).filter((twin) => edit.suits?.(before, twin));
-    setState({ last: { edit, before, twins }, fault: null });
+    const all = edit.suits ? twinsOf(before, place) : [];
+    const twins = all.filter((twin) => edit.suits?.(before, twin));
+    const unlike = edit.mayOverwrite ? all.filter((twin) => !twins.includes(twin)) : [];
+    setState({ last: { edit, before, twins, unlike }, fault: null });
     emit(edit.apply(before, place));
   }
 
   return {
-    /** A change from outside makes Undo and the open cell out of date. */
-    receive(next: Source): void {
+    store,
+    receive(next) {
       if (next.draft !== source.draft) {
         if (!isOwnChange) setState({ ...IDLE, last: null });
         isOwnChange = false;
@@ -83,22 +98,22 @@ function actionsOf({ getState, setState }: StoreApi<EditorState>, initial: Sourc
       source = next;
     },
 
-    showWeek: (week: number) => setState({ ...IDLE, week }),
-    jumpTo: (place: DraftPlace) => setState({ ...IDLE, week: place.week, selection: { place } }),
-    open: (kind: Panel, place: DraftPlace) => setState({ ...IDLE, panel: { kind, place } }),
+    showWeek: (week) => setState({ ...IDLE, week }),
+    jumpTo: (place) => setState({ ...IDLE, week: place.week, selection: { place } }),
+    open: (kind, place) => setState({ ...IDLE, panel: { kind, place } }),
     close: () => setState(IDLE),
 
-    change(place: DraftPlace, edit: Edit): void {
+    change(place, edit) {
       setState(IDLE);
       record(source.draft, place, edit);
     },
 
-    select(place: DraftPlace, column: Column): void {
+    select(place, column) {
       beforeTyping = source.draft;
       setState({ ...IDLE, selection: { place, column } });
     },
 
-    type(text: string): void {
+    type(text) {
       const { place, column } = getState().selection ?? {};
       if (!place || !column) return;
       const typed = readCell(text, column, source.unit);
@@ -111,23 +126,26 @@ function actionsOf({ getState, setState }: StoreApi<EditorState>, initial: Sourc
         const row = rowAt(beforeTyping, at);
         return row && cellText(row, column, source.unit);
       };
+      const was = textAt(place);
       record(beforeTyping, place, {
         summary: `Changed in week ${place.week + 1}`,
         apply: (draft, at) => confirmAt(editRow(draft, at, typed.apply), at),
-        // Weeks that read otherwise are a progression, not the same mistake.
-        suits: (_, twin) => textAt(twin) === textAt(place),
+        // Weeks that read otherwise are more often a progression than the same mistake.
+        suits: (_, twin) => textAt(twin) === was,
+        mayOverwrite: true,
       });
     },
 
-    applyToTwins(): void {
+    applyToTwins() {
       const { last } = getState();
       if (!last) return;
-      const edit = { ...last.edit, summary: `Changed in ${last.twins.length + 1} weeks` };
-      setState({ ...IDLE, last: { edit, before: source.draft, twins: [] } });
-      emit(last.twins.reduce((draft, twin) => edit.apply(draft, twin), source.draft));
+      const [places, unlike] = last.twins.length > 0 ? [last.twins, last.unlike] : [last.unlike, []];
+      const edit = { ...last.edit, summary: `Changed in ${counted(places.length, 'more week')}` };
+      setState({ ...IDLE, last: { edit, before: source.draft, twins: [], unlike } });
+      emit(places.reduce((draft, twin) => edit.apply(draft, twin), source.draft));
     },
 
-    undo(): void {
+    undo() {
       const { last } = getState();
       setState({ ...IDLE, last: null });
       if (last) emit(last.before);

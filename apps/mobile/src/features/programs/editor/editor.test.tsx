@@ -51,13 +51,15 @@ const schemes = ({ draft }) =>
     }) => `${sets.length}x${sets[0].reps}`,
   );
 
-test('a correction reaches the weeks that read the same, and spares a progression', async () => {
+test('a correction reaches the weeks that read the same, and a progression only when asked', async () => {
   const shown = await openEditor([weekOf(5), weekOf(5), weekOf(3), weekOf(5)]);
   await type('reps', '1', '12');
   await press('Apply to 2 other weeks');
   expect(schemes(shown)).toEqual(['3x12', '3x12', '3x3', '3x12']);
+  await press('Overwrite 1 other week');
+  expect(schemes(shown)).toEqual(['3x12', '3x12', '3x12', '3x12']);
   await press('Undo');
-  expect(schemes(shown)).toEqual(['3x12', '3x5', '3x3', '3x5']);
+  expect(schemes(shown)).toEqual(['3x12', '3x12', '3x3', '3x12']);
 });
 
 test('refused text is explained, and leaves no half-typed value behind', async () => {
