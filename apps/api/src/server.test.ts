@@ -104,6 +104,19 @@ describe('refusals', () => {
   });
 });
 
+describe('shutting down', () => {
+  it('lets a request under way finish', async () => {
+    let closed;
+    const server = await startServer(api.settings, { db: api.db }, (_request, _response, next) => {
+      closed = server.close();
+      setTimeout(next, 50);
+    });
+    expect((await fetch(`${server.url}/health`)).status).toBe(200);
+    await closed;
+    await expect(fetch(`${server.url}/health`)).rejects.toThrow('fetch failed');
+  });
+});
+
 describe("the stand-in's switches", () => {
   it('fail, drop and hold requests until switched back', async () => {
     for (const status of [401, 500]) {

@@ -44,7 +44,7 @@ const variables = z.object({
     .optional(),
   TRUSTED_PROXIES: wholeNumber(0, 10, 0),
   VIDEO_QUOTA_GB: wholeNumber(0, 1_000_000, 20),
-  SIGNUPS_PER_MINUTE: wholeNumber(0, MAX_RATE, 20),
+  SIGNUPS_PER_MINUTE: wholeNumber(1, MAX_RATE, 20),
   IMPORTS_PER_MINUTE: wholeNumber(1, MAX_RATE, 300),
   REQUESTS_PER_MINUTE: wholeNumber(1, MAX_RATE, 10_000),
 });

@@ -16,19 +16,30 @@ async function prepareDataDir({ dataDir, mediaDir }: Settings): Promise<void> {
   }
 }
 
+async function connect({ databaseUrl, dataDir }: Settings): Promise<Connection> {
+  return databaseUrl
+    ? (await import('./postgres')).connectToPostgres(databaseUrl)
+    : (await import('./embedded')).openEmbedded(dataDir);
+}
+
 /** Opens the database that the settings name, and brings it up to date. */
 export async function openDatabase(settings: Settings): Promise<Connection> {
   await prepareDataDir(settings);
-  const connection = settings.databaseUrl
-    ? await (await import('./postgres')).connectToPostgres(settings.databaseUrl)
-    : await (await import('./embedded')).openEmbedded(settings.dataDir);
+  let connection: Connection | undefined;
   try {
+    connection = await connect(settings);
     await migrate(connection.db);
+    return connection;
   } catch (error) {
-    await connection.close();
-    throw error;
+    await connection?.close();
+    if (error instanceof OperatorError) throw error;
+    // Drizzle's own message is the whole query; its cause says what went wrong.
+    const root = ((error as Error).cause ?? error) as Error;
+    const place = settings.databaseUrl ? 'DATABASE_URL' : settings.dataDir;
+    throw new OperatorError(
+      `Cannot open the database in ${place}: ${root.message || errorCode(root)}.`,
+    );
   }
-  return connection;
 }
 
 /** For an operator's command. It refuses while a server holds the embedded database. */

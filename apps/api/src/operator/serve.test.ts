@@ -104,6 +104,13 @@ describe('powerlog serve', { timeout: 120_000 }, () => {
     await expect(sync(second, [])).rejects.toThrow('401');
   });
 
+  it.runIf(TEST_DATABASE_URL)('gives one line for a database that does not exist', async () => {
+    const settings = { ...environment, DATABASE_URL: `${database.url}_missing` };
+    expect(await runCommand(['serve'], settings)).toEqual(
+      refusal('Cannot open the database in DATABASE_URL: database .* does not exist'),
+    );
+  });
+
   it('resets a password, and ends the old tokens', async () => {
     const before = await serve();
     const { email, token } = await signUpAt(before.url);

@@ -53,6 +53,6 @@ export async function openScratchDatabase(): Promise<Connection> {
     return { db: drizzle(client, DRIZZLE_OPTIONS), close: () => client.close() };
   }
   const { url, drop } = await createPostgresDatabase(TEST_DATABASE_URL);
-  const connection = await connectToPostgres(url);
+  const connection = connectToPostgres(url);
   return { ...connection, close: () => connection.close().then(drop) };
 }
