@@ -1,8 +1,10 @@
 import { execSync } from 'node:child_process';
-import { mkdir, readdir, readFile, symlink } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, readFile, rm, symlink } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { extract } from 'tar';
 import { signUpAt } from '../apps/api/src/testing/client';
+import { serveInProcess, type ServerProcess } from '../apps/api/src/testing/command-line';
 import { expect, test } from './support';
 
 const ROOT = join(import.meta.dirname, '..');
@@ -22,10 +24,21 @@ async function install(folder: string): Promise<string> {
   return join(installed, manifest.bin.powerlog);
 }
 
-test('the packed server, away from the checkout, serves the whole web app and imports', async ({
-  ownServer,
-}) => {
-  const { url } = await ownServer.start(await install(ownServer.env.DATA_DIR));
+let scratch: string;
+let server: ServerProcess;
+
+test.beforeAll(async () => {
+  scratch = await mkdtemp(join(tmpdir(), 'powerlog-'));
+  server = await serveInProcess({ DATA_DIR: join(scratch, 'data') }, [await install(scratch)]);
+});
+
+test.afterAll(async () => {
+  await server?.stop();
+  await rm(scratch, { recursive: true });
+});
+
+test('the packed server, away from the checkout, serves the whole web app and imports', async () => {
+  const { url } = server;
 
   const built = await readdir(join(ROOT, 'dist/web'), { recursive: true });
   const needed = built.filter((name) => /\.(html|js|wasm|ttf)$/.test(name));

@@ -16,12 +16,14 @@ export interface ServerProcess {
 
 type Environment = Record<string, string>;
 
+const FROM_SOURCE = ['--import', 'tsx', join('src', 'cli.ts')];
+
 function launch(
   args: string[],
   environment: Environment,
 ): { child: ChildProcessWithoutNullStreams; finished: Promise<Finished> } {
   const api = join(PACKAGE_ROOT, 'apps', 'api');
-  const child = spawn(process.execPath, ['--import', 'tsx', join('src', 'cli.ts'), ...args], {
+  const child = spawn(process.execPath, args, {
     cwd: api,
     env: { PATH: process.env.PATH, PORT: '0', ...environment },
   });
@@ -38,13 +40,16 @@ export function runCommand(
   environment: Environment,
   input = '',
 ): Promise<Finished> {
-  const { child, finished } = launch(args, environment);
+  const { child, finished } = launch([...FROM_SOURCE, ...args], environment);
   child.stdin.end(input);
   return finished;
 }
 
-export function serveInProcess(environment: Environment): Promise<ServerProcess> {
-  const { child, finished } = launch(['serve'], environment);
+export function serveInProcess(
+  environment: Environment,
+  program: string[] = FROM_SOURCE,
+): Promise<ServerProcess> {
+  const { child, finished } = launch([...program, 'serve'], environment);
   function stop(signal?: NodeJS.Signals): Promise<Finished> {
     child.kill(signal);
     return finished;

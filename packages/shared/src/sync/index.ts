@@ -1,2 +1,11 @@
-export * from './protocol';
-export * from './versions';
+export {
+  keyOf,
+  MAX_CHANGES_PER_REQUEST,
+  type Change,
+  type Refusal,
+  type RowKey,
+  type SyncedRow,
+  type SyncReply,
+  type SyncRequest,
+} from './protocol';
+export { compareVersions } from './versions';

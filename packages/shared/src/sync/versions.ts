@@ -1,6 +1,6 @@
 import type { EntityName } from '../entities';
 
-export interface Version {
+interface Version {
   updatedAt: number;
   deleted: boolean;
 }

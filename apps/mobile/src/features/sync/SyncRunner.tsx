@@ -17,7 +17,6 @@ export function SyncRunner(): null {
     const presence = AppState.addEventListener('change', (state) => {
       if (state !== 'inactive') void sync.now();
     });
-    void sync.now();
     return () => {
       stopHearing();
       stopWatchingNetwork();

@@ -16,11 +16,14 @@ export function startSync(accountId: string): Scheduler {
   const report = (activity: Partial<Activity>): void => {
     if (!abort.signal.aborted) useSyncActivity.setState(activity);
   };
+  const access = { ...serverAccess(), signal: abort.signal };
+  const ledger = createSyncLedger(currentStore());
   const engine = new SyncEngine({
     accountId,
-    ledger: createSyncLedger(currentStore()),
+    ledger,
     storage: AsyncStorage,
-    transport: createTransport(api, { ...serverAccess(), signal: abort.signal }),
+    // Made on each use, so that axios loads with the first request and not at launch.
+    transport: (request) => createTransport(api, access)(request),
     now: Date.now,
     onDownload: (downloaded) => report({ downloaded }),
     onFailed: (failed) => report({ failed }),
@@ -38,6 +41,10 @@ export function startSync(accountId: string): Scheduler {
     return !problem;
   });
   running = { engine, scheduler };
+  // A new device has nothing to show until it has synced; any other paints its screen first.
+  ledger
+    .state()
+    .then(({ cursor }) => (cursor ? scheduler.soon() : scheduler.now()), scheduler.soon);
   return {
     ...scheduler,
     stop() {
