@@ -1,2 +1,2 @@
-export * from './csv';
-export * from './json';
+export { setsToCsv, type ExportedSet } from './csv';
+export { rowsToJson, type OwnedRows } from './json';

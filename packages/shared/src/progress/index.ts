@@ -1,9 +1,33 @@
-export * from './axes';
-export * from './calendar';
-export * from './group-by';
-export * from './lift-log';
-export * from './records';
-export * from './series';
-export * from './session-summary';
-export * from './tables';
-export * from './wording';
+export { dateTicks, valueTicks } from './axes';
+export { dateText, dayNumber, dayText, monthText, weekdayName } from './calendar';
+export { groupBy } from './group-by';
+export { withIntensity, type LiftDay } from './lift-log';
+export {
+  bestsOf,
+  findRecords,
+  netRecords,
+  TIE_KG,
+  type RecordCandidate,
+  type RecordMark,
+  type SetRecord,
+  type Bests,
+} from './records';
+export { chartSeries, type Metric, type ChartPoint, type Series } from './series';
+export {
+  isWorkingSet,
+  summariseSession,
+  type ExerciseSummary,
+  type SessionSummary,
+} from './session-summary';
+export { blockTable, weekTable, type PeriodRow, type BlockRow } from './tables';
+export {
+  changeText,
+  dotted,
+  durationText,
+  groupedText,
+  recordDecimals,
+  recordName,
+  recordText,
+  setText,
+  volumeText,
+} from './wording';

@@ -1,5 +1,5 @@
 import { bestsOf, groupBy, type Bests, type SetRecord } from '@powerlog/shared/progress';
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { isAmong, loggedSets, personalRecords, type Orm } from '@/db';
 import { readStanding, refreshRecords } from './refresh';
 
@@ -17,11 +17,13 @@ export async function readRecordsOfSessions(
     orm,
     lifts.map((lift) => lift.exerciseId),
   );
+  // A set moved to another exercise leaves a stale row behind. The plus keeps SQLite on the key.
+  const isOfSameLift = sql`+${personalRecords.exerciseId} = ${exerciseId}`;
   return orm
     .select({ ...getTableColumns(personalRecords), sessionId })
     .from(loggedSets)
     .crossJoin(personalRecords)
-    .where(and(isWanted, eq(personalRecords.setId, id), eq(personalRecords.exerciseId, exerciseId)))
+    .where(and(isWanted, eq(personalRecords.setId, id), isOfSameLift))
     .orderBy(personalRecords.kind);
 }
 

@@ -1,8 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { loggedSets, sessions } from '@/db';
 
-// Conditions are literals, not bound values, so that SQLite can match them to a partial index.
-
 /** Done, and no warm-up: the sets that count towards records, volume, intensity and fatigue. */
 export function isWorkingSetRow(): SQL {
   return sql`(${loggedSets.status} = 'done' and ${loggedSets.isWarmup} = 0
