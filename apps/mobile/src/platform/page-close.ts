@@ -1,4 +1,4 @@
-/** Has the browser ask before a reload or a closed tab. Returns the way to stop. A phone cannot ask. */
+/** Has the browser ask before its Back, a reload or a closed tab. Gives the way to stop. */
 export function askBeforePageCloses(): () => void {
   return () => undefined;
 }

@@ -1,7 +1,14 @@
 import type * as Native from './page-close';
 
+// The router answers the browser's Back by resetting its root, which no screen can prevent.
+function askOnBack(event: NavigateEvent): void {
+  const isBack = event.navigationType === 'traverse' && event.cancelable;
+  if (isBack && !window.confirm('Discard your changes?')) event.preventDefault();
+}
+
 export const askBeforePageCloses: typeof Native.askBeforePageCloses = () => {
-  const ask = (event: Event): void => event.preventDefault();
-  window.addEventListener('beforeunload', ask);
-  return () => window.removeEventListener('beforeunload', ask);
+  const stop = new AbortController();
+  window.addEventListener('beforeunload', (event) => event.preventDefault(), stop);
+  window.navigation?.addEventListener('navigate', askOnBack, stop);
+  return () => stop.abort();
 };
