@@ -2,7 +2,7 @@ import type { DraftWeek, ProgramDraft } from './draft';
 import { editWeek, inOrder } from './edits';
 import { runsOf } from './set-rows';
 
-export type BlockMark = NonNullable<DraftWeek['block']>;
+type BlockMark = NonNullable<DraftWeek['block']>;
 export type DraftBlock = { mark: BlockMark; firstWeek: number; weeks: DraftWeek[] };
 
 export function numberedBlock(number: number): BlockMark {

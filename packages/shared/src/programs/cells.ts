@@ -16,7 +16,7 @@ export const COLUMNS = ['sets', 'reps', 'percent', 'rpe', 'load'] as const;
 export type Column = (typeof COLUMNS)[number];
 
 /** What typing into a cell does to a row, or why the text is refused. */
-export type CellEdit = { apply: (row: SetRow) => SetRow } | { fault: string };
+type CellEdit = { apply: (row: SetRow) => SetRow } | { fault: string };
 
 const MAX_ROW_SETS = 50;
 const MAX_PERCENT = 300;

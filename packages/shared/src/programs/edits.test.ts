@@ -1,30 +1,12 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import {
-  addDay,
-  addRow,
-  blocksOf,
-  cellText,
-  confirmAt,
-  continueDraft,
-  diffRows,
-  draftOfPlan,
-  editRow,
-  EMPTY_PLAN,
-  listDoubts,
-  markBlock,
-  reorderAt,
-  reorderBlocks,
-  originsAt,
-  planOfDraft,
-  readCell,
-  removeAt,
-  repeatAt,
-  rowAt,
-  templateDraft,
-  TEMPLATE_KEYS,
-  twinsOf,
-} from '.';
+import { blocksOf, continueDraft, markBlock, reorderBlocks } from './blocks';
+import { cellText, readCell } from './cells';
+import { confirmAt, listDoubts, originsAt } from './doubts';
+import { addDay, addRow, editRow, reorderAt, removeAt, repeatAt } from './edits';
+import { rowAt, twinsOf } from './places';
+import { diffRows, draftOfPlan, EMPTY_PLAN, planOfDraft } from './plan';
+import { templateDraft, TEMPLATE_KEYS } from './templates';
 
 const sets = (count, fields = {}) =>
   Array.from({ length: count }, () => ({ isAmrap: false, ...fields }));

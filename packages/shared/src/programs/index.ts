@@ -1,13 +1,78 @@
-export * from './blocks';
-export * from './cells';
-export * from './doubts';
-export * from './draft';
-export * from './edits';
-export * from './loads';
-export * from './places';
-export * from './plan';
-export * from './schedule';
-export * from './set-rows';
-export * from './setup';
-export * from './targets';
-export * from './templates';
+export {
+  blockAt,
+  blocksOf,
+  continueDraft,
+  markBlock,
+  numberedBlock,
+  reorderBlocks,
+} from './blocks';
+export { cellText, COLUMNS, describeRow, readCell, type Column } from './cells';
+export { confirmAt, doubtOf, listDoubts, originsAt, weekHasDoubt } from './doubts';
+export type * from './draft';
+export {
+  addDay,
+  addExercise,
+  addRow,
+  addWeek,
+  blankDraft,
+  copyOfDraft,
+  editDay,
+  editExercise,
+  editRow,
+  mapExercises,
+  removeAt,
+  reorderAt,
+  repeatAt,
+} from './edits';
+export {
+  hasLoadAndPercent,
+  liftsNeedingMax,
+  plannedLoad,
+  resolveTarget,
+  type LoadBasis,
+} from './loads';
+export {
+  countDraft,
+  dayAt,
+  exerciseAt,
+  levelOf,
+  placeLabel,
+  rowAt,
+  twinsOf,
+  type Level,
+} from './places';
+export {
+  diffRows,
+  draftOfPlan,
+  EMPTY_PLAN,
+  planOfDraft,
+  slotsOf,
+  weeksOf,
+  type Plan,
+} from './plan';
+export {
+  nextSession,
+  startFromWeek,
+  trainedWeeks,
+  usualTrainingDays,
+  withDates,
+  type Calendar,
+} from './schedule';
+export { patchRow, repeatsSet, runsOf, setRows, type SetRow } from './set-rows';
+export {
+  maxText,
+  readMaxes,
+  setupSchema,
+  type Maxes,
+  type MaxLift,
+  type SetupText,
+  type Setup,
+} from './setup';
+export { describeTarget, intensityText, repsText, stepOffsetText } from './targets';
+export {
+  TEMPLATE_KEYS,
+  templateDraft,
+  templateMaxes,
+  TEMPLATES,
+  type TemplateKey,
+} from './templates';

@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 import { entitySchemas } from '../entities';
 import { fromKg, toKg } from '../units';
-import { describeTarget, liftsNeedingMax, plannedLoad, resolveTarget } from '.';
+import { liftsNeedingMax, plannedLoad, resolveTarget } from './loads';
+import { describeTarget } from './targets';
 
 function gymOf(unit, barWeight, weights) {
   const plates = weights.map((weight) => ({ weight, pairs: 4 }));

@@ -12,7 +12,7 @@ export type Plan = {
   sets: Row<'PlannedSet'>[];
 };
 
-export type PlanContext = {
+type PlanContext = {
   programId: string;
   /** For loads that name no unit, in a draft that names none either. */
   unit: Unit;

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { nextSession, startFromWeek, trainedWeeks, usualTrainingDays, withDates } from '.';
+import { nextSession, startFromWeek, trainedWeeks, usualTrainingDays, withDates } from './schedule';
 
 const program = (...lengths) =>
   lengths.flatMap((length, week) =>

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { setupSchema } from '.';
+import { setupSchema } from './setup';
 
 const lifts = [
   { id: 'squat', name: 'Squat', isMain: true, kg: 200 },

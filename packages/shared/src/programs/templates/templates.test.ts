@@ -1,6 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { BUILT_IN_EXERCISES } from '../../exercises';
-import { blocksOf, repsText, setRows, TEMPLATE_KEYS, templateDraft, templateMaxes } from '..';
+import { blocksOf } from '../blocks';
+import { setRows } from '../set-rows';
+import { repsText } from '../targets';
+import { TEMPLATE_KEYS, templateDraft, templateMaxes } from '.';
 
 const scheme = (exercise) =>
   setRows(exercise.sets)

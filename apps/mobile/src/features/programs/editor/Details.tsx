@@ -131,7 +131,11 @@ export function BlockDetails({ draft, place, editor }: PanelProps): ReactNode {
         editor.change(place, {
           summary: 'Block changed',
           apply: (before) =>
-            markBlock(before, firstWeek, { ...mark, type: type ?? mark.type, name: name?.trim() || mark.name }),
+            markBlock(before, firstWeek, {
+              ...mark,
+              type: type ?? mark.type,
+              name: name?.trim() || mark.name,
+            }),
         })
       }
     >

@@ -139,7 +139,8 @@ export function createEditor(initial: Source): Editor {
     applyToTwins() {
       const { last } = getState();
       if (!last) return;
-      const [places, unlike] = last.twins.length > 0 ? [last.twins, last.unlike] : [last.unlike, []];
+      const [places, unlike] =
+        last.twins.length > 0 ? [last.twins, last.unlike] : [last.unlike, []];
       const edit = { ...last.edit, summary: `Changed in ${counted(places.length, 'more week')}` };
       setState({ ...IDLE, last: { edit, before: source.draft, twins: [], unlike } });
       emit(places.reduce((draft, twin) => edit.apply(draft, twin), source.draft));
