@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { checkPayload } from '../entities';
 import { BUILT_IN_EXERCISES } from '../exercises';
-import { removeAt } from '../programs';
+import { addExercise, removeAt } from '../programs';
 import {
   filledPart,
   maxesOnOffer,
@@ -86,6 +86,15 @@ describe('names', () => {
     expect(reviewOf(['Coach pulls'], { exercises: third }).names[0].exerciseId).toBe('block-pull');
   });
 
+  test('an exercise picked in the grid is saved as shown, whatever the file meant by its name', () => {
+    const review = choosing(reviewOf(['Squat']), 'low-bar-squat');
+    const draft = addExercise(review.draft, { week: 0, day: 0 }, CATALOGUE[0]);
+    expect(settle({ ...review, draft }).saved.map(({ exerciseId }) => exerciseId)).toEqual([
+      'low-bar-squat',
+      'squat',
+    ]);
+  });
+
   test('a guess that nobody confirmed is not learned', () => {
     expect(settle(reviewOf(['sqaut'])).rows).toEqual([]);
   });
@@ -115,6 +124,21 @@ describe('units and maxes', () => {
       setsIn(review.draft).map((set) => `${set.targetLoad} ${set.unit ?? review.draft.unit}`),
     ).toEqual(['225 lb', '135 lb']);
     expect(maxesOnOffer(review, CATALOGUE).lifts[0].kg).toBeCloseTo(142.88);
+  });
+
+  test('a file in both units keeps them through the switch and back', () => {
+    const sets = [
+      { targetLoad: 100, unit: 'kg' },
+      { targetLoad: 50, unit: 'lb' },
+    ];
+    const review = withUnit(withUnit(reviewOf(['Squat'], { sets }), 'lb'), 'kg');
+    expect(setsIn(review.draft)).toEqual(sets);
+  });
+
+  test('a chosen unit outlives reading the file again', () => {
+    const sets = [{ targetLoad: 225, unit: 'kg' }];
+    const review = reviewOf(['Squat'], { sets, unit: 'lb', options: { unit: 'lb' } });
+    expect(setsIn(review.draft)[0].unit).toBe('lb');
   });
 
   test('training maxes are never mixed with 1RMs, and an impossible max is not offered', () => {

@@ -34,7 +34,7 @@ export function setsIn(draft: ProgramDraft): DraftSet[] {
 export function startReview(result: ImportedDraft, context: ReviewContext): Review {
   const { exercises, options, earlier } = context;
   const { weeks, maxes, unread, doubts, programs, program, sheetsRead, mappings } = result;
-  const unit = result.unit ?? setsIn(result).find((set) => set.unit)?.unit ?? context.unit;
+  const unit = setsIn(result).find((set) => set.unit)?.unit ?? result.unit ?? context.unit;
   const name = earlier?.program === program ? earlier.draft.name : result.name;
   const names = matchNames(result, exercises, earlier?.names);
   const review: Review = {
@@ -52,8 +52,11 @@ export function startReview(result: ImportedDraft, context: ReviewContext): Revi
 
 /** Says that the file's figures are in this unit. Nothing is converted, and no correction is lost. */
 export function withUnit(review: Review, unit: Unit): Review {
+  const stated = review.draft.unit;
+  // A file that uses both units means them, so there only figures without one follow the switch.
+  const isMixed = setsIn(review.draft).some((set) => set.unit && set.unit !== stated);
   const relabel = <Item extends { unit?: Unit }>(item: Item): Item =>
-    item.unit === review.draft.unit ? { ...item, unit } : item;
+    item.unit === stated && !isMixed ? { ...item, unit } : item;
   const draft = mapExercises(review.draft, (exercise) => ({
     ...exercise,
     sets: exercise.sets.map(relabel),

@@ -1,7 +1,7 @@
 import type { NewRow, Row } from '../entities';
 import { fold, hasRemark } from '../exercises';
 import { mapExercises, type DraftExercise, type ProgramDraft } from '../programs';
-import { namesInUse, withNames, type FileName } from './names';
+import { bySpelling, namesInUse, type FileName } from './names';
 import type { Review } from './review';
 
 type Exercise = Row<'Exercise'>;
@@ -54,8 +54,10 @@ export function settleNames(
 
   const taught = names.filter(({ basis, name }) => basis === 'chosen' && !idByName.has(fold(name)));
   const nameById = new Map([...exercises, ...created].map(({ id, name }) => [id, name]));
-  const draft = mapExercises(withNames(review.draft, names), (exercise) =>
-    keepingRemark(exercise, nameById.get(exercise.exerciseId ?? '')),
-  );
+  const entries = bySpelling(names);
+  const draft = mapExercises(review.draft, (exercise) => {
+    const exerciseId = exercise.exerciseId ?? entries.get(exercise.name)?.exerciseId ?? undefined;
+    return keepingRemark({ ...exercise, exerciseId }, nameById.get(exerciseId ?? ''));
+  });
   return { draft, rows: [...created, ...learn(exercises, taught)] };
 }

@@ -6,8 +6,11 @@ import { relaunchApp, renderApp, serverAnswers, sqlite } from '~testing';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+async function press(name, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => void fireEvent.press(control));
+}
+
 const rows = (sql) =>
   sqlite()
     .prepare(sql)
@@ -158,7 +161,7 @@ test('a name is settled once, and next week’s message joins the program withou
   await renderApp({ url: '/import' });
   await paste('Day 1\nPaused deadlift at shin 3x3\nDay 2\nPaused deadlift at shin 2x2');
   await press(/1 exercise name/);
-  await press(/^Paused deadlift at shin.*variation/s);
+  await press(/Deadlift variation/);
   await press('Paused deadlift', 'radio');
   await press('Done');
   await save();

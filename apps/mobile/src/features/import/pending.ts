@@ -1,6 +1,6 @@
 import type { ImportedDraft, ReadOptions, Sheet } from '@powerlog/shared/import';
 import { startReview, type Review } from '@powerlog/shared/import-review';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { create } from 'zustand';
 import { attempt, notifyFailure } from '@/components/ui';
 import { currentStore, readLocal, type LocalStore, type Transaction } from '@/db';
@@ -52,8 +52,8 @@ function keepCorrections(): void {
 /** Undefined until it is read. */
 export function usePending(): Pending | null | undefined {
   const { owner, pending } = useHeld();
+  const [store] = useState(currentStore);
   useEffect(() => {
-    const store = currentStore();
     if (useHeld.getState().owner !== store) {
       load(store).catch((error) => {
         notifyFailure('Your unsaved import could not be opened', error);
@@ -61,8 +61,8 @@ export function usePending(): Pending | null | undefined {
       });
     }
     return keepCorrections;
-  }, []);
-  return owner === currentStore() ? pending : undefined;
+  }, [store]);
+  return owner === store ? pending : undefined;
 }
 
 export function changeReview(change: (review: Review) => Review): void {

@@ -10,19 +10,21 @@ import {
   withMapping,
   type Review,
 } from '@powerlog/shared/import-review';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Button,
   Chip,
   ChipRow,
   Column,
+  confirm,
   Field,
   IconButton,
   Notice,
   Screen,
   Segmented,
   Text,
+  useLeaveGuard,
 } from '@/components/ui';
 import { space } from '@/theme';
 import { titleOf, type Source } from '../pending';
@@ -60,7 +62,20 @@ export function GridScreen({
   const [asked, setAsked] = useState<{ about: 'column' | 'row'; index: number } | null>(null);
   // The tap shows at once, and its effect on the reading follows.
   const readWith = useDeferredValue(options, null as ReadOptions | null);
-  const reading = readWith && readSheets(sheets, readWith);
+  const reading = useMemo(() => readWith && readSheets(sheets, readWith), [sheets, readWith]);
+
+  const hasMarks = options.mappings !== given.mappings;
+  const allowLeaving = useLeaveGuard(hasMarks);
+
+  async function close(): Promise<void> {
+    const question = {
+      title: 'Discard your marks?',
+      action: 'Discard',
+      cancel: 'Keep marking',
+      destructive: true,
+    };
+    if (!hasMarks || (await confirm(question))) onClose();
+  }
 
   const sheet = sheets.find(({ name }) => name === sheetName) ?? sheets[0];
   if (!sheet) return null;
@@ -80,7 +95,7 @@ export function GridScreen({
       subtitle={titleOf(source)}
       width="dashboard"
       scrolls={false}
-      leading={<IconButton icon="close" label="Close the grid" onPress={onClose} />}
+      leading={<IconButton icon="close" label="Close the grid" onPress={close} />}
       footer={
         <>
           <Notice
@@ -97,7 +112,10 @@ export function GridScreen({
             large
             label="Read it this way"
             disabled={!result || readWith !== options}
-            onPress={() => result && onUse(options, result)}
+            onPress={() => {
+              allowLeaving();
+              if (result) onUse(options, result);
+            }}
           />
         </>
       }

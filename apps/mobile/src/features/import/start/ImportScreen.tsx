@@ -1,7 +1,16 @@
 import { router, useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
-import { Button, IconButton, ListRow, RowGroup, Screen, Section, TextField } from '@/components/ui';
+import {
+  Button,
+  IconButton,
+  ListRow,
+  RowGroup,
+  Screen,
+  Section,
+  TextField,
+  useLeaveGuard,
+} from '@/components/ui';
 import { fileDrop } from '@/platform/file-drop';
 import { discardImport } from '../commands';
 import { GridScreen } from '../grid/GridScreen';
@@ -12,7 +21,7 @@ import { useReading } from './use-reading';
 
 const EXAMPLE = 'Week 1\nDay 1\nSquat 5x5 @75%\nBench 3x8 @ RPE 7';
 
-function Unsaved({ pending }: { pending: Pending }): ReactNode {
+function Unsaved({ pending, onOpen }: { pending: Pending; onOpen(): void }): ReactNode {
   return (
     <Section title="Not saved yet">
       <RowGroup>
@@ -21,7 +30,7 @@ function Unsaved({ pending }: { pending: Pending }): ReactNode {
           tone="accent"
           title={`Continue with ${titleOf(pending.source)}`}
           detail={sizeText(pending.review.draft)}
-          onPress={() => router.replace('/import/preview')}
+          onPress={onOpen}
           control={
             <IconButton
               icon="trash-outline"
@@ -38,8 +47,16 @@ function Unsaved({ pending }: { pending: Pending }): ReactNode {
 
 export function ImportScreen(): ReactNode {
   const pending = usePending();
-  const { stage, pickFile, readFile, readPasted, cancel, preview } = useReading(pending);
   const [text, setText] = useState('');
+  const allowLeaving = useLeaveGuard(text.trim() !== '');
+  const openPreview = (): void => {
+    allowLeaving();
+    router.replace('/import/preview');
+  };
+  const { stage, pickFile, readFile, readPasted, cancel, preview } = useReading(
+    pending,
+    openPreview,
+  );
   const [isPointing, setPointing] = useState(false);
   const [isDragging, setDragging] = useState(false);
   const scroller = useRef<ScrollView>(null);
@@ -69,7 +86,7 @@ export function ImportScreen(): ReactNode {
   const mayRetry = failure?.reason === 'offline' || failure?.reason === 'server';
   return (
     <Screen title="Import a program" width="form" scrollRef={scroller}>
-      {pending && stage.name === 'waiting' && <Unsaved pending={pending} />}
+      {pending && stage.name === 'waiting' && <Unsaved pending={pending} onOpen={openPreview} />}
       {stage.name === 'reading' ? (
         <ReadingFile name={stage.file.name} sent={stage.sent} onCancel={cancel} />
       ) : failure && !isDragging ? (

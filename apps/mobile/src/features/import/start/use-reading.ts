@@ -4,7 +4,6 @@ import {
   type ImportedDraft,
   type ReadOptions,
 } from '@powerlog/shared/import';
-import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { attempt, confirm } from '@/components/ui';
 import { pickDocument, type ChosenFile } from '@/platform/documents';
@@ -37,7 +36,10 @@ async function mayReplace(pending: Pending | null | undefined): Promise<boolean>
 }
 
 /** The way from a file or some text to its preview. */
-export function useReading(pending: Pending | null | undefined): ReadingControls {
+export function useReading(
+  pending: Pending | null | undefined,
+  onOpen: () => void,
+): ReadingControls {
   const [stage, setStage] = useState<Stage>({ name: 'waiting' });
   const [upload, setUpload] = useState<AbortController | null>(null);
   // Cancelling, choosing another file and leaving all end the upload this way.
@@ -56,7 +58,7 @@ export function useReading(pending: Pending | null | undefined): ReadingControls
     const isOpen =
       (await mayReplace(pending)) &&
       (await attempt('The preview did not open', () => openReview(source, result, options)));
-    if (isOpen) router.replace('/import/preview');
+    if (isOpen) onOpen();
     else cancel();
   }
 
