@@ -1,13 +1,15 @@
-import type { ReactNode } from 'react';
+import type { LoggedSet } from '@powerlog/shared/workout';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useShallow } from 'zustand/react/shallow';
 import { themedStyles } from '@/theme';
 import { findSet, useLogged, type LogState } from '../log/state';
 import { Keypad } from './Keypad';
 import { RatingPrompt } from './RatingPrompt';
 import { RestBar } from './RestBar';
 
-function unratedSet(state: LogState): ReturnType<typeof findSet> {
+function unratedSet(state: LogState): LoggedSet | undefined {
   const set = findSet(state, state.ratingId);
   return set?.status === 'done' && set.rpe === null && !set.isWarmup ? set : undefined;
 }
@@ -16,10 +18,16 @@ function unratedSet(state: LogState): ReturnType<typeof findSet> {
 export function Dock(): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const edited = useLogged((state) => findSet(state, state.entry?.setId ?? null));
-  const field = useLogged((state) => state.entry?.field);
-  const unrated = useLogged(unratedSet);
-  const rest = useLogged((state) => state.rest);
+  const wanted = useLogged(
+    useShallow((state) => ({
+      edited: findSet(state, state.entry?.setId ?? null),
+      field: state.entry?.field,
+      unrated: unratedSet(state),
+      rest: state.rest,
+    })),
+  );
+  // The row that was tapped answers first, and the dock follows a frame later.
+  const { edited, field, unrated, rest } = useDeferredValue(wanted);
   if (!edited && !unrated && !rest) return null;
   return (
     <View style={[styles.dock, { paddingBottom: bottom }]}>

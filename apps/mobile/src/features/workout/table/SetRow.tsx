@@ -6,7 +6,7 @@ import {
   type Field,
   type LoggedSet,
 } from '@powerlog/shared/workout';
-import { use, type ReactNode, type Ref } from 'react';
+import { use, useDeferredValue, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import { Text, Touchable } from '@/components/ui';
 import { usePreferences } from '@/features/preferences';
@@ -37,6 +37,8 @@ export function SetRow({ set, clips, currentRef }: SetRowProps): ReactNode {
   const { unit } = usePreferences();
   const entry = useLogged((state) => (state.entry?.setId === set.id ? state.entry : null));
   const isCurrent = useLogged((state) => currentSet(state)?.id === set.id);
+  // The tick shows first, and the tools move on a frame later.
+  const hasTools = useDeferredValue(isCurrent);
   const number = useLogged((state) => setNumber(state.sets, set));
   const name = useLogged((state) => setName(state, set));
   const shown = withEntry(set, entry);
@@ -46,9 +48,9 @@ export function SetRow({ set, clips, currentRef }: SetRowProps): ReactNode {
 
   return (
     <View
-      ref={isCurrent ? currentRef : undefined}
+      ref={hasTools ? currentRef : undefined}
       collapsable={false}
-      style={isCurrent && styles.current}
+      style={hasTools && styles.current}
     >
       <View style={[styles.row, styles[set.status]]}>
         <View style={columns.line}>
@@ -95,7 +97,7 @@ export function SetRow({ set, clips, currentRef }: SetRowProps): ReactNode {
           prompt={entry?.typed === null ? entry.prompt : undefined}
         />
       </View>
-      {isCurrent && <SetTools set={set} name={name} />}
+      {hasTools && <SetTools set={set} name={name} />}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useRef, type RefObject } from 'react';
 import type { ScrollView, ScrollViewProps, View } from 'react-native';
 import { space, useReducedMotion } from '@/theme';
 import { currentSet, useLogged } from '../log/state';
@@ -26,7 +26,10 @@ export function useKeepInView(): KeepInView {
   const currentRef = useRef<View>(null);
   const viewport = useRef({ top: 0, height: Infinity });
   const animated = !useReducedMotion();
-  const place = useLogged((state) => `${currentSet(state)?.id} ${state.entry?.field}`);
+  // Deferred as the row's tools are, so that it is measured with them.
+  const place = useDeferredValue(
+    useLogged((state) => `${currentSet(state)?.id} ${state.entry?.field}`),
+  );
 
   function reveal(): void {
     if (!contentRef.current) return;
