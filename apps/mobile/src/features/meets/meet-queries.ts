@@ -64,7 +64,7 @@ export function useMeets(
   });
   return {
     ...useKept(key, query, () => fromKeptMeets((meets) => filterMeets(meets, filter))),
-    isSettled: !query.isPending,
+    isSettled: query.isFetched,
     loadMore: () => void (query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })),
   };
 }

@@ -15,6 +15,7 @@ type ServerQuery<Data> = {
   data: Data | undefined;
   dataUpdatedAt: number;
   error: Error | null;
+  errorUpdatedAt: number;
   refetch(): unknown;
 };
 
@@ -44,8 +45,11 @@ export function useKept<Data>(
   const retry = (): void => void server.refetch();
   const known =
     server.data === undefined ? kept.data : { data: server.data, at: server.dataUpdatedAt };
+  // A retry clears the error while it runs, which must not make the offline mark blink.
+  const isOffline = server.error
+    ? isOutOfReach(server.error)
+    : server.errorUpdatedAt > server.dataUpdatedAt;
+  if (known && isOffline) return { data: known.data, offlineSince: known.at, retry };
   if (!server.error) return { data: known?.data, retry };
-  if (known && isOutOfReach(server.error))
-    return { data: known.data, offlineSince: known.at, retry };
   return { data: undefined, error: kept.isLoading ? undefined : server.error, retry };
 }

@@ -21,7 +21,7 @@ export function VideosScreen(): ReactNode {
   const { unit } = usePreferences();
   const [paging, setPaging] = useState({ filter, limit: CLIPS_A_PAGE });
   const limit = paging.filter === filter ? paging.limit : CLIPS_A_PAGE;
-  const { data, error, refetch } = useLocalQuery(
+  const { data, error, isFetching, refetch } = useLocalQuery(
     ['clips', filter, unit, limit],
     CLIP_TABLES,
     async (orm) => {
@@ -41,7 +41,7 @@ export function VideosScreen(): ReactNode {
   return (
     <Screen title="Videos" isTab scrolls={false} width="dashboard">
       {error && <FailedState title="Your videos did not load" error={error} onRetry={refetch} />}
-      {data?.hasAny === false && (
+      {data?.hasAny === false && !isFetching && (
         <EmptyState
           icon="videocam-outline"
           title="No videos yet"

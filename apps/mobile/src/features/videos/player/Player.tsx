@@ -29,6 +29,8 @@ export function Player({ clip, near, ids, onShow }: PlayerProps): ReactNode {
   const playback = usePlayback(player);
   const upload = useUploadMark(clip);
   const [isSharing, setIsSharing] = useState(false);
+  // The controls cover the lifter's feet, so a tap on the picture clears them away.
+  const [areControlsShown, setAreControlsShown] = useState(true);
   const error = source.error ?? playback.error;
 
   const step = (direction: number): void => {
@@ -70,51 +72,55 @@ export function Player({ clip, near, ids, onShow }: PlayerProps): ReactNode {
           </>
         }
         bottom={
-          <>
-            <Inline>
-              <IconButton
-                icon="chevron-back"
-                label="Previous video"
-                disabled={index === 0}
-                onPress={() => step(-1)}
-              />
-              <Text variant="label" centered style={styles.grows}>
-                {`${index + 1} of ${ids.length} · ${dateText(clip.date)}`}
-              </Text>
-              <IconButton
-                icon="chevron-forward"
-                label="Next video"
-                disabled={index === ids.length - 1}
-                onPress={() => step(1)}
-              />
-            </Inline>
-            <Transport
-              key={clip.id}
-              player={player}
-              playback={playback}
-              durationSec={clip.durationSec}
-            />
-            {upload && (
-              <Inline style={styles.upload}>
-                <Icon name={upload.icon} size={15} tone={upload.tone} />
-                <Text variant="label" style={styles.shrinks}>
-                  {upload.text}
+          areControlsShown && (
+            <>
+              <Inline>
+                <IconButton
+                  icon="chevron-back"
+                  label="Previous video"
+                  disabled={index === 0}
+                  onPress={() => step(-1)}
+                />
+                <Text variant="label" centered style={styles.grows}>
+                  {`${index + 1} of ${ids.length} · ${dateText(clip.date)}`}
                 </Text>
+                <IconButton
+                  icon="chevron-forward"
+                  label="Next video"
+                  disabled={index === ids.length - 1}
+                  onPress={() => step(1)}
+                />
               </Inline>
-            )}
-            <ClipActions
-              clip={clip}
-              onShare={() => setIsSharing(true)}
-              onDeleting={() => (ids.length > 1 ? step(index + 1 < ids.length ? 1 : -1) : goBack())}
-            />
-          </>
+              <Transport
+                key={clip.id}
+                player={player}
+                playback={playback}
+                durationSec={clip.durationSec}
+              />
+              {upload && (
+                <Inline style={styles.upload}>
+                  <Icon name={upload.icon} size={15} tone={upload.tone} />
+                  <Text variant="label" style={styles.shrinks}>
+                    {upload.text}
+                  </Text>
+                </Inline>
+              )}
+              <ClipActions
+                clip={clip}
+                onShare={() => setIsSharing(true)}
+                onDeleting={() =>
+                  ids.length > 1 ? step(index + 1 < ids.length ? 1 : -1) : goBack()
+                }
+              />
+            </>
+          )
         }
       >
         <Pager
           index={index}
           count={ids.length}
           onStep={step}
-          onTap={playback.toggle}
+          onTap={() => setAreControlsShown(!areControlsShown)}
           renderPage={page}
         />
       </Cinema>

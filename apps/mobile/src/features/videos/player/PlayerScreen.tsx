@@ -20,8 +20,8 @@ export function PlayerScreen(): ReactNode {
 
   const order = useLocalQuery(['clip order', filter, unit, openedId], CLIP_TABLES, async (orm) => {
     const kept = await readClipIds(orm, await conditionOf(orm, filter, unit));
-    // A link can open a clip that the grid's filter hides.
-    const isHidden = !kept.includes(openedId) && (await readRow(orm, 'Video', openedId));
+    // A link, or an edit of its set, can put the clip outside the grid's filter.
+    const isHidden = !kept.includes(shownId) && (await readRow(orm, 'Video', shownId));
     return isHidden ? readClipIds(orm, undefined) : kept;
   });
   const ids = order.data ?? [];
@@ -49,7 +49,7 @@ export function PlayerScreen(): ReactNode {
           onRetry={() => [order, near].forEach((query) => query.refetch())}
         />
       )}
-      {order.data && index < 0 && (
+      {order.data && !order.isFetching && index < 0 && (
         <EmptyState
           icon="videocam-off-outline"
           title="Video not found"

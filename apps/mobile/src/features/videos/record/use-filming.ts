@@ -3,7 +3,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
-import { confirm, goBack, notify, notifyFailure, reasonOf } from '@/components/ui';
+import { confirm, goBack, notifyFailure, reasonOf } from '@/components/ui';
 import { currentStore, type LocalStore } from '@/db';
 import { currentAccount } from '@/features/auth';
 import type { Recorder } from '@/platform/camera';
@@ -43,7 +43,6 @@ export function useFilming(setId: string): Filming {
     setPhase('recording');
     try {
       await attach(store, await take.current.finished);
-      notify('Video saved');
       setPhase('saved');
     } catch (error) {
       notifyFailure('The video was not saved', error);
