@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { calendarDate, fallingBackTo, textUpTo } from '../entities/fields';
 
-export const MEET_STATUSES = ['upcoming', 'completed'] as const;
+const MEET_STATUSES = ['upcoming', 'completed'] as const;
 export type MeetStatus = (typeof MEET_STATUSES)[number];
 
 export const ENTRY_SORTS = ['total', 'dots', 'wilks'] as const;
@@ -10,7 +10,7 @@ export type EntrySort = (typeof ENTRY_SORTS)[number];
 export const SEXES = ['M', 'F', 'Mx'] as const;
 export type Sex = (typeof SEXES)[number];
 
-export const MEETS_PER_PAGE = 50;
+const MEETS_PER_PAGE = 50;
 export const MAX_MEETS_PER_PAGE = 200;
 export const MAX_MEET_SEARCH_LENGTH = 200;
 
