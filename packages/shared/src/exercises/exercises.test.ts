@@ -132,7 +132,13 @@ describe('search', () => {
   ])('"%s" finds %s first', (query, id) => expect(found(query)[0]).toBe(id));
 
   test('an empty query lists everything, with the lifts in meet order first', () => {
-    expect(found(' ').slice(0, 3)).toEqual(['squat', 'bench-press', 'deadlift']);
+    expect(found(' ').slice(0, 5)).toEqual([
+      'squat',
+      'bench-press',
+      'deadlift',
+      'overhead-press',
+      'box-squat',
+    ]);
     expect(found('')).toHaveLength(BUILT_IN_EXERCISES.length);
   });
 

@@ -1,3 +1,4 @@
+import type { Category } from '../vocabulary';
 import { BUILT_IN_EXERCISES } from './catalogue';
 
 /** A stored exercise or a catalogue entry. */
@@ -6,6 +7,7 @@ export type NamedExercise = {
   name: string;
   aliases: readonly string[];
   isMain: boolean;
+  category?: Category;
   isArchived?: boolean;
 };
 

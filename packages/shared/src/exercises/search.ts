@@ -1,3 +1,4 @@
+import { CATEGORIES } from '../vocabulary';
 import { BUILT_IN_EXERCISES } from './catalogue';
 import { catalogueNames, perList, type NamedExercise } from './names';
 import { correctSlip } from './slips';
@@ -20,13 +21,12 @@ function standing(exercise: NamedExercise): number {
   return place < 0 ? BUILT_IN_EXERCISES.length : place;
 }
 
-/** Main lifts in meet order, then the rest by name. */
+/** Main lifts, then each one's variations, then accessories; by name within each. */
 function compareForList(a: NamedExercise, b: NamedExercise): number {
-  if (a.isMain !== b.isMain) return a.isMain ? -1 : 1;
+  const groupOf = ({ isMain, category = 'accessory' }: NamedExercise): number =>
+    CATEGORIES.indexOf(category) - (isMain ? CATEGORIES.length : 0);
   const [first, second] = [a.name.toLowerCase(), b.name.toLowerCase()];
-  return (
-    (a.isMain ? standing(a) - standing(b) : 0) || (first < second ? -1 : Number(first > second))
-  );
+  return groupOf(a) - groupOf(b) || (first < second ? -1 : Number(first > second));
 }
 
 const entriesOf = perList((exercises): Entry[] =>

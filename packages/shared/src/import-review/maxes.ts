@@ -6,6 +6,7 @@ import type { Review } from './review';
 
 export type MaxesOnOffer = {
   kind: FoundMax['kind'];
+  /** Main lifts first. */
   lifts: { id: string; name: string; kg: number }[];
 };
 
@@ -17,10 +18,12 @@ export function maxesOnOffer(review: Review, exercises: readonly NamedExercise[]
     const lift = exercises.find((exercise) => exercise.id === id) ?? matchExercise(name, exercises);
     const kg = toKg(weight, unit ?? review.draft.unit ?? 'kg');
     return lift && kg > 0 && kg <= MAX_WEIGHT_KG
-      ? [{ id: lift.id, name: lift.name, kg, kind }]
+      ? [{ id: lift.id, name: lift.name, isMain: lift.isMain, kg, kind }]
       : [];
   });
   const kind = usable.some((max) => max.kind === 'trainingMax') ? 'trainingMax' : 'oneRepMax';
-  const ofKind = usable.filter((max) => max.kind === kind);
+  const ofKind = usable
+    .filter((max) => max.kind === kind)
+    .sort((a, b) => Number(b.isMain) - Number(a.isMain));
   return { kind, lifts: ofKind.filter((max) => ofKind.find(({ id }) => id === max.id) === max) };
 }

@@ -126,6 +126,14 @@ describe('units and maxes', () => {
     expect(maxesOnOffer(review, CATALOGUE).lifts[0].kg).toBeCloseTo(142.88);
   });
 
+  test('the unit is asked for only when a load depends on it, and only once', () => {
+    const review = reviewOf(['Squat'], { sets: [{ targetLoad: 100 }] });
+    const asked = [review, withUnit(review, 'kg'), reviewOf(['Squat'])].map(
+      (each) => each.isUnitAssumed,
+    );
+    expect(asked).toEqual([true, false, false]);
+  });
+
   test('a file in both units keeps them through the switch and back', () => {
     const sets = [
       { targetLoad: 100, unit: 'kg' },

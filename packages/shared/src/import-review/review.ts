@@ -14,6 +14,8 @@ export type Review = Pick<
   options: ReadOptions;
   loadSource: 'file' | 'maxes';
   takesMaxes: boolean;
+  /** The file has loads and names no unit, so the lifter's own stands in until they answer. */
+  isUnitAssumed: boolean;
   /** The grid has corrections that reading the file again would lose. */
   isCorrected: boolean;
 };
@@ -34,7 +36,9 @@ export function setsIn(draft: ProgramDraft): DraftSet[] {
 export function startReview(result: ImportedDraft, context: ReviewContext): Review {
   const { exercises, options, earlier } = context;
   const { weeks, maxes, unread, doubts, programs, program, sheetsRead, mappings } = result;
-  const unit = setsIn(result).find((set) => set.unit)?.unit ?? result.unit ?? context.unit;
+  const sets = setsIn(result);
+  const statedUnit = sets.find((set) => set.unit)?.unit ?? result.unit;
+  const unit = statedUnit ?? context.unit;
   const name = earlier?.program === program ? earlier.draft.name : result.name;
   const names = matchNames(result, exercises, earlier?.names);
   const review: Review = {
@@ -45,6 +49,7 @@ export function startReview(result: ImportedDraft, context: ReviewContext): Revi
     // A file's loads are often its last owner's, and a percent is right for anyone.
     loadSource: earlier?.loadSource ?? 'maxes',
     takesMaxes: earlier?.takesMaxes ?? false,
+    isUnitAssumed: !statedUnit && sets.some((set) => set.targetLoad),
     isCorrected: false,
   };
   return options.unit ? withUnit(review, options.unit) : review;
@@ -66,6 +71,7 @@ export function withUnit(review: Review, unit: Unit): Review {
     draft: { ...draft, unit },
     maxes: review.maxes.map(relabel),
     options: { ...review.options, unit },
+    isUnitAssumed: false,
   };
 }
 

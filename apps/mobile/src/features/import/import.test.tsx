@@ -1,4 +1,4 @@
-import { readText } from '@powerlog/shared/import';
+import { readSheets, readText } from '@powerlog/shared/import';
 import { getDocumentAsync } from 'expo-document-picker';
 import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
@@ -197,7 +197,8 @@ test('whole-file switches: pounds and the file’s maxes keep corrections; a swa
   await renderApp({ url: '/import' });
   await paste('Squat 1RM: 400\n\nWeek 1\nDay 1\nSquat 3x5 @ 315');
   await correctReps('4');
-  await press('Loads are in lb', 'radio');
+  await press('lb');
+  await screen.findByRole('radio', { name: 'Loads are in lb', checked: true });
   fireEvent(await screen.findByLabelText('Use its 1RMs'), 'valueChange', true);
   await screen.findByRole('button', { name: 'Squat row 1 reps: 4' });
 
@@ -228,4 +229,50 @@ test('a table that is not recognised is imported by pointing out its columns and
   await press('Read it this way');
   await save();
   expect(planned()).toEqual(['1 Kyykky 3 5', '1 Penkki 4 8', '2 Kyykky 2 4']);
+});
+
+test('guesses lead the preview: one opens its week, and the rest are accepted together', async () => {
+  const reading = readText('Week 1\nSquat 5x5\nWeek 2\nSquat 4x4\nWeek 3\nSquat 3x3');
+  for (const { days } of reading.result.weeks.slice(1)) {
+    for (const set of days[0].exercises[0].sets) set.origin = { ...set.origin, doubt: 'Smudged.' };
+  }
+  reading.result.unread = [{ place: 'line 9', text: 'then some triples' }];
+  await renderApp({ url: '/import' });
+  serverAnswers(({ url }) => (url === '/imports' ? [201, reading] : undefined));
+  await pick();
+
+  await press(/1 line not read/);
+  await screen.findByText('then some triples');
+  await press('Close');
+  await press(/2 values guessed/);
+  await press(/Week 3, day 1, Squat/);
+  await screen.findByRole('button', { name: 'Squat row 1 reps: 3' });
+  await press(/2 values guessed/);
+  await press('All 2 look right');
+  await waitFor(() => expect(screen.queryByText(/guessed|Smudged/)).toBeNull());
+});
+
+test('other sheets are read on the device, and a choice with no training keeps the preview', async () => {
+  const week = (name, reps) => ({
+    name,
+    rows: [
+      ['Exercise', 'Sets', 'Reps'],
+      ['Squat', '3', reps],
+    ],
+  });
+  const sheets = [week('Week 1', '5'), week('Week 2', '4'), { name: 'Hello', rows: [['Enjoy']] }];
+  await renderApp({ url: '/import' });
+  serverAnswers(({ url }) => (url === '/imports' ? [201, readSheets(sheets)] : undefined));
+  await pick();
+  const toggle = async (...names) => {
+    await press('2 of 3 sheets');
+    for (const name of names) await press(name, 'checkbox');
+    await press('Read 1 sheet');
+  };
+
+  await toggle('Week 1', 'Week 2', 'Hello');
+  await screen.findByText('The preview stays as it was');
+  await toggle('Week 1');
+  await save();
+  expect(planned()).toEqual(['1 Squat 3 4']);
 });

@@ -4,39 +4,14 @@ import {
   type ReadOptions,
   type SheetMapping,
 } from '@powerlog/shared/import';
-import {
-  NO_MAPPING,
-  repeatsAcross,
-  withMapping,
-  type Review,
-} from '@powerlog/shared/import-review';
+import { NO_MAPPING, withMapping, type Review } from '@powerlog/shared/import-review';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import {
-  Button,
-  Chip,
-  ChipRow,
-  Column,
-  confirm,
-  Field,
-  IconButton,
-  Notice,
-  Screen,
-  Segmented,
-  Text,
-  useLeaveGuard,
-} from '@/components/ui';
-import { space } from '@/theme';
+import { Button, confirm, IconButton, Notice, Screen, useLeaveGuard } from '@/components/ui';
 import { titleOf, type Source } from '../pending';
 import { describeFirst, sizeText } from '../words';
+import { GridTools } from './GridTools';
 import { RawGrid } from './RawGrid';
 import { ColumnRoleSheet, RowRoleSheet } from './RoleSheets';
-
-const REPEATS = [
-  { value: 'weeks', label: 'Weeks' },
-  { value: 'days', label: 'Days' },
-  { value: 'sets', label: 'Sets' },
-] as const;
 
 type GridScreenProps = {
   source: Source;
@@ -86,6 +61,10 @@ export function GridScreen({
     sheetsRead.length > 0
       ? sheetsRead
       : sheets.filter(({ isHidden }) => !isHidden).map(({ name }) => name);
+  const hasOwnColumns = (name: string): boolean =>
+    options.mappings?.[name]?.columns === mapping.columns;
+  const canShare =
+    siblings.length > 1 && hasOwnColumns(sheet.name) && !siblings.every(hasOwnColumns);
   const RoleSheet = asked?.about === 'column' ? ColumnRoleSheet : RowRoleSheet;
   const result = reading?.state === 'parsed' ? reading.result : null;
 
@@ -120,42 +99,15 @@ export function GridScreen({
         </>
       }
     >
-      <Column gap="sm" style={styles.top}>
-        <Text variant="label" tone="muted">
-          Tap a column’s heading to say what it holds, or a row’s number where a week or day starts.
-        </Text>
-        {sheets.length > 1 && (
-          <ChipRow>
-            {sheets.map(({ name }) => (
-              <Chip
-                key={name}
-                role="radio"
-                label={name}
-                selected={name === sheet.name}
-                onPress={() => setSheetName(name)}
-              />
-            ))}
-          </ChipRow>
-        )}
-        {repeatsAcross(mapping) && (
-          <Field label="Columns that repeat to the right are">
-            <Segmented
-              label="Repeated columns"
-              choices={REPEATS}
-              value={mapping.repeatsAre ?? 'weeks'}
-              onChange={(repeatsAre) => remap({ ...mapping, repeatsAre })}
-            />
-          </Field>
-        )}
-        {siblings.length > 1 &&
-          siblings.some((name) => options.mappings?.[name]?.columns !== mapping.columns) &&
-          options.mappings?.[sheet.name] && (
-            <Button
-              label={`Use these columns on ${siblings.length} sheets`}
-              onPress={() => remap(mapping, [sheet.name, ...siblings])}
-            />
-          )}
-      </Column>
+      <GridTools
+        sheetNames={sheets.map(({ name }) => name)}
+        sheetName={sheet.name}
+        mapping={mapping}
+        sharesWith={canShare ? siblings.length : 0}
+        onSheet={setSheetName}
+        onChange={remap}
+        onShare={() => remap(mapping, [sheet.name, ...siblings])}
+      />
       <RawGrid
         key={sheet.name}
         sheet={sheet}
@@ -175,5 +127,3 @@ export function GridScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ top: { paddingHorizontal: space.lg, paddingBottom: space.md } });

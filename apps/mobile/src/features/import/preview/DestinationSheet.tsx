@@ -54,7 +54,7 @@ export function DestinationSheet({
       onClose={onClose}
       footer={
         <Button
-          kind="primary"
+          kind={dropped > 0 ? 'danger' : 'primary'}
           large
           label={
             dropped > 0 ? `Replace ${counted(dropped, 'week')}` : `Add ${counted(taken, 'week')}`

@@ -9,7 +9,7 @@ import {
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, ListRow, Notice, Sheet } from '@/components/ui';
+import { Button, Column, ListRow, Notice, Sheet, Text } from '@/components/ui';
 import { space } from '@/theme';
 import { changeReview } from '../pending';
 
@@ -90,12 +90,24 @@ export function UnreadSheet({ lines, onShowGrid, onClose }: UnreadSheetProps): R
       subtitle="They look like training but are not in the program. Add any that matter in the grid."
       onClose={onClose}
       footer={
-        <Button icon="grid-outline" label="Point out the file’s columns" onPress={onShowGrid} />
+        <Button
+          icon="grid-outline"
+          label="Point out the file’s columns"
+          onPress={onShowGrid}
+          style={styles.footer}
+        />
       }
     >
       <FlashList
         data={lines}
-        renderItem={({ item }) => <ListRow title={item.text} detail={item.place} />}
+        renderItem={({ item }) => (
+          <Column gap="none" style={styles.line}>
+            <Text variant="label" tone="faint">
+              {item.place}
+            </Text>
+            <Text selectable>{item.text}</Text>
+          </Column>
+        )}
       />
     </Sheet>
   );
@@ -103,5 +115,7 @@ export function UnreadSheet({ lines, onShowGrid, onClose }: UnreadSheetProps): R
 
 const styles = StyleSheet.create({
   kind: { paddingBottom: space.xxl },
+  line: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  footer: { marginTop: space.sm },
   inset: { marginHorizontal: space.lg },
 });

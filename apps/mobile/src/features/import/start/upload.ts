@@ -31,7 +31,7 @@ function failureOf(error: unknown): Failure {
     state: 'failed',
     reason: 'offline',
     error:
-      'Files are read by your server, which cannot be reached. Try again once you are connected, or paste the program as text, which works offline.',
+      'Your server reads files, and it cannot be reached. Try again later, or paste the program as text.',
   };
 }
 

@@ -1,0 +1,90 @@
+import { maxesOnOffer, setsIn, withUnit } from '@powerlog/shared/import-review';
+import { formatWeight, UNITS } from '@powerlog/shared/units';
+import type { ReactNode } from 'react';
+import { Chip, ChipRow, RowGroup, Section, Segmented, SwitchRow } from '@/components/ui';
+import { useExercises } from '@/features/exercises';
+import { readAgain } from '../commands';
+import { changeReview, type Pending } from '../pending';
+
+export type SwitchPanel = 'parts' | 'grid';
+
+type SwitchesProps = { pending: Pending; onOpen(panel: SwitchPanel): void };
+
+const LOAD_SOURCES = [
+  { value: 'maxes', label: 'Loads from my maxes' },
+  { value: 'file', label: 'Loads from the file' },
+] as const;
+
+const MAXES_NAMED = 4;
+
+export function Switches({ pending, onOpen }: SwitchesProps): ReactNode {
+  const { source, review } = pending;
+  const { unit = 'kg' } = review.draft;
+  const loaded = setsIn(review.draft).filter((set) => set.targetLoad !== undefined);
+  const { kind, lifts } = maxesOnOffer(review, useExercises() ?? []);
+  const maxTexts = lifts
+    .slice(0, MAXES_NAMED)
+    .map(({ name, kg }) => `${name} ${formatWeight(kg, unit)}`);
+  if (lifts.length > MAXES_NAMED) maxTexts.push(`${lifts.length - MAXES_NAMED} more`);
+  const { swapSetsAndReps = false } = review.options;
+  return (
+    <Section title="The whole file">
+      {loaded.some((set) => set.targetPercent !== undefined) && (
+        <Segmented
+          label="Where a set has a percent and a load"
+          choices={LOAD_SOURCES}
+          value={review.loadSource}
+          onChange={(loadSource) => changeReview((now) => ({ ...now, loadSource }))}
+        />
+      )}
+      {lifts.length > 0 && (
+        <RowGroup>
+          <SwitchRow
+            title={`Use its ${kind === 'trainingMax' ? 'training maxes' : '1RMs'}`}
+            detail={maxTexts.join(' · ')}
+            isOn={review.takesMaxes}
+            onChange={(takesMaxes) => changeReview((now) => ({ ...now, takesMaxes }))}
+          />
+        </RowGroup>
+      )}
+      <ChipRow>
+        {source.sheets.length + review.programs.length > 2 && (
+          <Chip
+            icon="layers-outline"
+            label={
+              review.programs.length > 1
+                ? `Program ${review.program + 1} of ${review.programs.length}`
+                : `${review.sheetsRead.length} of ${source.sheets.length} sheets`
+            }
+            onPress={() => onOpen('parts')}
+          />
+        )}
+        {loaded.length + lifts.length > 0 &&
+          !review.isUnitAssumed &&
+          UNITS.map((each) => (
+            <Chip
+              key={each}
+              role="radio"
+              label={each}
+              spokenLabel={`Loads are in ${each}`}
+              selected={each === unit}
+              onPress={() => changeReview((now) => withUnit(now, each))}
+            />
+          ))}
+        <Chip
+          icon="grid-outline"
+          label="Columns"
+          spokenLabel="Columns and headings"
+          onPress={() => onOpen('grid')}
+        />
+        <Chip
+          role="checkbox"
+          icon="swap-horizontal"
+          label="Swap sets and reps"
+          selected={swapSetsAndReps}
+          onPress={() => readAgain(pending, { swapSetsAndReps: !swapSetsAndReps })}
+        />
+      </ChipRow>
+    </Section>
+  );
+}
