@@ -3,10 +3,10 @@ export const IMPORT_LIMITS = {
   fileBytes: 10 * 1024 * 1024,
   unpackedBytes: 150 * 1024 * 1024,
   sheets: 200,
-  /** A longer sheet is a log, and is passed over. */
-  rows: 20_000,
   columns: 1000,
-  cells: 1_000_000,
+  /** Sheets past these two are logs or data. The largest are passed over, and the rest is read. */
+  rows: 20_000,
+  cells: 200_000,
   pages: 300,
   weeks: 260,
   sets: 30_000,

@@ -1,150 +1,113 @@
-import type { Origin } from '../programs';
-import type { Unit } from '../units';
-import { MAX_NAME_LENGTH } from '../vocabulary';
-import { failure, pastLimit } from './failure';
-import { mentions } from './language/match';
-import { trimJoints, unitIn } from './language/names';
-import { readSheet, type PlacedEntry, type SheetReading } from './layout/read-sheet';
+import { failure, pastLimit, type Failure } from './failure';
+import { readSheet } from './layout/read-sheet';
 import { IMPORT_LIMITS } from './limits';
 import { countSets, withoutBlanks } from './notation/expand';
-import { isCounted, type SetGroup } from './notation/group';
+import type { SetGroup } from './notation/group';
 import { reversedForms, swapSetsAndReps } from './notation/order';
 import { draftWeeks, repeatsOf } from './program/draft';
 import { findMaxes } from './program/maxes';
-import { findPrograms, type Candidate } from './program/programs';
+import { findPrograms } from './program/programs';
+import { describePrograms, doubtsAbout, entriesOf, unitOf, unreadIn } from './program/summary';
+import type { Week } from './program/weeks';
 import { sheetFromText } from './text/sheet-from-text';
-import type { ProgramOnOffer, Reading, ReadOptions, Sheet } from './types';
+import type { Reading, ReadOptions, Sheet } from './types';
 
-const MOST_UNREAD = 100;
-
-function entriesOf({ weeks }: Candidate): PlacedEntry[] {
-  return weeks.flatMap(({ days }) => days.flatMap(({ entries }) => entries));
+function sumOf<T>(items: T[], count: (item: T) => number): number {
+  return items.reduce((sum, item) => sum + count(item), 0);
 }
 
-function offer({ weeks }: Candidate, index: number, count: number, fileName = ''): ProgramOnOffer {
-  const sheets = [...new Set(weeks.map(({ sheet }) => sheet.grid.sheet.name))];
-  const title =
-    entriesOf({ weeks })[0]?.program?.text ??
-    weeks[0]?.titles
-      .filter(({ text }) => mentions(text, 'program') && text.split(' ').length <= 7)
-      .at(count > 1 ? -1 : 0)?.text;
-  const ofFile = fileName
-    .replace(/\.\w+$/, '')
-    .replace(/[_\s]+/g, ' ')
-    .trim();
-  const name =
-    count > 1
-      ? (sheets.length === 1 && sheets[0]) || title || `Program ${index + 1}`
-      : ofFile || title || 'Imported program';
-  return {
-    name: trimJoints(name).slice(0, MAX_NAME_LENGTH),
-    weeks: weeks.reduce((sum, week) => sum + repeatsOf(week), 0),
-    sheets,
-  };
+function countCells({ rows }: Sheet): number {
+  return sumOf(rows, (cells) => sumOf(cells, (cell) => Number(cell.trim() !== '')));
 }
 
-/** The unit that the loads name, or else the only one that the sheets speak of. */
-function unitOf(groups: SetGroup[], readings: SheetReading[]): Unit | undefined {
-  const stated = groups.flatMap(({ unit }) => unit ?? []);
-  const isShort = (text: string): boolean => text.length > 1 && text.length < 24;
-  const words = new Set(
-    readings.flatMap(({ grid }) => grid.rows.slice(0, 40).flat().filter(isShort)),
-  );
-  return unitIn([...new Set(stated)].join(' ')) ?? unitIn([...words].join(' '));
+function isTooLong({ rows }: Sheet): boolean {
+  return rows.length > IMPORT_LIMITS.rows;
 }
 
-function unreadIn(readings: SheetReading[], programs: Candidate[]): Origin[] {
-  const offered = new Set(programs.flatMap(entriesOf));
-  const lines = readings.flatMap(({ entries, unread }) => [
-    ...entries
-      .filter((entry) => !offered.has(entry) && entry.groups.some(isCounted))
-      .map(({ origin }) => origin),
-    ...unread,
-  ]);
-  return [...new Map(lines.map((line) => [line.place, line])).values()].slice(0, MOST_UNREAD);
+/** The sheets that are too long, and the largest of those that together hold too many cells. */
+function sheetsPastLimits(sheets: Sheet[]): Sheet[] {
+  const sized = sheets.map((sheet) => ({
+    sheet,
+    cells: isTooLong(sheet) ? Infinity : countCells(sheet),
+  }));
+  let total = 0;
+  return sized
+    .sort((a, b) => a.cells - b.cells)
+    .flatMap(({ sheet, cells }) => ((total += cells) > IMPORT_LIMITS.cells ? [sheet] : []));
+}
+
+function whyNoProgram(sheets: Sheet[], tooLarge: Sheet[]): Failure {
+  if (tooLarge.length === 0) return { ...failure('notAProgram'), sheets };
+  return tooLarge.some(isTooLong)
+    ? pastLimit(IMPORT_LIMITS.rows, 'rows or lines')
+    : pastLimit(IMPORT_LIMITS.cells, 'filled cells');
+}
+
+function groupsOf(weeks: Week[]): SetGroup[] {
+  return entriesOf(weeks).flatMap(({ groups }) => groups);
 }
 
 /** Reads a file's sheets as a program. Bad input gives a failed reading; nothing is thrown. */
 export function readSheets(sheets: Sheet[], options: ReadOptions = {}): Reading {
-  if (sheets.every(({ rows }) => rows.every((cells) => cells.every((cell) => cell.trim() === ''))))
-    return failure('empty');
-  const tooLong = sheets.filter(({ rows }) => rows.length > IMPORT_LIMITS.rows);
-  const readings = sheets
-    .filter(
-      (sheet) =>
-        !tooLong.includes(sheet) && (!sheet.isHidden || options.sheets?.includes(sheet.name)),
-    )
-    .map((sheet) => readSheet(sheet, options.mappings?.[sheet.name], options.fileName));
+  if (sheets.every((sheet) => countCells(sheet) === 0)) return failure('empty');
+  const shown = sheets.filter(({ name, isHidden }) => !isHidden || options.sheets?.includes(name));
+  const tooLarge = sheetsPastLimits(shown);
+  const readable = shown.filter((sheet) => !tooLarge.includes(sheet));
+
+  const readings = readable.map((sheet) =>
+    readSheet(sheet, options.mappings?.[sheet.name], options.fileName),
+  );
   const chosen = readings.filter(({ grid }) => options.sheets?.includes(grid.sheet.name) ?? true);
   const programs = findPrograms(chosen, options.sheets !== undefined);
-  const index = programs[options.program ?? 0] ? (options.program ?? 0) : 0;
-  const program = programs[index];
-  if (!program)
-    return tooLong.length > 0
-      ? pastLimit(IMPORT_LIMITS.rows, 'rows in a sheet')
-      : { ...failure('notAProgram'), sheets };
+  const offers = describePrograms(programs, options.fileName);
+  const index = options.program && programs[options.program] ? options.program : 0;
+  const [program, offer] = [programs[index], offers[index]];
+  if (!program || !offer) return whyNoProgram(sheets, tooLarge);
 
-  const groups = entriesOf(program).flatMap((entry) => entry.groups);
+  const groups = groupsOf(program);
   const reversed = reversedForms(groups);
   const settle = (group: SetGroup): SetGroup => {
     const isReversed = group.pair !== undefined && reversed.includes(group.pair);
     return isReversed === Boolean(options.swapSetsAndReps) ? group : swapSetsAndReps(group);
   };
-  const offers = programs.map((each, i) => offer(each, i, programs.length, options.fileName));
-  const { name, weeks: weekCount = 0, sheets: sheetsRead = [] } = offers[index] ?? {};
-  if (weekCount > IMPORT_LIMITS.weeks) return pastLimit(IMPORT_LIMITS.weeks, 'weeks');
-  const setCount = program.weeks.reduce(
-    (sum, week) =>
-      sum +
-      repeatsOf(week) *
-        entriesOf({ weeks: [week] })
-          .flatMap((entry) => entry.groups)
-          .reduce((sets, group) => sets + countSets(settle(group)), 0),
-    0,
+  const setCount = sumOf(
+    program,
+    (week) => repeatsOf(week) * sumOf(groupsOf([week]).map(settle), countSets),
   );
+  if (offer.weeks > IMPORT_LIMITS.weeks) return pastLimit(IMPORT_LIMITS.weeks, 'weeks');
   if (setCount > IMPORT_LIMITS.sets) return pastLimit(IMPORT_LIMITS.sets, 'sets');
+  if (setCount === 0) return whyNoProgram(sheets, tooLarge);
 
-  const unit = options.unit ?? unitOf(groups, readings);
-  const weeks = draftWeeks(program.weeks, { unit, settle });
-  if (weeks.length === 0) return { ...failure('notAProgram'), sheets };
-  const ownFirst = [...readings].sort(
-    (a, b) =>
-      Number(sheetsRead.includes(b.grid.sheet.name) && programs.length > 1) -
-      Number(sheetsRead.includes(a.grid.sheet.name) && programs.length > 1),
+  // Another program's sheets have maxes and units of their own.
+  const isOfOther = (name: string): boolean =>
+    !offer.sheets.includes(name) &&
+    offers.some((other) => other.sheets.includes(name) && other.weeks > 1);
+  const own = readings.filter(({ grid }) => !isOfOther(grid.sheet.name));
+  const unit = options.unit ?? unitOf(groups, own);
+  const trained = new Set(programs.flatMap(entriesOf));
+  const maxes = findMaxes(own, trained);
+  const passedOver = tooLarge.map(
+    ({ name }) => `The sheet “${name}” is too large for a program and was passed over.`,
   );
-  const isAmbiguous =
-    !reversed.includes('chained') && groups.some(({ pair }) => pair === 'chained');
-  const doubts = [
-    ...(reversed.some((form) => form !== 'chained') || isAmbiguous
-      ? ['Figures such as 5×3 beside a load were read as reps, then sets.']
-      : []),
-    ...(reversed.includes('chained')
-      ? ['Figures such as 100×5×3 were read as load, sets, then reps.']
-      : []),
-    ...(!unit && groups.some(({ load }) => load)
-      ? ['The file does not say whether its loads are in kg or lb.']
-      : []),
-    ...tooLong.map(
-      (sheet) => `The sheet “${sheet.name}” has too many rows for a program and was passed over.`,
+  const result = {
+    name: offer.name,
+    unit,
+    weeks: draftWeeks(program, { unit, settle }),
+    maxes,
+    unread: unreadIn(
+      chosen.filter((sheet) => own.includes(sheet)),
+      trained,
+      maxes.map(({ origin }) => origin),
     ),
-  ];
-  return {
-    state: 'parsed',
-    result: withoutBlanks({
-      name,
-      unit,
-      weeks,
-      maxes: findMaxes(ownFirst.map(({ grid }) => grid)),
-      unread: unreadIn(chosen, programs),
-      doubts,
-      programs: offers,
-      program: index,
-      sheetsRead,
-      mappings: Object.fromEntries(readings.map(({ grid, mapping }) => [grid.sheet.name, mapping])),
-      sheets,
-      sheetsLeftOut: [],
-    }),
+    doubts: [...doubtsAbout(groups, reversed, unit), ...passedOver],
+    programs: offers,
+    program: index,
+    sheetsRead: offer.sheets,
+    mappings: Object.fromEntries(readings.map(({ grid, mapping }) => [grid.sheet.name, mapping])),
+    sheets,
+    sheetsLeftOut: [],
   };
+  return { state: 'parsed', result: withoutBlanks(result) };
 }
 
 /** Reads pasted text, or a CSV, TSV, TXT or Markdown file's. */

@@ -7,7 +7,7 @@ export type Lookup = (reference: string) => FormulaValue | undefined;
 
 const TOKEN =
   /\s*("[^"]*"|(?:'[^']+'!|[\p{L}\w.]+!)?[$\p{L}_][\p{L}\w$.]*|\d*\.?\d+(?:E[+-]?\d+)?|<>|[<>]=|\S)/gu;
-const LONGEST_FORMULA = 600;
+const LONGEST_FORMULA = 300;
 /** Rounding is what the lifter's own plates will do, so these pass their first argument on. */
 const TRANSPARENT =
   /^(?:_xlfn\.)?(?:M?ROUND(?:UP|DOWN)?|FLOOR|CEILING|INT|TRUNC|IFERROR|EVEN|VALUE)(?:\.\w+)?$/i;

@@ -5,6 +5,8 @@ import { evaluate, plain, type FormulaValue } from './formula';
 type Address = { sheet: string; row: number; column: number };
 
 const REFERENCE = /^(?:'?(.+?)'?!)?\$?([A-Z]{1,3})\$?(\d+)$/;
+/** It multiplies, or takes another cell's result and perhaps adds to it. */
+const MAY_BE_LOAD = /\*|PRODUCT|^[^(]*$|ROUND/i;
 const DEEPEST_CHAIN = 12;
 const LABEL_REACH = 7;
 const LIGHTEST_MAX = 15;
@@ -24,6 +26,8 @@ export class LoadFormulas {
 
   factsAt(address: Address): CellFacts | undefined {
     const cell = this.cellAt(address);
+    const isWords = cell?.t === 's' && !/^\d|^$/.test(String(cell.v));
+    if (isWords || !MAY_BE_LOAD.test(cell?.f ?? '')) return undefined;
     const { value, max = 0 } = this.compute(address, 0);
     if (typeof value !== 'object' || value.share < 0.2 || value.share > 1.25) return undefined;
     const cached = typeof cell?.v === 'number' && cell.t === 'n' ? cell.v : 0;
@@ -74,31 +78,33 @@ export class LoadFormulas {
     return letters ? { sheet, row: Number(row) - 1, column: utils.decode_col(letters) } : undefined;
   }
 
+  private nearestText(from: Address, rowStep: number, columnStep: number): string {
+    for (let i = 1; i <= LABEL_REACH; i += 1) {
+      const cell = this.cellAt({
+        ...from,
+        row: from.row - i * rowStep,
+        column: from.column - i * columnStep,
+      });
+      if (cell?.t === 's' && String(cell.v).trim().length > 1) return String(cell.v).slice(0, 80);
+    }
+    return '';
+  }
+
   /** A max has "1RM" or the like beside or above it, or is typed in beside a lift's name. */
   private isMax(address: Address, figure: number): boolean {
-    const nearestText = (rowStep: number, columnStep: number, from = address): string => {
-      for (let i = 1; i <= LABEL_REACH; i += 1) {
-        const cell = this.cellAt({
-          ...from,
-          row: from.row - i * rowStep,
-          column: from.column - i * columnStep,
-        });
-        if (cell?.t === 's' && String(cell.v).trim().length > 1) return String(cell.v).slice(0, 80);
-      }
-      return '';
-    };
-    const [beside, above] = [nearestText(0, 1), nearestText(1, 0)];
-    if (mentions(`${beside} ${above}`, 'rounding') || /%/.test(this.cellAt(address)?.w ?? ''))
-      return false;
-    if (/\b([2-9]|1\d) ?rm/i.test(`${beside} ${above}`)) return false;
-    const namesLift = mentions(`${beside} ${above}`, 'mainLift', 'lift');
-    if (mentions(`${beside} ${above}`, 'max') && !/%/.test(above.replace(/\(.*/, '')))
-      return figure > 0 || namesLift;
+    const cell = this.cellAt(address);
+    const above = this.nearestText(address, 1, 0);
+    const labels = `${this.nearestText(address, 0, 1)} ${above}`;
+    const isOtherFigure =
+      mentions(labels, 'rounding') ||
+      /\b([2-9]|1\d) ?rm/i.test(labels) ||
+      /^[^(]*%/.test(above) ||
+      cell?.w?.includes('%');
+    if (isOtherFigure) return false;
+    const namesLift = mentions(labels, 'mainLift', 'lift');
+    if (mentions(labels, 'max')) return figure > 0 || namesLift;
     return (
-      namesLift &&
-      figure > 0 &&
-      !this.cellAt(address)?.f &&
-      !mentions(above, 'load', 'reps', 'percent', 'week')
+      namesLift && figure > 0 && !cell?.f && !mentions(above, 'load', 'reps', 'percent', 'week')
     );
   }
 }

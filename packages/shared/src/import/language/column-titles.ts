@@ -18,6 +18,8 @@ export type ColumnTitle = {
   isPlanned?: boolean;
   /** "Reps x sets". */
   isRepsFirst?: boolean;
+  /** A note such as a rest time or tempo, which means nothing without its title. */
+  isMeasure?: boolean;
   /** The lift whose loads the column holds. */
   lift?: string;
 };
@@ -96,7 +98,7 @@ function isTitleLike(text: string): boolean {
 }
 
 export function parseColumnTitle(cell: string): ColumnTitle | undefined {
-  if (cell.length > LONGEST_TITLE) return undefined;
+  if (cell.length > LONGEST_TITLE || !/[\p{L}%@]/u.test(cell)) return undefined;
   const spaced = cell.replace(/([a-z])([A-Z][a-z])/g, '$1 $2').replace(/[_\s]+/g, ' ');
   const heading = parseHeading(spaced);
   const whole = fold(heading ? heading.rest : spaced);
@@ -117,6 +119,7 @@ export function parseColumnTitle(cell: string): ColumnTitle | undefined {
     unit: unitIn(text),
     isOfOneSet,
     isPlanned: /target|prescribed|planned|goal|working/.test(text) && !/\bout\b/.test(text),
+    isMeasure: mentions(text, 'rest', 'tempo'),
     isRepsFirst: role === 'scheme' && patterns().repsFirst.test(text),
   };
 }

@@ -7,6 +7,7 @@ export const WORD_END = `(?![${SPACED}])`;
 
 /** Lower case without accents, and as long as the text, so that offsets hold for both. */
 export function fold(text: string): string {
+  if (!/[^ -~]/.test(text)) return text.toLowerCase();
   return text
     .replace(/İ/g, 'i')
     .toLowerCase()
@@ -36,7 +37,7 @@ export function lazy<T>(build: () => T): () => T {
 const finders = new Map<string, RegExp>();
 
 function finder(concepts: Concept[]): RegExp {
-  const key = concepts.join();
+  const key = concepts.length === 1 ? `${concepts[0]}` : concepts.join();
   let pattern = finders.get(key);
   if (!pattern) {
     pattern = new RegExp(`(?:${WORD_START}|(?=[^${SPACED}]))${wordsOf(...concepts)}`, 'g');

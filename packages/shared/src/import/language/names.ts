@@ -79,6 +79,16 @@ export function blockTypeOf(text: string): BlockType | undefined {
   return types.find((type) => mentions(text, type));
 }
 
+/** "Block 2", "Peaking phase" or a bare "Volume". */
+export function isBlockTitle(text: string): boolean {
+  const words = text.split(' ').length;
+  if (words > 8 || looksLikeLift(text)) return false;
+  return (
+    mentions(text, 'block') ||
+    (blockTypeOf(text) !== undefined && words <= 3 && !mentions(text, 'program', 'day'))
+  );
+}
+
 export function unitIn(text: string): Unit | undefined {
   const [kg, lb] = [mentions(text, 'kg'), mentions(text, 'lb')];
   if (kg === lb) return undefined;

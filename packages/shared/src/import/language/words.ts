@@ -14,6 +14,9 @@ export const WORDS = {
   program: `program programme plan template routine variant version option generator
     programm trainingsplan programa rutina программа план вариант 计划 프로그램 루틴`,
   date: `date datum fecha data дата 日期 날짜`,
+  sideSheet: `input* maxes 1_rm* setup settings config* start read_me info* instructions guide intro
+    faq notes log history progress chart* graph* calculator warm_up* warmup* pr prs records
+    dashboard summary stats library database reference lists anleitung instrucciones 说明`,
   restDay: `rest off rest_day day_off recovery ruhetag pause descanso libre repos folga riposo отдых
     выходной 休息 휴식`,
 

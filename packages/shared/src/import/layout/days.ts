@@ -5,6 +5,8 @@ import { inReadingOrder, type Entry, type Heading, type Label } from './entry';
 import { isRule, textAt, type Grid } from './grid';
 import { headingsOver, type SectionStart } from './scope';
 
+const MOST_TITLES = 2000;
+
 type Days = Map<Entry, Heading>;
 
 function asDay({ row, column, text, level }: Label): Heading {
@@ -31,7 +33,8 @@ function titleSets(grid: Grid, labels: Label[], entries: Entry[]): Heading[][] {
       isOfHeading ||
       column > (leftmost.get(row) ?? Infinity) ||
       isSetLabel(text) ||
-      text.length > 70
+      text.length > 70 ||
+      saysOnly(text, 'max', 'trainingMax', 'load', 'planned')
     )
       return false;
     return looksLikeDayTitle(text)
@@ -64,7 +67,7 @@ function titleSets(grid: Grid, labels: Label[], entries: Entry[]): Heading[][] {
 function tableHeadings(grid: Grid, entries: Entry[]): Heading[] {
   const tables = new Map<string, Heading>();
   for (const { headerRow: row, column, continues } of entries) {
-    if (row === undefined || continues) continue;
+    if (row === undefined || continues || tables.has(`${row}:${column}`)) continue;
     const title = textAt(grid, row, column);
     tables.set(`${row}:${column}`, {
       kind: 'day',
@@ -118,9 +121,10 @@ export function findDays(
   if (count(named) > 1 && covers(named, 0.25)) return named;
   for (const headings of [
     found.dates,
-    ...titleSets(grid, found.labels.slice(0, 2000), entries),
+    ...titleSets(grid, found.labels.slice(0, MOST_TITLES), entries),
     tableHeadings(grid, entries),
   ]) {
+    if (headings.length < 2) continue;
     const days = headingsOver(entries, headings, found.sections);
     const isFineGrained = count(days) * 1.5 > days.size && headings !== found.dates;
     if (count(days) > 1 && covers(days, 0.6) && !isFineGrained) return days;

@@ -22,6 +22,8 @@ export type Entry = Position & {
 export type Label = Position & {
   text: string;
   level?: number;
+  /** Targets that came without sets or reps, as in "Bench (20% less)". */
+  groups?: SetGroup[];
   /** It stands in a table's column of names. */
   isInNameColumn?: boolean;
   /** It is what remains of a week's or day's heading. */
@@ -30,6 +32,8 @@ export type Label = Position & {
 
 export type Heading = Position &
   Mark & { kind: 'week' | 'day' | 'block' | 'program'; text: string; level?: number };
+
+export type PlacedEntry = Entry & Partial<Record<Heading['kind'], Heading>>;
 
 export function inReadingOrder(a: Position, b: Position): number {
   return a.row - b.row || a.column - b.column;

@@ -1,7 +1,7 @@
 import type { Origin } from '../../programs';
 import { parseDate } from '../language/dates';
-import { mentions } from '../language/match';
-import { hasLetters, looksLikeLift } from '../language/names';
+import { mentions, saysOnly } from '../language/match';
+import { hasLetters, isProse, looksLikeLift, withoutBullet } from '../language/names';
 import { isFigure } from '../notation/figures';
 import { hasIntensity, isCounted, joinNotes, type SetGroup } from '../notation/group';
 import { parseItems, type Item } from '../notation/items';
@@ -12,6 +12,7 @@ import { addTo, LooseRow } from './loose-row';
 
 export type LooseReading = { entries: Entry[]; labels: Label[]; unread: Origin[] };
 
+const LONGEST_REMARK = 300;
 const COUNTED_IN_WORDS = /\d ?[x×*] ?\d|\d ?\p{L}+ (of|x|×|de) \d/u;
 
 /** A name that is no known lift needs sets that could be nothing else. */
@@ -42,7 +43,7 @@ function completesLineAbove(
   reading: LooseReading,
 ): boolean {
   const [above, [group]] = [reading.entries.at(-1), groups];
-  const isNext = above && above.row >= row - 2 && (reading.labels.at(-1)?.row ?? -1) < above.row;
+  const isNext = above && above.row >= row - 3 && (reading.labels.at(-1)?.row ?? -1) < above.row;
   if (name || !isNext || !group || groups.length > 1 || (group.reps && hasIntensity(group)))
     return false;
   if (!addTo(above, { ...group, note: undefined })) return false;
@@ -58,10 +59,33 @@ export function readLooseCells(grid: Grid, headings: Headings, explained: Cells)
   const [itemsIn, titlesLog] = [remembering(parseItems), remembering(isLogTitle)];
   const reading: LooseReading = { entries: [], labels: [], unread: [] };
   const logColumns = new Set<number>();
+  const noted = new Map<Entry, number>();
+  const lastNoted = (entry: Entry): number => noted.get(entry) ?? entry.row;
+  const isRemark = (text: string): boolean =>
+    text.length < LONGEST_REMARK &&
+    (saysOnly(/^[^:\d]+(?=[:\d])/.exec(text)?.[0] ?? '', 'note', 'rest', 'tempo') ||
+      (isProse(text) && itemsIn(text).every(({ groups }) => groups.length === 0))) &&
+    !itemsIn(text).some(({ name, isExplicit }) => name && isExplicit && looksLikeLift(name));
 
   grid.rows.forEach((cells, row) => {
     const line = new LooseRow(grid, row);
     const level = grid.levels[row];
+    const above = reading.entries.at(-1);
+    const [only = '', another] = cells.filter(Boolean);
+    if (
+      above &&
+      !another &&
+      lastNoted(above) === row - 1 &&
+      isRemark(only) &&
+      level === undefined &&
+      !cells.some((_, column) => headings.cells.has(row, column))
+    ) {
+      above.note = joinNotes(above.note, withoutBullet(only));
+      noted.set(above, row);
+      if (itemsIn(only).some(({ isExplicit }) => isExplicit))
+        reading.unread.push(originAt(grid, { row, column: cells.indexOf(only) }));
+      return;
+    }
     cells.forEach((text, column) => {
       if (text === '') return;
       const isOfHeading = headings.cells.has(row, column);
@@ -102,9 +126,9 @@ export function readLooseCells(grid: Grid, headings: Headings, explained: Cells)
   const isWhole = ({ groups }: Entry): boolean => groups.some(isCounted);
   // "Squat (100 kg)" prescribes nothing, but it names the sets below.
   const names = reading.entries.flatMap((entry): Label[] => {
-    const { row, column, name, continues } = entry;
+    const { row, column, name, continues, groups } = entry;
     return name && !continues && !isWhole(entry)
-      ? [{ row, column, text: name, level: grid.levels[row] }]
+      ? [{ row, column, text: name, groups, level: grid.levels[row] }]
       : [];
   });
   return {

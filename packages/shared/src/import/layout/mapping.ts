@@ -1,9 +1,9 @@
 import { keyOf } from '../language/names';
 import { COLUMN_ROLES, type ColumnRole, type SheetMapping } from '../types';
-import type { Heading } from './entry';
+import { inReadingOrder, type Heading } from './entry';
 import type { Grid } from './grid';
 import type { Column } from './header-rows';
-import type { HeadingColumn } from './headings';
+import type { HeadingColumn } from './heading-columns';
 import { isTarget, splitAtRepeats, type Panel } from './panels';
 
 function mappedColumns({ columns }: SheetMapping): Column[] {
@@ -52,7 +52,7 @@ export function withMappedRows(grid: Grid, found: Heading[], { rows }: SheetMapp
     const text = grid.rows[row]?.find(Boolean) ?? '';
     return [{ kind, row, column: 0, text, key: `${keyOf(text)} ${row}` }];
   });
-  return [...kept, ...added];
+  return [...kept, ...added].sort(inReadingOrder);
 }
 
 /** The roles that the reader found, for the lifter to correct. */

@@ -1,14 +1,12 @@
-import type { Entry, Heading } from './entry';
-
-type InWeek = Entry & { week?: Heading; day?: Heading };
+import type { Heading, PlacedEntry } from './entry';
 
 /**
  * Within one day, the main lift may have a line for each week and the other lifts one line for all.
  * Those are repeated into every week of the day.
  */
-export function repeatInEveryWeek<T extends InWeek>(entries: T[]): T[] {
+export function repeatInEveryWeek(entries: PlacedEntry[]): PlacedEntry[] {
   const weeksOfDay = new Map<Heading, Map<string, Heading>>();
-  const isOnWeekLine = ({ week, day, row }: T): boolean =>
+  const isOnWeekLine = ({ week, day, row }: PlacedEntry): boolean =>
     week?.row === row && day !== undefined && day.row < row;
   for (const { week, day } of entries.filter(isOnWeekLine)) {
     if (!week || !day) continue;

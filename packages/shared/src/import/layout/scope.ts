@@ -1,6 +1,6 @@
 import { mentions } from '../language/match';
 import { looksLikeLift } from '../language/names';
-import { inReadingOrder, type Entry, type Heading } from './entry';
+import type { Entry, Heading } from './entry';
 import { BOLD_LEVEL } from './grid';
 
 /** A Markdown heading, which ends whatever stood under one of its own depth or deeper. */
@@ -40,7 +40,7 @@ export function headingsOver(
     if (
       row.length === 1 &&
       current?.key === first.key &&
-      (inForce.length > 1 || (current.text === first.text && isRunning(current, from)))
+      (inForce.length > 1 || isRunning(current, from))
     )
       return;
     const headed = below.find(({ lastColumn }) => lastColumn >= first.column);
@@ -48,10 +48,14 @@ export function headingsOver(
       !headed ||
       !below.some(({ lastColumn, row: at }) => lastColumn < first.column && at <= headed.row + 2);
     const lastColumn = row.at(-1)?.column ?? 0;
-    const reach = Math.max(
-      lastColumn,
-      below.find((entry) => entry.lastColumn >= lastColumn)?.lastColumn ?? Infinity,
-    );
+    // Columns that share their names with those under the heading are under it too.
+    const nameColumn = below.find((entry) => entry.lastColumn >= lastColumn)?.column;
+    const reach =
+      nameColumn === undefined
+        ? Infinity
+        : Math.max(
+            ...below.filter(({ column }) => column === nameColumn).map((entry) => entry.lastColumn),
+          );
     const isBeside = ({ column, row: at }: Heading): boolean =>
       (usedRows.has(at) || first.row - at <= 3) &&
       (column > reach || (!isLeftmost && column < (headed?.column ?? 0) && column < first.column));
@@ -89,8 +93,4 @@ export function headingsOver(
     usedRows.add(heading.row);
   });
   return over;
-}
-
-export function sortedHeadings(headings: Heading[], kind: Heading['kind']): Heading[] {
-  return headings.filter((heading) => heading.kind === kind).sort(inReadingOrder);
 }

@@ -1,15 +1,14 @@
 import { parseColumnTitle, type ColumnTitle } from '../language/column-titles';
 import { looksLikeLift } from '../language/names';
-import { overlay, readCell } from '../notation/cells';
+import { overlay, readTitledCell } from '../notation/cells';
 import { isCounted, type SetGroup } from '../notation/group';
-import type { BareKind } from '../notation/prescription';
 import type { Entry } from './entry';
 import { withFormula } from './formula-percent';
 import { originAt, remembering, textAt, type Cells, type Grid } from './grid';
+import { READING_ORDER } from './table-rows';
 
 type TitledRow = ColumnTitle & { row: number };
 
-const ROLES = ['scheme', 'reps', 'sets', 'percent', 'rpe', 'rir', 'load'];
 const TITLE_COLUMNS = 6;
 
 /** The rows from `top` down whose cells in a column say "Sets", "Reps", "Weight", each once. */
@@ -26,7 +25,8 @@ function titledRows(
     const hasFigures = grid.rows[row]?.slice(column + 1).some((cell) => /^[\d@]/.test(cell));
     if (
       !title ||
-      !ROLES.includes(title.role) ||
+      title.role === 'series' ||
+      !READING_ORDER.includes(title.role) ||
       !hasFigures ||
       rows.some(({ role }) => role === title.role)
     )
@@ -36,17 +36,10 @@ function titledRows(
 }
 
 function readColumn(grid: Grid, rows: TitledRow[], column: number): SetGroup[] {
-  const inOrder = ROLES.flatMap((role) => rows.filter((title) => title.role === role));
-  return inOrder.reduce<SetGroup[]>((groups, { row, role, unit }) => {
-    const cell = readCell(
-      textAt(grid, row, column),
-      role === 'scheme' ? 'reps' : (role as BareKind),
-    );
-    const read = overlay(
-      groups,
-      cell.map((group) => (group.load ? { ...group, unit: group.unit ?? unit } : group)),
-    );
-    return role === 'load' ? withFormula(read, grid, row, [column]) : read;
+  const inOrder = READING_ORDER.flatMap((role) => rows.filter((title) => title.role === role));
+  return inOrder.reduce<SetGroup[]>((groups, title) => {
+    const read = overlay(groups, readTitledCell(textAt(grid, title.row, column), title));
+    return title.role === 'load' ? withFormula(read, grid, title.row, [column]) : read;
   }, []);
 }
 

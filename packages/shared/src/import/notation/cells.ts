@@ -1,6 +1,8 @@
+import type { ColumnTitle } from '../language/column-titles';
 import { parseDate } from '../language/dates';
 import { hasLetters } from '../language/names';
 import { clash, fillFrom, hasIntensity, type SetGroup } from './group';
+import { swapSetsAndReps } from './order';
 import { parsePrescription, type BareKind } from './prescription';
 
 const PLACEHOLDER = /^(?:[-–—?x/_.]+|n\/?a|none|#.*[!?a])$/i;
@@ -41,6 +43,21 @@ export function readCell(text: string, column?: BareKind): SetGroup[] {
     [before, after].filter((words) => hasLetters(words) || /\d/.test(words)).join(' ') || undefined;
   const [first = {}, ...others] = groups;
   return [{ ...first, note }, ...others];
+}
+
+/** Reads a cell by its column's title, which may also give the unit or the order of a pair. */
+export function readTitledCell(text: string, { role, unit, isRepsFirst }: ColumnTitle): SetGroup[] {
+  // Under "Sets/reps", 3/10 is three sets of ten.
+  const groups =
+    role === 'scheme'
+      ? readCell(text.replace(/^(\d) ?\/ ?(?=\d+([-–]\d+)?$)/, '$1x'), 'reps')
+      : readCell(text, role as BareKind);
+  return groups.map((group) => ({
+    ...(isRepsFirst && group.pair === 'plain'
+      ? { ...swapSetsAndReps(group), pair: undefined }
+      : group),
+    unit: group.load && (group.unit ?? unit),
+  }));
 }
 
 /** Lays the groups of a further column over those read so far. */

@@ -1,4 +1,4 @@
-import { mentions } from '../language/match';
+import { mentions, mentionsIn } from '../language/match';
 import {
   couldBeName,
   hasLetters,
@@ -23,6 +23,15 @@ export type Item = {
 
 const JOINTS = /(;|,\s|\s(?:[+/&|•·]|and|then)\s|\.\s(?=\p{Lu}))/u;
 
+/** "Squat: work up to a top set of" is the squat. */
+function withoutLeadIn(words: string): string {
+  const [, name = words, leadIn = ''] =
+    /^(.+?)(?:: | [-–—] |,? (?=(?:work(?:ing)?|ramp|build) up\b|top set\b|for$))(.*)$/i.exec(
+      words,
+    ) ?? [];
+  return isSetLabel(leadIn.replace(/\b(of|for|build|do|one)\b/gi, 'set')) ? name : words;
+}
+
 function readItem(piece: string): Item {
   // "Squat 5 5 100" has sets, reps and a load in that order.
   const text = withoutBullet(piece.trim()).replace(
@@ -41,7 +50,7 @@ function readItem(piece: string): Item {
     const isName = looksLikeLift(name) && !/^of /i.test(words.slice(0, groups[0]?.percent ? 3 : 0));
     return isName ? { ...item, name, note: joinNotes(...rest) } : item;
   }
-  if (isSetLabel(before)) {
+  if (isSetLabel(before.replace(/ (of|for)$/i, ''))) {
     const isWarmup = mentions(before, 'warmup') || undefined;
     const note = /\d/.test(before) || isWarmup ? undefined : before;
     return { ...item, groups: groups.map((group) => ({ ...group, isWarmup, note })) };
@@ -53,10 +62,12 @@ function readItem(piece: string): Item {
     isExplicit
   )
     return { ...item, note: joinNotes(before, after) };
-  const name = trimJoints(
-    before.replace(/[\s:–—-]+(work(ing)? up to( an?)?|top set|for|do)$/i, ''),
-  );
-  return couldBeName(name) ? { ...item, name } : { ...item, groups: [], isInProse: isExplicit };
+  const name = trimJoints(withoutLeadIn(before));
+  const isSentence =
+    mentionsIn(text, 'prose').length >= 2 && (name.split(' ').length > 5 || !looksLikeLift(name));
+  return couldBeName(name) && !isSentence
+    ? { ...item, name }
+    : { ...item, groups: [], isInProse: isExplicit };
 }
 
 function standsAlone({ name, groups, isExplicit }: Item): boolean {

@@ -1,6 +1,7 @@
 import type { Unit } from '../../units';
-import { fold, lazy, WORD_END, wordsOf } from '../language/match';
+import { fold } from '../language/match';
 import type { Value } from './group';
+import { firstAt, matchAt, patterns } from './patterns';
 
 /** `aside` is a figure that is no target, such as a rest time or a tempo. */
 export type Kind =
@@ -26,91 +27,7 @@ export type Token = Quantity | (Span & { type: Sign });
 
 type Reading = Omit<Quantity, keyof Span | 'type'> & { end: number };
 
-const NUMBER = '\\d*\\.?\\d+';
 const LARGEST_BACKOFF = 30;
-
-function sticky(source: string): RegExp {
-  return new RegExp(source, 'y');
-}
-
-/** A unit may touch the x that follows it, as in "100kgx5". */
-function unitWords(concept: 'kg' | 'lb' | 'sets' | 'reps'): string {
-  return wordsOf(concept).split(WORD_END).join(`(?:${WORD_END}|(?=x ?\\d))`);
-}
-
-const patterns = lazy(() => ({
-  prefixes: [
-    ['rpe', sticky(`rpe(?: of)?[\\s:=@~]*`)],
-    ['rir', sticky(`rir[\\s:=@~]*`)],
-    ['sets', sticky(`${wordsOf('sets')}\\s*[:=]\\s*`)],
-    ['reps', sticky(`${wordsOf('reps')}\\s*[:=]\\s*`)],
-    ['load', sticky(`${wordsOf('load')}\\s*[:=]\\s*`)],
-    [
-      'aside',
-      sticky(
-        `(?:${wordsOf('rest', 'aside', 'week', 'day')}[\\s:=~]*|set #?(?=\\d\\d?\\s*[:)-]|\\d$)|#)`,
-      ),
-    ],
-  ] as const,
-  suffixes: [
-    ['backoff', sticky(`\\s?% ${wordsOf('lighter')}`)],
-    [
-      'percent',
-      sticky(
-        `\\s?(?:%|percent)(?: ?(?:of |de |del |do )?(?:your )?(?:e?1 ?rm|tm|training max|max)${WORD_END})?`,
-      ),
-    ],
-    ['kg', sticky(`\\s?${unitWords('kg')}|k${WORD_END}`)],
-    ['lb', sticky(`\\s?${unitWords('lb')}|#`)],
-    [
-      'sets',
-      sticky(`\\s?(?:(?:work|working|total|heavy|straight|top|back-?off) )?${unitWords('sets')}`),
-    ],
-    ['rir', sticky(`\\s?${wordsOf('rir')}(?![\\s:]*\\d(?![\\d.]*\\s?(?:min|s|x)))`)],
-    ['repMax', sticky(`\\s?(?:rm|rep max)${WORD_END}`)],
-    ['reps', sticky(`\\s?(?:total )?${unitWords('reps')}|(?:r|ea|es|e|ps)${WORD_END}`)],
-    ['rpe', sticky(`\\s?rpe(?![\\s:@~]*\\d(?![\\d.]*\\s?(?:min|s|x)))`)],
-    ['timed', sticky(`[ -]?${wordsOf('timed')}|["'″”’]+|:\\d\\d`)],
-  ] as const,
-  words: [
-    ['amrap', sticky(`(?:(?:to|al|ate a|до) )?${wordsOf('amrap')}`)],
-    ['most', sticky(`${wordsOf('most')}(\\d\\d?)?`)],
-    ['bodyweight', sticky(`${wordsOf('bodyweight')}(?: ?\\+ ?(?=\\d))?`)],
-  ] as const,
-  signs: [
-    ['times', sticky(`x(?:${WORD_END}|(?=${wordsOf('amrap', 'most', 'bodyweight')}))`)],
-    ['at', sticky(`@|at${WORD_END}`)],
-    ['slash', sticky('/')],
-    ['comma', sticky(',')],
-    ['break', sticky(`[;+→>&|\\n]|->|${wordsOf('then')}`)],
-    ['dash', sticky('-')],
-    ['filler', sticky(`[:=~()[\\]]|${wordsOf('filler')}`)],
-    ['word', sticky(`[\\p{L}\\d][\\p{L}'’]*(?:(?<![\\d\\u3040-\\ud7af])\\d(?![\\dx%.]| x))?|[^]`)],
-  ] as const,
-  tempo: sticky(
-    `tempo[\\s:=]*\\d[\\dx:./-]{2,}|\\d([-:.])[\\dx]\\1[0x](?:\\1[\\dx])?(?!\\d)|\\d[-:.]0[-:.]\\d(?:[-:.]\\d)?|\\d[\\dx:./-]{2,} tempo`,
-  ),
-  number: sticky(NUMBER),
-  range: sticky(`(%?)(\\s?(?:-|~|to|bis)\\s?| a )(${NUMBER})(?![\\d.]|-\\d)`),
-  gluedWord: sticky(`°|-?(?!x)[a-zа-я]{2}|[a-wyz]${WORD_END}`),
-}));
-
-function matchAt(pattern: RegExp, text: string, at: number): RegExpExecArray | null {
-  pattern.lastIndex = at;
-  return pattern.exec(text);
-}
-
-function firstAt<Name>(
-  table: readonly (readonly [Name, RegExp])[],
-  text: string,
-  at: number,
-): { name: Name; end: number; match: RegExpExecArray } | undefined {
-  for (const [name, pattern] of table) {
-    const match = matchAt(pattern, text, at);
-    if (match) return { name, end: at + match[0].length, match };
-  }
-  return undefined;
-}
 
 /** One spelling for each sign, at the same offsets as the text. */
 function respell(text: string): string {
@@ -123,32 +40,34 @@ function respell(text: string): string {
     );
 }
 
+/** Tells "8-12" from "3x8 - 60s" and "55% - 10 reps", where the dash only parts two things. */
+function isRange(
+  low: number,
+  [, percent, dash, figure]: RegExpExecArray,
+  before: string,
+  after: string,
+): boolean {
+  const other = Number(figure);
+  const isSpaced = dash !== '-';
+  if (percent && !/^ ?%/.test(after)) return false;
+  if (other <= low) return !isSpaced && other * 2 >= low;
+  const endsChain = /x ?$/.test(before);
+  if (endsChain && other > low * 2 && /^ ?(%|kg|lb|x)/.test(after)) return false;
+  return !isSpaced || (other <= low * 3 + 2 && !(endsChain && /^ ?(x|sets|min)/.test(after)));
+}
+
 function readValue(text: string, at: number): { value: Value; end: number } | undefined {
   const figure = matchAt(patterns().number, text, at)?.[0];
   if (!figure) return undefined;
-  const value: Value = { low: Number(figure) };
-  let end = at + figure.length;
-  const range = /\d-$/.test(text.slice(0, at)) ? null : matchAt(patterns().range, text, end);
-  if (range) {
-    const [low, other] = [Number(figure), Number(range[3])];
-    const after = text.slice(end + range[0].length);
-    const isSpaced = range[2] !== '-';
-    const startsNextPart =
-      /x ?$/.test(text.slice(0, at)) && /^ ?(%|kg|lb|x)/.test(after) && other > low * 2;
-    const fits = other > low ? !isSpaced || other <= low * 3 + 2 : !isSpaced && other * 2 >= low;
-    if (
-      fits &&
-      !startsNextPart &&
-      (!range[1] || /^ ?%/.test(after)) &&
-      !(isSpaced && /^ ?(x|sets|min)/.test(after) && /x ?$/.test(text.slice(0, at)))
-    ) {
-      Object.assign(value, { low: Math.min(low, other), high: Math.max(low, other) });
-      end += range[0].length;
-    }
+  const [before, low] = [text.slice(Math.max(0, at - 2), at), Number(figure)];
+  let [value, end]: [Value, number] = [{ low }, at + figure.length];
+  const range = /\d-$/.test(before) ? null : matchAt(patterns().range, text, end);
+  if (range && isRange(low, range, before, text.slice(end + range[0].length))) {
+    value = { low: Math.min(low, Number(range[3])), high: Math.max(low, Number(range[3])) };
+    end += range[0].length;
   }
-  if (text[end] === '+' && !/\d/.test(text[end + 1] ?? ''))
-    return { value: { ...value, isOpen: true }, end: end + 1 };
-  return { value, end };
+  const isOpen = text[end] === '+' && !/\d/.test(text[end + 1] ?? '');
+  return isOpen ? { value: { ...value, isOpen }, end: end + 1 } : { value, end };
 }
 
 function readFigure(text: string, at: number): Reading | undefined {
@@ -169,8 +88,14 @@ function readFigure(text: string, at: number): Reading | undefined {
   const { name, end } = suffix;
   const before = text.slice(Math.max(0, at - 4), at);
   if (name === 'kg' || name === 'lb') {
-    const isIncrement = /(?<![w\d] ?)\+$/.test(before) && (read.value.low ?? 0) <= 5;
+    const isIncrement = /(?<!w ?)\+$/.test(before) && (read.value.low ?? 0) <= 5;
     return { kind: isIncrement ? 'aside' : 'load', values, unit: name, end };
+  }
+  if (
+    name === 'percent' &&
+    /^ ?(?:of|von|de|от) (?:the |your |del? )?(?:top|that|single|heaviest)/.test(text.slice(end))
+  ) {
+    return { kind: 'backoff', values: [{ low: Math.max(0, 100 - (read.value.low ?? 0)) }], end };
   }
   if (name === 'percent' && (read.value.low ?? 0) <= LARGEST_BACKOFF) {
     if (/(^|[^\d%])-$/.test(before)) return { kind: 'backoff', values, end };

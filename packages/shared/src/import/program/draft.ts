@@ -2,10 +2,10 @@ import type { DraftDay, DraftExercise, DraftWeek } from '../../programs';
 import type { Unit } from '../../units';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../vocabulary';
 import { parseHeading } from '../language/headings';
-import { blockTypeOf, keyOf, trimJoints } from '../language/names';
+import { blockTypeOf, isBlockTitle, keyOf, trimJoints } from '../language/names';
 import { expandGroup, withoutBlanks } from '../notation/expand';
 import { joinNotes, type SetGroup } from '../notation/group';
-import { isBlockTitle, type Day, type Week } from './weeks';
+import type { Day, Week } from './weeks';
 
 export type DraftRules = { unit?: Unit; settle: (group: SetGroup) => SetGroup };
 
@@ -53,7 +53,7 @@ function draftDay({ heading, entries }: Day, rules: DraftRules): DraftDay {
 function blockNameOf(week: Week, previous?: Week): string | undefined {
   const { name } = week.sheet.grid.sheet;
   const own = parseHeading(week.heading?.text ?? '')
-    ?.rest.replace(/\b(week|day \d)\b/i, '')
+    ?.rest.replace(/ ?\b(week|day \d)\b/i, '')
     .trim();
   const column = week.days[0]?.entries[0]?.block?.text;
   const isStage = isBlockTitle(name) || parseHeading(name)?.week?.lastNumber !== undefined;

@@ -1,6 +1,8 @@
 import { mentions, mentionsIn, otherWords } from '../language/match';
 import { keyOf, looksLikeLift, trimJoints, unitIn, withoutBullet } from '../language/names';
 import { isRule, originAt, textAt, type Grid } from '../layout/grid';
+import type { PlacedEntry } from '../layout/entry';
+import type { SheetReading } from '../layout/read-sheet';
 import type { FoundMax } from '../types';
 
 const WEIGHT = /^(\d{2,4}(?:[.,]\d+)?) ?(?:kgs?|lbs?|кг)?(?:\/1)?$/i;
@@ -40,7 +42,15 @@ function liftIn(label: string): string | undefined {
   return otherWords(name, 'sets').length <= 3 && !/\d/.test(name) ? name : undefined;
 }
 
-function maxesIn(grid: Grid): FoundMax[] {
+function maxesIn({ grid, entries }: SheetReading, trained: Set<PlacedEntry>): FoundMax[] {
+  const isOfSets = (row: number, column: number): boolean =>
+    entries.some(
+      (entry) =>
+        entry.row === row &&
+        entry.column <= column &&
+        column <= entry.lastColumn &&
+        trained.has(entry),
+    );
   return grid.rows.slice(0, ROWS_SEARCHED).flatMap((cells, row) =>
     cells.slice(0, 40).flatMap((cell, column): FoundMax[] => {
       const inLine = cell.length < 60 ? NAMED_WEIGHT.exec(withoutBullet(cell)) : null;
@@ -56,7 +66,7 @@ function maxesIn(grid: Grid): FoundMax[] {
       const title =
         label &&
         ([label, beside].find((text) => mentions(text, 'max')) ?? maxTitleFor(grid, row, column));
-      if (!label || !title) return [];
+      if (!label || !title || isOfSets(row, column)) return [];
       const kind = mentions(title, 'trainingMax') ? 'trainingMax' : 'oneRepMax';
       const unit = [cell, cells[column + 1] ?? '', title].map(unitIn).find(Boolean);
       return [
@@ -73,9 +83,9 @@ function maxesIn(grid: Grid): FoundMax[] {
 }
 
 /** The first max of each kind that the file gives for each lift. */
-export function findMaxes(grids: Grid[]): FoundMax[] {
+export function findMaxes(sheets: SheetReading[], trained: Set<PlacedEntry>): FoundMax[] {
   const maxes = new Map<string, FoundMax>();
-  for (const max of grids.flatMap(maxesIn)) {
+  for (const max of sheets.flatMap((sheet) => maxesIn(sheet, trained))) {
     const key = `${max.kind} ${keyOf(max.name)}`;
     if (!maxes.has(key)) maxes.set(key, max);
   }

@@ -1,122 +1,110 @@
 import { parseHeading } from '../language/headings';
 import { mentions } from '../language/match';
-import { keyOf, looksLikeLift } from '../language/names';
+import { isBlockTitle, keyOf, looksLikeLift } from '../language/names';
+import { remembering } from '../layout/grid';
 import type { SheetReading } from '../layout/read-sheet';
 import { isCounted } from '../notation/group';
-import { addDay, isBlockTitle, shareALift, weeksOf, type Week } from './weeks';
+import { cyclesOf } from './cycles';
+import { weeksOf, type Week } from './weeks';
 
-export type Candidate = { weeks: Week[] };
+/** A cycle this much slighter than its neighbour is an outline of it, or a remark on it. */
+const OUTLINE_SHARE = 0.12;
+/** A program leads when it has this share of the heaviest one's weight, or weight enough. */
+const LEADING = { share: 0.35, shareWithoutWeeks: 0.6, weight: 40 };
+const LEAST_WEIGHT_ON_OFFER = 6;
+const SIDE_SHEET_DISCOUNT = 0.25;
+const MOST_PROGRAMS = 50;
 
-/** Whether two stretches with one week number are two weeks, rather than parts of one. */
-function collide(earlier: Week, later: Week): boolean {
-  return later.days.some((day) =>
-    earlier.days.some((other) => {
-      if (other.heading?.key !== day.heading?.key) return false;
-      const isRunOn =
-        other === earlier.days.at(-1) && day === later.days[0] && earlier.sheet === later.sheet;
-      return shareALift(other, day) || (other.heading !== day.heading && !isRunOn);
-    }),
-  );
+function isSideSheet({ grid }: SheetReading): boolean {
+  return mentions(grid.sheet.name, 'sideSheet') && !parseHeading(grid.sheet.name);
+}
+
+/** How much training some weeks explain. Sets of a known lift in a headed day or table count most. */
+function weightOf(weeks: Week[]): number {
+  const isLift = remembering(looksLikeLift);
+  let weight = 0;
+  for (const week of weeks) {
+    const discount = isSideSheet(week.sheet) ? SIDE_SHEET_DISCOUNT : 1;
+    for (const { heading, entries } of week.days) {
+      const isHeaded = (heading?.row ?? -1) >= 0 || week.heading !== undefined;
+      for (const { groups, name = '', headerRow, nameOrigin } of entries) {
+        const signs = [isHeaded, isLift(name), headerRow !== undefined].slice(
+          0,
+          nameOrigin?.doubt && !isLift(name) ? 1 : 3,
+        );
+        weight +=
+          Math.min(signs.filter(Boolean).length, 2) *
+          (groups.some(isCounted) ? discount : discount / 10);
+      }
+    }
+  }
+  return weight;
 }
 
 function namesAStage(sheetName: string): boolean {
+  const countsWeeks = /\d ?-? ?(weeks?|周)/i.test(sheetName);
   return (
     parseHeading(sheetName) !== undefined ||
     isBlockTitle(sheetName) ||
-    (mentions(sheetName, 'week') && !/\d ?-? ?(weeks?|周)/i.test(sheetName)) ||
+    (mentions(sheetName, 'week') && !countsWeeks) ||
     /^\W*\d+$/.test(sheetName)
   );
 }
 
-/** Whether a week that cannot go on the count so far starts another program, not the next cycle. */
+/** Whether a cycle's first week starts another program, rather than the next stage of this one. */
 function startsProgram(week: Week, last: Week): boolean {
-  if (week.sheet !== last.sheet) return !namesAStage(week.sheet.grid.sheet.name);
-  const titles = week.titles.filter(
-    ({ text, isInNameColumn }) =>
-      (!isInNameColumn && !looksLikeLift(text)) || mentions(text, 'program'),
+  if (week.sheet !== last.sheet)
+    return !namesAStage(week.sheet.grid.sheet.name) || isSideSheet(last.sheet);
+  const titles = week.titles.flatMap(({ text, isInNameColumn }) =>
+    mentions(text, 'program') || !(isInNameColumn || looksLikeLift(text)) ? [text] : [],
   );
-  if (titles.some(({ text }) => mentions(text, 'block'))) return false;
-  if (Boolean(week.heading) !== Boolean(last.heading))
-    return week.heading
-      ? (week.heading.number ?? 2) !== 2
-      : !titles.some(({ text }) => isBlockTitle(text));
-  return titles.some(
-    ({ text }) => mentions(text, 'program') || (!week.heading && !isBlockTitle(text)),
-  );
+  if (week.heading && !last.heading) return (week.heading.number ?? 2) !== 2;
+  if (titles.some((text) => mentions(text, 'block'))) return false;
+  if (last.heading && !week.heading) return !titles.some(isBlockTitle);
+  return titles.some((text) => mentions(text, 'program') || (!week.heading && !isBlockTitle(text)));
 }
 
-/** The week already in the cycle that this stretch has the number of, or whose day it is. */
-function twinOf(week: Week, cycle: Week[]): Week | undefined {
-  if (week.heading) return cycle.find(({ heading }) => heading?.key === week.heading?.key);
-  const last = cycle.at(-1);
-  const isDaySheet = (each: Week): boolean => !each.heading && each.days[0]?.heading?.row === -1;
-  return last && isDaySheet(week) && isDaySheet(last) && !isBlockTitle(week.sheet.grid.sheet.name)
-    ? last
-    : undefined;
-}
-
-/** Joins the parts of each week, and starts a cycle wherever the count of weeks starts again. */
-function cyclesOf(stretches: Week[]): Week[][] {
-  const cycles: Week[][] = [];
-  const blockOf = ({ days }: Week): string | undefined => days[0]?.entries[0]?.block?.key;
-  for (const week of stretches) {
-    const cycle = cycles.at(-1) ?? [];
-    const [twin, last] = [twinOf(week, cycle), cycle.at(-1)];
-    const number = week.heading?.number ?? Infinity;
-    const goesOn =
-      week.heading &&
-      last?.heading &&
-      (number > 1 || last.heading.number === 0 || !last.heading.number);
-    if (twin && blockOf(twin) === blockOf(week) && !collide(twin, week)) {
-      for (const day of week.days) addDay(twin.days, day);
-    } else if (!twin && goesOn) {
-      const later = cycle.findIndex(({ heading }) => (heading?.number ?? 0) > number);
-      cycle.splice(later < 0 || number === 1 ? cycle.length : later, 0, week);
-    } else {
-      cycles.push([week]);
-    }
-  }
-  return cycles;
-}
-
-/** Strings cycles into programs. A cycle far slighter than its neighbour is an outline of it. */
-function programsOf(cycles: Week[][]): Candidate[] {
-  const programs: Candidate[] = [];
-  let previous = 0;
-  for (const cycle of cycles) {
+function stringCycles(cycles: Week[][]): Week[][] {
+  const programs: Week[][] = [];
+  const weights = cycles.map(weightOf);
+  cycles.forEach((cycle, i) => {
     const [current, first] = [programs.at(-1), cycle[0]];
-    const last = current?.weeks.at(-1);
-    const weight = weightOf({ weeks: cycle });
-    const isLopsided =
-      Math.min(weight, previous) < Math.max(weight, previous) * 0.12 &&
+    const last = current?.at(-1);
+    const pair = weights.slice(Math.max(0, i - 1), i + 1);
+    const isOutline =
+      Math.min(...pair) < Math.max(...pair) * OUTLINE_SHARE &&
       first?.sheet === last?.sheet &&
       first?.heading?.number !== 2;
-    if (current && first && last && !isLopsided && !startsProgram(first, last))
-      current.weeks.push(...cycle);
-    else programs.push({ weeks: [...cycle] });
-    previous = weight;
-  }
+    if (current && first && last && !isOutline && !startsProgram(first, last))
+      current.push(...cycle);
+    else programs.push([...cycle]);
+  });
   return programs;
 }
 
-/** "Week 1" and "4-day week 1" are sheets of two programs. */
+/** Sheets that cannot be of one program: inputs and logs, or "Week 1" beside "4-day week 1". */
 function familiesOf(sheets: SheetReading[]): SheetReading[][] {
   const named = sheets.map(({ grid }) => parseHeading(grid.sheet.name));
-  const families = new Map<string, SheetReading[]>();
   const isInterleaved = named.some(
-    (name, i) => name?.week && !name.day && name.week.key === named[i + 1]?.week?.key,
+    (name, i) =>
+      name?.week &&
+      !name.day &&
+      name.week.key === named[i + 1]?.week?.key &&
+      !mentions(name.rest, 'split', 'mainLift'),
   );
+  const families = new Map<string, SheetReading[]>();
   sheets.forEach((sheet, i) => {
+    if (isSideSheet(sheet)) return;
     const family = isInterleaved ? keyOf(named[i]?.rest ?? sheet.grid.sheet.name) : '';
     families.set(family, [...(families.get(family) ?? []), sheet]);
   });
-  return [...families.values()];
+  return [...families.values(), ...sheets.filter(isSideSheet).map((sheet) => [sheet])];
 }
 
 /** A long table may hold several programs, told apart by a column. */
 function byProgramColumn(sheets: SheetReading[]): SheetReading[][] {
   const keys = new Set(sheets.flatMap(({ entries }) => entries.map(({ program }) => program?.key)));
-  if (keys.size < 2 || keys.size > 100) return [sheets];
+  if (keys.size < 2 || keys.size > MOST_PROGRAMS) return [sheets];
   return [...keys].map((key) =>
     sheets.map((sheet) => ({
       ...sheet,
@@ -125,41 +113,28 @@ function byProgramColumn(sheets: SheetReading[]): SheetReading[][] {
   );
 }
 
-/** How much training a candidate explains. Sets of a known lift in a headed day count most. */
-export function weightOf({ weeks }: Candidate): number {
-  let weight = 0;
-  for (const week of weeks) {
-    for (const { heading, entries } of week.days) {
-      const isHeaded = (heading !== undefined && heading.row >= 0) || week.heading !== undefined;
-      for (const { groups, name = '', headerRow, nameOrigin } of entries) {
-        const isLift = looksLikeLift(name) && !nameOrigin?.doubt;
-        const evidence =
-          Number(isLift) + Number(isHeaded) + Number(headerRow !== undefined && !nameOrigin?.doubt);
-        weight += groups.some(isCounted) ? Math.min(evidence, 2) : evidence / 10;
-      }
-    }
-  }
-  return weight;
-}
-
 /** The programs in a file, in the order to offer them: the first of any substance leads. */
-export function findPrograms(sheets: SheetReading[], isOneProgram: boolean): Candidate[] {
-  const candidates = isOneProgram
-    ? [{ weeks: cyclesOf(sheets.flatMap(weeksOf)).flat() }]
-    : familiesOf(sheets)
-        .flatMap(byProgramColumn)
-        .flatMap((family) => programsOf(cyclesOf(family.flatMap(weeksOf))));
-  const weights = candidates.map(weightOf);
-  const heaviest = Math.max(...weights);
-  const hasWeeks = ({ weeks }: Candidate): boolean => weeks.some(({ heading }) => heading);
-  const isSubstantial = (candidate: Candidate, i: number): boolean => {
-    const isOutline =
-      !hasWeeks(candidate) && hasWeeks(candidates[weights.indexOf(heaviest)] ?? candidate);
-    return (weights[i] ?? 0) >= (isOutline ? heaviest * 0.6 : Math.min(heaviest * 0.35, 40));
-  };
-  const leading = candidates.filter(isSubstantial);
+export function findPrograms(sheets: SheetReading[], isOneProgram: boolean): Week[][] {
+  const cyclesIn = (family: SheetReading[]): Week[][] => cyclesOf(family.flatMap(weeksOf));
+  const found = isOneProgram
+    ? [cyclesIn(sheets).flat()]
+    : familiesOf(sheets).flatMap(byProgramColumn).map(cyclesIn).flatMap(stringCycles);
+  const candidates = found
+    .map((weeks) => ({
+      weeks,
+      weight: weightOf(weeks),
+      hasWeeks: weeks.some(({ heading }) => heading),
+    }))
+    .filter(({ weight }) => weight > 0);
+  const [heaviest] = [...candidates].sort((a, b) => b.weight - a.weight);
+  if (!heaviest) return [];
+  const leads = ({ weight, hasWeeks }: typeof heaviest): boolean =>
+    weight >=
+    (heaviest.hasWeeks && !hasWeeks
+      ? heaviest.weight * LEADING.shareWithoutWeeks
+      : Math.min(heaviest.weight * LEADING.share, LEADING.weight));
   const others = candidates.filter(
-    (candidate, i) => !leading.includes(candidate) && (weights[i] ?? 0) >= 6,
+    (candidate) => !leads(candidate) && candidate.weight >= LEAST_WEIGHT_ON_OFFER,
   );
-  return heaviest > 0 ? [...leading, ...others] : [];
+  return [...candidates.filter(leads), ...others].slice(0, MOST_PROGRAMS).map(({ weeks }) => weeks);
 }

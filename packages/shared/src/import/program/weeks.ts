@@ -1,7 +1,7 @@
 import { mentions } from '../language/match';
-import { blockTypeOf, keyOf, looksLikeLift } from '../language/names';
-import type { Heading, Label } from '../layout/entry';
-import type { PlacedEntry, SheetReading } from '../layout/read-sheet';
+import { keyOf, looksLikeLift } from '../language/names';
+import type { Heading, Label, PlacedEntry } from '../layout/entry';
+import type { SheetReading } from '../layout/read-sheet';
 import { isCounted } from '../notation/group';
 
 export type Day = { heading?: Heading; entries: PlacedEntry[] };
@@ -16,18 +16,19 @@ export type Week = {
 };
 
 const DAYS_IN_WEEK = 7;
+const MOST_DAYS = 50;
+const MOST_TITLES = 30;
+/** How far over a row of weeks the title of their block may stand. */
+const BLOCK_TITLE_REACH = 3;
 
-function groupBy<Key>(
-  entries: PlacedEntry[],
-  keyOfEntry: (entry: PlacedEntry) => Key,
-): [Key, PlacedEntry[]][] {
-  const groups = new Map<Key, PlacedEntry[]>();
+function groupBy(entries: PlacedEntry[], kind: 'week' | 'day'): Day[] {
+  const groups = new Map<Heading | undefined, Day>();
   for (const entry of entries) {
-    const group = groups.get(keyOfEntry(entry));
-    if (group) group.push(entry);
-    else groups.set(keyOfEntry(entry), [entry]);
+    const heading = entry[kind];
+    if (!groups.has(heading)) groups.set(heading, { heading, entries: [] });
+    groups.get(heading)?.entries.push(entry);
   }
-  return [...groups];
+  return [...groups.values()];
 }
 
 export function shareALift(a: Day, b: Day): boolean {
@@ -40,53 +41,46 @@ function inDayOrder(days: Day[]): Day[] {
   const headings = days.flatMap(({ heading }) => heading ?? []);
   if (headings.length < days.length || new Set(headings.map(({ column }) => column)).size < 2)
     return days;
-  const isNumbered =
-    new Set(headings.map(({ number }) => number ?? headings[0]?.number)).size === days.length;
-  const rank = ({ heading }: Day): number =>
-    isNumbered ? (heading?.number ?? 0) : (heading?.row ?? 0) * 1e4 + (heading?.column ?? 0);
+  const isNumbered = new Set(headings.flatMap(({ number }) => number ?? [])).size === days.length;
+  const isOneRow = headings.every(({ row }) => row === headings[0]?.row);
+  const rank = ({ heading: { number = 0, row = 0, column = 0 } = {} as Heading }: Day): number =>
+    isNumbered && !isOneRow ? number : row * 1e4 + column;
   return [...days].sort((a, b) => rank(a) - rank(b));
 }
 
 /** Whether a day cannot be in the same week as those before it. */
-function startsWeek(day: Day, earlier: Day[], isLabelled: boolean): boolean {
-  const [first, heading] = [earlier[0]?.heading, day.heading];
+function startsWeek(day: Day, week: Week): boolean {
+  const [first, { heading }] = [week.days[0]?.heading, day];
   if (!heading || !first) return false;
-  const twin = earlier.find((other) => other.heading?.key === heading.key);
-  if (twin && heading.isOnceAWeek)
+  if (week.days.length >= MOST_DAYS) return true;
+  const twin = heading.isOnceAWeek && week.days.find((other) => other.heading?.key === heading.key);
+  if (twin)
     return (
-      shareALift(twin, day) || (!isLabelled && twin.entries.length > 2 && day.entries.length > 2)
+      shareALift(twin, day) || (!week.heading && twin.entries.length > 2 && day.entries.length > 2)
     );
-  if (isLabelled || heading.number === undefined || first.number === undefined) return false;
-  if (heading.key.startsWith('date'))
-    return (
-      heading.number - first.number >=
-      DAYS_IN_WEEK - ((first.number + 3) % DAYS_IN_WEEK < 3 ? (first.number + 3) % DAYS_IN_WEEK : 0)
-    );
-  const weekOf = (number: number): number => Math.floor(Math.max(0, number - 1) / DAYS_IN_WEEK);
+  if (week.heading) return false;
+  if (week.days[0]?.entries[0]?.block !== day.entries[0]?.block) return true;
+  if (heading.number === undefined || first.number === undefined) return false;
+  if (heading.key.startsWith('date')) {
+    // Day 0 was a Thursday. A week that starts early in the calendar's ends with it.
+    const sinceMonday = (first.number + 3) % DAYS_IN_WEEK;
+    return heading.number - first.number >= DAYS_IN_WEEK - (sinceMonday < 3 ? sinceMonday : 0);
+  }
+  // "Day 8" is in the second week, but "Workout 8" need not be.
+  const weekOf = (number: number): number => Math.ceil(Math.max(1, number) / DAYS_IN_WEEK);
   return !mentions(heading.text, 'session') && weekOf(heading.number) > weekOf(first.number);
 }
 
 /** Adds a day to a week. Main lifts and accessories may list the same day in two tables. */
 export function addDay(days: Day[], day: Day): void {
-  const twin = days.find(
-    ({ heading }) =>
-      heading &&
-      (heading === day.heading ||
-        (heading.key === day.heading?.key &&
-          (heading.isOnceAWeek || heading === days.at(-1)?.heading))),
-  );
+  const isSameDay = ({ heading }: Day, i: number): boolean =>
+    heading !== undefined &&
+    heading.key === day.heading?.key &&
+    (heading === day.heading || Boolean(heading.isOnceAWeek) || i === days.length - 1);
+  const twin = days.find(isSameDay);
   if (twin && (twin.heading?.isOnceAWeek || !shareALift(twin, day)))
-    twin.entries = [...twin.entries, ...day.entries];
-  else days.push({ ...day });
-}
-
-export function isBlockTitle(text: string): boolean {
-  const words = text.split(' ').length;
-  if (words > 8 || looksLikeLift(text)) return false;
-  return (
-    mentions(text, 'block') ||
-    (blockTypeOf(text) !== undefined && words <= 3 && !mentions(text, 'program', 'day'))
-  );
+    twin.entries.push(...day.entries);
+  else days.push({ ...day, entries: [...day.entries] });
 }
 
 function isTraining({ entries, heading }: Day): boolean {
@@ -98,72 +92,73 @@ function isTraining({ entries, heading }: Day): boolean {
   );
 }
 
-/** Whether a title stands between a week and the one before it, above or to its left. */
-function isAbove(
-  title: Label,
-  week: Heading,
-  previous: PlacedEntry | undefined,
+/** Sets outside every day are examples, unless they are a first day that lacks its heading. */
+function isFirstDay({ entries }: Day, sheet: SheetReading, next?: Heading): boolean {
+  const [first] = entries;
+  if (next?.number === 2 && !next.key.startsWith('weekday')) return true;
+  const opensFile =
+    first === sheet.entries[0] && (sheet.titles[0]?.row ?? Infinity) > (first?.row ?? 0);
+  return (
+    opensFile &&
+    entries.length > 2 &&
+    first?.headerRow === undefined &&
+    next?.key.startsWith('date') === true
+  );
+}
+
+/** The last few titles in the rows after `from`, up to `to`. */
+function titlesBetween({ titles }: SheetReading, from: number, to: number): Label[] {
+  let [low, high] = [0, titles.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if ((titles[middle]?.row ?? 0) <= to) low = middle + 1;
+    else high = middle;
+  }
+  return titles.slice(Math.max(0, low - MOST_TITLES), low).filter(({ row }) => row > from);
+}
+
+/** The titles between a day's week and the one before it, which may be above it or to its left. */
+function titlesBefore(
+  sheet: SheetReading,
+  first: PlacedEntry,
   lastRow: number,
-  { entries: [first] }: Day,
-): boolean {
-  if (
-    !first ||
-    title.row > Math.max(week.row, 0) + (week.row < 0 ? first.row : 0) ||
-    title.column > first.lastColumn
-  )
-    return false;
-  const isAcross = previous?.week?.row === week.row && previous.lastColumn < first.lastColumn;
-  return isAcross
-    ? title.column > previous.lastColumn && week.row - title.row <= 3
-    : title.row > lastRow;
+  previous?: PlacedEntry,
+): Label[] {
+  const { week, day, row, lastColumn } = first;
+  const to = [week?.row, day?.row, row].find((at = -1) => at >= 0) ?? row;
+  const isAcross = week && previous?.week?.row === week.row && previous.lastColumn < lastColumn;
+  return titlesBetween(sheet, isAcross ? to - BLOCK_TITLE_REACH - 1 : lastRow, to).filter(
+    ({ column }) => column <= lastColumn && (!isAcross || column > previous.lastColumn),
+  );
 }
 
 /** Splits a sheet's entries into weeks and days, in the order that they stand. */
 export function weeksOf(sheet: SheetReading): Week[] {
-  const hasDays = sheet.entries.some(({ day }) => day);
   const weeksWithDays = new Set(sheet.entries.flatMap(({ day, week }) => (day ? [week?.key] : [])));
   const weeks: Week[] = [];
   let lastRow = -1;
-  for (const [heading, entries] of groupBy(sheet.entries, ({ week }) => week)) {
-    const days = inDayOrder(
-      groupBy(entries, ({ day }) => day).map(([day, own]): Day => ({ heading: day, entries: own })),
-    );
+  for (const { heading, entries } of groupBy(sheet.entries, 'week')) {
+    const days = inDayOrder(groupBy(entries, 'day'));
+    const hasDays = heading ? weeksWithDays.has(heading.key) : weeksWithDays.size > 0;
     let week: Week | undefined;
-    days.forEach((day, i) => {
-      // Sets outside every day are examples, unless the first day merely lacks its heading.
-      const isUntitledStart =
-        day.entries.length > 2 &&
-        day.entries[0] === sheet.entries[0] &&
-        !sheet.titles.some((title) => title.row < (day.entries[0]?.row ?? 0));
-      const isFirstDay =
-        isUntitledStart ||
-        (days[i + 1]?.heading?.number === 2 && !days[i + 1]?.heading?.key.startsWith('weekday'));
-      const isStray =
-        !day.heading && hasDays && !isFirstDay && (!heading || weeksWithDays.has(heading.key));
-      if (isStray || !isTraining(day)) return;
-      const row = day.entries[0]?.row ?? 0;
-      const previous = weeks.at(-1)?.days[0]?.entries[0];
-      const titles = sheet.titles.filter((title) =>
-        heading
-          ? isAbove(title, heading, previous, lastRow, day)
-          : title.row > lastRow && title.row <= (day.heading?.row ?? row),
-      );
+    for (const [i, day] of days.entries()) {
+      const [first] = day.entries;
+      if (
+        !first ||
+        !isTraining(day) ||
+        (!day.heading && hasDays && !isFirstDay(day, sheet, days[i + 1]?.heading))
+      )
+        continue;
+      const titles = titlesBefore(sheet, first, lastRow, weeks.at(-1)?.days[0]?.entries[0]);
       const opensBlock =
         !heading && titles.some(({ text }) => mentions(text, 'block') && /\d|\bI+\b/.test(text));
-      const opensOtherBlock =
-        week && !heading && week.days[0]?.entries[0]?.block !== day.entries[0]?.block;
-      if (
-        !week ||
-        opensBlock ||
-        opensOtherBlock ||
-        startsWeek(day, week.days, heading !== undefined)
-      ) {
+      if (!week || opensBlock || startsWeek(day, week)) {
         week = { sheet, heading, days: [], titles };
         weeks.push(week);
       }
       addDay(week.days, day);
       lastRow = Math.max(lastRow, day.entries.at(-1)?.row ?? 0);
-    });
+    }
   }
   return weeks;
 }

@@ -2,6 +2,8 @@ import type { Sheet } from '../types';
 import { alignLines, type Line } from './align';
 import { gatherCells, isOnLineOf, isTitle, joinWords, type Piece } from './page-cells';
 
+const PAGE_NUMBER = /^(?:page |- )?\d+(?: ?(?:\/|of) ?\d+| -)?$/i;
+
 /** Parts a page where its text goes back up to start another column under a heading of its own. */
 function columnsOfPage(pieces: Piece[]): Piece[][] {
   const columns: Piece[][] = [[]];
@@ -47,6 +49,13 @@ export function sheetFromPages(pages: Piece[][]): Sheet {
   const lines = pages.flatMap((pieces, page) =>
     columnsOfPage(pieces)
       .flatMap((column) => linesOf(gatherCells(column).map(withDashes)))
+      .filter(
+        (spans, i, all) =>
+          !(
+            (i === 0 || i === all.length - 1) &&
+            PAGE_NUMBER.test(spans.map(({ text }) => text).join(' '))
+          ),
+      )
       .map((spans, line): Line => ({ place: `page ${page + 1}, line ${line + 1}`, spans })),
   );
   return alignLines(lines);

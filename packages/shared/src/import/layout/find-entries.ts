@@ -1,0 +1,95 @@
+import type { Origin } from '../../programs';
+import { couldBeName, looksLikeLift } from '../language/names';
+import type { SheetMapping } from '../types';
+import { inReadingOrder, type Entry, type Heading, type Label } from './entry';
+import { Cells, type Grid } from './grid';
+import { findHeaderRows } from './header-rows';
+import { findHeadingColumns } from './heading-columns';
+import { findHeadings } from './headings';
+import { spreadOverLoads } from './load-matrix';
+import { readLooseCells } from './loose-cells';
+import { describePanels, mappedHeadingColumns, mappedPanels } from './mapping';
+import { findPanels, type Panel } from './panels';
+import { readSideways } from './sideways';
+import { readTables } from './tables';
+
+/** What the layout readers make of a sheet, before anything is placed in a week or day. */
+export type Findings = {
+  entries: Entry[];
+  labels: Label[];
+  headings: Heading[];
+  dates: Heading[];
+  unread: Origin[];
+  mapping: SheetMapping;
+};
+
+function nameCellsOf(grid: Grid, panels: Panel[]): Cells {
+  const cells = new Cells();
+  for (const { nameColumn, headerRow, endRow, previous } of panels) {
+    if (nameColumn === undefined || previous) continue;
+    for (let row = headerRow + 1; row < endRow; row += 1) {
+      if (grid.isText && (grid.rows[row]?.length ?? 0) < 2) break;
+      cells.add(row, nameColumn);
+    }
+  }
+  return cells;
+}
+
+/**
+ * Each reader takes the cells that it can explain, and leaves the rest to the next: tables on their
+ * side, tables under titles, then loose cells. The lifter's own columns replace the titles.
+ */
+export function findEntries(grid: Grid, own?: SheetMapping): Findings {
+  const headers = findHeaderRows(grid);
+  const panels = own ? mappedPanels(grid, own) : findPanels(grid, headers);
+  const headingColumns = own ? mappedHeadingColumns(own) : findHeadingColumns(grid, panels);
+  const headings = findHeadings(
+    grid,
+    panels,
+    headingColumns,
+    own ? [] : headers.map(({ row }) => row),
+  );
+
+  const explained = new Cells();
+  for (const { row, columns } of headers) {
+    for (const { index } of columns) if (!headings.cells.has(row, index)) explained.add(row, index);
+  }
+  const sideways = own ? [] : readSideways(grid, explained);
+  const tables = readTables(
+    grid,
+    panels,
+    headings.marks,
+    explained,
+    own && (own.repeatsAre ?? 'weeks'),
+  );
+  for (const [row, cells] of own ? grid.rows.entries() : []) {
+    for (const column of cells.keys())
+      if ((own?.columns[column] ?? 'ignore') === 'ignore') explained.add(row, column);
+  }
+  const loose = readLooseCells(grid, headings, explained);
+
+  // Where tables hold the program, figures in the words around them are only examples.
+  const isMostlyTables = tables.entries.length > loose.entries.length * 2;
+  const isExample = ({ name }: Entry): boolean =>
+    isMostlyTables && (name ? !looksLikeLift(name) : !grid.isText);
+  const weekRows = new Set(
+    headings.marks.flatMap(({ kind, row }) => (kind === 'week' ? [row] : [])),
+  );
+  const lines = spreadOverLoads(
+    grid,
+    loose.entries.filter((entry) => !isExample(entry)),
+    weekRows,
+  );
+  const nameCells = nameCellsOf(grid, panels);
+  return {
+    entries: [...tables.entries, ...sideways, ...lines].sort(inReadingOrder),
+    labels: loose.labels
+      .filter(({ text }) => couldBeName(text))
+      .map((label) => ({ ...label, isInNameColumn: nameCells.has(label.row, label.column) }))
+      .sort(inReadingOrder),
+    headings: [...headings.marks, ...tables.headings].sort(inReadingOrder),
+    dates: headings.dates,
+    unread: [...loose.unread, ...loose.entries.filter(isExample).map(({ origin }) => origin)],
+    mapping: own ?? describePanels(panels, headingColumns),
+  };
+}

@@ -1,0 +1,72 @@
+import { parseColumnTitle, type Role } from '../language/column-titles';
+import { parseDate } from '../language/dates';
+import type { HeadingText, Mark } from '../language/headings';
+import { isProse, keyOf } from '../language/names';
+import type { Heading } from './entry';
+import { Cells, isRule, remembering, textAt, type Grid, type Position } from './grid';
+import type { Panel } from './panels';
+
+/** The title of a column whose every cell is a heading. */
+export type HeadingColumn = Position & { kind: Heading['kind'] };
+
+/** The titles that a column of days may have, the likeliest first. */
+const DAY_ROLES: Role[] = ['day', 'session', 'program'];
+const NUMBERED = /^(?:[a-z]{1,2} ?)?(\d{1,3})(?:[.,]0)?(?: ?[-–&] ?(\d\d?)$|$|[ .:(])/i;
+
+/** Finds the columns titled "Week", "Day", "Block" or "Program". */
+export function findHeadingColumns(grid: Grid, panels: Panel[]): HeadingColumn[] {
+  const roleOf = remembering((text) =>
+    /\d/.test(text) ? undefined : parseColumnTitle(text)?.role,
+  );
+  const names = new Cells();
+  const tablesIn = new Map<number, number>();
+  for (const { headerRow, nameColumn, previous } of panels) {
+    if (nameColumn !== undefined) names.add(headerRow, nameColumn);
+    if (!previous) tablesIn.set(headerRow, (tablesIn.get(headerRow) ?? 0) + 1);
+  }
+  return grid.rows.flatMap((cells, row) => {
+    const isHeader = tablesIn.has(row);
+    if (!isHeader && (cells.filter(Boolean).length < 2 || cells.some((text) => /^\d/.test(text))))
+      return [];
+    const below = row + (isRule(grid.rows[row + 1]) ? 2 : 1);
+    // Outside a table's own titles, only the bare word over a filled cell heads a column.
+    const isBare = (text: string, column: number): boolean =>
+      /^(\S+|week \w+)$/i.test(text) && textAt(grid, below, column) !== '';
+    const titled = (role: Role): number[] =>
+      cells.flatMap((text, column) =>
+        text &&
+        !names.has(row, column) &&
+        (isHeader || isBare(text, column)) &&
+        roleOf(text) === role
+          ? [column]
+          : [],
+      );
+    const day = DAY_ROLES.map(titled).find((columns) => columns.length > 0) ?? [];
+    const [block, program] = isHeader
+      ? [titled('block'), titled('program').filter((column) => !day.includes(column))]
+      : [[], []];
+    const found = { week: titled('week'), day, block, program };
+    return (['week', 'day', 'block', 'program'] as const).flatMap((kind) =>
+      found[kind].slice(0, tablesIn.get(row) ?? 1).map((column) => ({ kind, row, column })),
+    );
+  });
+}
+
+/** What a cell of such a column stands for. There "3" or "Push" is enough. */
+export function markInColumn(
+  text: string,
+  kind: Heading['kind'],
+  parsed?: HeadingText,
+): Mark | undefined {
+  if (kind === 'block' || kind === 'program') return { key: keyOf(text) };
+  if (parsed) return parsed[kind];
+  const figures = parseDate(text) ? null : NUMBERED.exec(text);
+  if (!figures) return isProse(text) ? undefined : { key: keyOf(text) };
+  const [number, last] = [Number(figures[1]), Number(figures[2])];
+  return {
+    key: String(number),
+    number,
+    isOnceAWeek: true,
+    ...(last > number && { lastNumber: last }),
+  };
+}

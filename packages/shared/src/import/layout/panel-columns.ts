@@ -1,0 +1,84 @@
+import type { Role } from '../language/column-titles';
+import { figureIn } from '../notation/cells';
+import { textAt, type Grid } from './grid';
+import type { Column } from './header-rows';
+import { isTarget, type Panel } from './panels';
+
+/** `span` is the column itself and any untitled ones that belong to it. */
+export type SpannedColumn = Column & { span: number[] };
+
+const WIDEST_SERIES = 4;
+
+/** "1, 2, 3, 1, 2" under "Set" numbers the rows, where "3, 3, 4" counts sets. */
+function numbersRows(grid: Grid, panel: Panel, column: number): boolean {
+  const nameIn = (row: number): string => textAt(grid, row, panel.nameColumn ?? -1);
+  let [steps, others, last] = [0, 0, NaN];
+  for (let row = panel.headerRow + 1; row < panel.endRow; row += 1) {
+    const figure = figureIn(textAt(grid, row, column).replace(/^\D{1,6}(?=\d+$)/, ''));
+    if (figure === undefined) continue;
+    const isSameLift = nameIn(row) === '' || nameIn(row) === nameIn(row - 1);
+    if (figure === last + 1 && isSameLift) steps += 1;
+    else if (figure !== 1) others += 1;
+    last = figure;
+  }
+  return steps > others * 2;
+}
+
+/** Sets and reps may be given once, to the left of a load for each week. */
+function sharedColumns(panel: Panel): Column[] {
+  let base = panel;
+  while (base.previous) base = base.previous;
+  const repeatsFrom = base.columns.find(({ role }) => role === panel.columns[0]?.role)?.index ?? 0;
+  const lacks = (role: Role): boolean => !panel.columns.some((column) => column.role === role);
+  return base.columns.filter(
+    (column) => column.index < repeatsFrom && isTarget(column) && lacks(column.role),
+  );
+}
+
+/** "Set 1" may span a load and its reps, so a series reaches as far as the next title. */
+function spanOf(grid: Grid, panel: Panel, { role, index }: Column): number[] {
+  const next = (grid.rows[panel.headerRow] ?? []).findIndex(
+    (title, at) => at > index && title !== '',
+  );
+  const previous =
+    panel.previous?.columns.find((column) => column.role === 'series')?.index ?? index - 1;
+  const width =
+    role === 'series' ? Math.min(next < 0 ? index - previous : next - index, WIDEST_SERIES) : 1;
+  return Array.from({ length: Math.max(width, 1) }, (_, i) => index + i);
+}
+
+/** A load column that holds "85%" may have the weight itself in an untitled column beside it. */
+function loadsBeside(grid: Grid, { headerRow, columns }: Panel): Column[] {
+  const holdsEffort = (index: number): boolean =>
+    [1, 2, 3].some((step) => /%|rpe/i.test(textAt(grid, headerRow + step, index)));
+  return columns
+    .filter(
+      ({ role, index }) =>
+        role === 'load' &&
+        headerRow >= 0 &&
+        !textAt(grid, headerRow, index + 1) &&
+        holdsEffort(index),
+    )
+    .map((column) => ({ ...column, index: column.index + 1 }));
+}
+
+/** The columns that give a panel's targets, without those that only number or log its sets. */
+export function targetColumns(grid: Grid, panel: Panel): SpannedColumn[] {
+  const all = [
+    ...sharedColumns(panel),
+    ...panel.columns.filter(isTarget),
+    ...loadsBeside(grid, panel),
+  ];
+  const has = (...roles: Role[]): boolean =>
+    all.some((column) => roles.includes(column.role) && !column.isOfOneSet);
+  const isPrescribed = has('scheme') || (has('sets') && has('reps'));
+  const isOutranked = ({ role, isPlanned }: Column): boolean =>
+    !isPlanned && all.some((other) => other.role === role && other.isPlanned);
+  return all
+    .filter((column) => !(column.isOfOneSet && isPrescribed) && !isOutranked(column))
+    .filter(
+      ({ role, index }) =>
+        role !== 'setNumber' && !(role === 'sets' && numbersRows(grid, panel, index)),
+    )
+    .map((column) => ({ ...column, span: spanOf(grid, panel, column) }));
+}

@@ -1,0 +1,51 @@
+import { isBlockTitle } from '../language/names';
+import { addDay, shareALift, type Week } from './weeks';
+
+/** Whether two stretches with one week number are two weeks, rather than parts of one. */
+function collide(earlier: Week, later: Week): boolean {
+  const blockOf = ({ days }: Week): string | undefined => days[0]?.entries[0]?.block?.key;
+  return (
+    blockOf(earlier) !== blockOf(later) ||
+    later.days.some((day) =>
+      earlier.days.some((other) => {
+        if (other.heading?.key !== day.heading?.key) return false;
+        const isRunOn =
+          other === earlier.days.at(-1) && day === later.days[0] && earlier.sheet === later.sheet;
+        return shareALift(other, day) || (other.heading !== day.heading && !isRunOn);
+      }),
+    )
+  );
+}
+
+function isDaySheet({ heading, days }: Week): boolean {
+  return !heading && days[0]?.heading?.row === -1;
+}
+
+/** The week already in the cycle that has this stretch's number, or that its sheet is a day of. */
+function twinOf(week: Week, cycle: Week[]): Week | undefined {
+  if (week.heading) return cycle.find(({ heading }) => heading?.key === week.heading?.key);
+  const last = cycle.at(-1);
+  return last && isDaySheet(last) && isDaySheet(week) && !isBlockTitle(week.sheet.grid.sheet.name)
+    ? last
+    : undefined;
+}
+
+/** Joins the parts of each week, and starts a cycle wherever the count of weeks starts again. */
+export function cyclesOf(stretches: Week[]): Week[][] {
+  const cycles: Week[][] = [];
+  for (const week of stretches) {
+    const cycle = cycles.at(-1) ?? [];
+    const [twin, last] = [twinOf(week, cycle), cycle.at(-1)?.heading];
+    const number = week.heading?.number ?? Infinity;
+    if (twin && !collide(twin, week)) {
+      for (const day of week.days) addDay(twin.days, day);
+    } else if (!twin && week.heading && last && (number > 1 || !last.number)) {
+      // Weeks laid out in two columns are met out of order.
+      const later = cycle.findIndex(({ heading }) => (heading?.number ?? 0) > number);
+      cycle.splice(later < 0 ? cycle.length : later, 0, week);
+    } else {
+      cycles.push([week]);
+    }
+  }
+  return cycles;
+}
