@@ -49,8 +49,8 @@ test('a repeated workout makes a PR, and deleting it gives the record back', asy
   await signInWithLog(page, server.url);
   await openTab(page, 'Progress');
   await button(page, 'History').click();
-  await button(page, /^Light day · 12 Jan 2026/).click();
-  await button(page, /Repeat workout/).click();
+  await button(page, /^Mon 12 · Light day/).click();
+  await button(page, 'Repeat workout').click();
   await logSet(page, 'Squat set 1', { weight: 195, reps: 2, rpe: 9 });
   await button(page, 'Finish').click();
   await button(page, 'Finish anyway').click();
@@ -59,7 +59,7 @@ test('a repeated workout makes a PR, and deleting it gives the record back', asy
 
   await page.goto(`${server.url}/progress`);
   await button(page, /^Squat e1RM 208 kg/).click();
-  await button(page, /Delete workout/).click();
+  await button(page, 'Delete workout').click();
   await button(page.getByRole('dialog'), 'Delete workout').click();
   await expect(button(page, /^Squat e1RM 204 kg/)).toBeVisible();
   await expect(page.getByTestId('chart-figure')).toHaveText('204 kg');

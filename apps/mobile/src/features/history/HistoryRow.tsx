@@ -1,8 +1,14 @@
-import { dateText, dotted, durationText, volumeText, weekdayName } from '@powerlog/shared/progress';
+import {
+  dotted,
+  durationText,
+  monthText,
+  volumeText,
+  weekdayName,
+} from '@powerlog/shared/progress';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Badge, Column, Icon, Text, Touchable } from '@/components/ui';
+import { Badge, Column, Icon, Inline, Text, Touchable } from '@/components/ui';
 import { usePreferences } from '@/features/preferences';
 import { corner, size, space, themedStyles } from '@/theme';
 import type { PastWorkout } from './history-list';
@@ -17,22 +23,28 @@ export function HistoryRow({ workout }: { workout: PastWorkout }): ReactNode {
     endedAt && durationText(startedAt, endedAt),
     `${volumeText(workout.volume, unit)} ${unit}`,
   );
-  const records = newRecords > 0 && `${newRecords} ${newRecords === 1 ? 'PR' : 'PRs'}`;
+  const [weekday, day] = [weekdayName(date), Number(date.slice(8))];
+  const records = newRecords > 0 && `${newRecords} PR`;
   return (
     <Touchable
       feedback="fill"
-      aria-label={dotted(name, dateText(date), lifts, figures, records)}
+      aria-label={dotted(`${weekday} ${day}`, name, records, lifts, figures, monthText(date))}
       onPress={() => router.push(`/session/${id}`)}
       style={styles.row}
     >
       <View style={styles.day}>
         <Text variant="overline" tone="muted">
-          {weekdayName(date)}
+          {weekday}
         </Text>
-        <Text variant="heading">{Number(date.slice(8))}</Text>
+        <Text variant="heading">{day}</Text>
       </View>
       <Column gap="none" grow>
-        <Text variant="strong">{name}</Text>
+        <Inline>
+          <Text variant="strong" style={styles.name}>
+            {name}
+          </Text>
+          {records && <Badge icon="trophy" label={records} tone="record" />}
+        </Inline>
         <Text variant="label" tone="muted" numberOfLines={1}>
           {lifts}
         </Text>
@@ -40,7 +52,6 @@ export function HistoryRow({ workout }: { workout: PastWorkout }): ReactNode {
           {figures}
         </Text>
       </Column>
-      {records && <Badge icon="trophy" label={String(newRecords)} tone="record" />}
       <Icon name="chevron-forward" size={18} tone="faint" />
     </Touchable>
   );
@@ -56,5 +67,6 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: corner.card,
     backgroundColor: colors.card,
   },
+  name: { flexShrink: 1 },
   day: { minWidth: size.touch, alignItems: 'center' },
 }));

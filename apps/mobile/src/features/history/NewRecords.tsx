@@ -1,53 +1,77 @@
-import { changeText, recordDecimals, recordName, recordText } from '@powerlog/shared/progress';
+import {
+  changeText,
+  recordDecimals,
+  recordName,
+  recordText,
+  type RecordMark,
+} from '@powerlog/shared/progress';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Column, ListRow, RowGroup, Section, Text } from '@/components/ui';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Icon, Inline, RowGroup, Section, Text } from '@/components/ui';
 import { usePreferences } from '@/features/preferences';
+import { space } from '@/theme';
 import type { ExerciseReport } from './session-report';
+
+const NARROWEST_NAME = 120;
 
 /** Only what beat an earlier workout. A "first" is marked on its set instead. */
 export function NewRecords({ exercises }: { exercises: ExerciseReport[] }): ReactNode {
-  const { unit } = usePreferences();
   const rows = exercises.flatMap(({ name, records }) =>
     records.flatMap((record) =>
       record.previous === null ? (
         []
       ) : (
-        <ListRow
+        <RecordRow
           key={`${record.setId}/${record.kind}`}
-          icon="trophy"
-          tone="record"
-          title={name}
-          detail={`${recordName(record)}, was ${recordText({ ...record, weight: record.previous }, unit)}`}
-          trailing={
-            <Column gap="none" style={styles.figures}>
-              <Text variant="figure" tone="record">
-                {recordText(record, unit)}
-              </Text>
-              <Text variant="label" tone="muted">
-                {changeText(record.weight - record.previous, unit, recordDecimals(record))}
-              </Text>
-            </Column>
-          }
+          name={name}
+          record={record}
+          previous={record.previous}
         />
       ),
     ),
   );
+  const hasFirsts = exercises.some(({ records }) => records.length > 0);
   return (
     <Section title="New PRs">
       {rows.length > 0 ? (
         <RowGroup>{rows}</RowGroup>
       ) : (
-        <Text tone="muted">{noRecordsText(exercises)}</Text>
+        <Text tone="muted">
+          {hasFirsts ? 'The sets marked “first” are now your records to beat.' : 'None this time.'}
+        </Text>
       )}
     </Section>
   );
 }
 
-function noRecordsText(exercises: ExerciseReport[]): string {
-  return exercises.some(({ records }) => records.length > 0)
-    ? 'The sets marked “first” are now your records to beat.'
-    : 'None this time.';
+type RecordRowProps = { name: string; record: RecordMark; previous: number };
+
+function RecordRow({ name, record, previous }: RecordRowProps): ReactNode {
+  const { unit } = usePreferences();
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Inline accessible wrap style={styles.row}>
+      <Icon name="trophy" tone="record" />
+      <View style={[styles.words, { flexBasis: NARROWEST_NAME * fontScale }]}>
+        <Text variant="strong">{name}</Text>
+        <Text variant="label" tone="muted">
+          {`${recordName(record)}, was ${recordText({ ...record, weight: previous }, unit)}`}
+        </Text>
+      </View>
+      <View style={styles.figures}>
+        <Text variant="figure" tone="record">
+          {recordText(record, unit)}
+        </Text>
+        <Text variant="label" tone="muted">
+          {changeText(record.weight - previous, unit, recordDecimals(record))}
+        </Text>
+      </View>
+    </Inline>
+  );
 }
 
-const styles = StyleSheet.create({ figures: { alignItems: 'flex-end' } });
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  words: { flexGrow: 1, flexShrink: 1, paddingLeft: space.xs },
+  figures: { marginLeft: 'auto', alignItems: 'flex-end' },
+});

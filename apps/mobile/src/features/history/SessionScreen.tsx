@@ -9,9 +9,7 @@ import {
   FailedState,
   goBack,
   Inline,
-  ListRow,
   Notice,
-  RowGroup,
   Screen,
   Section,
   Stat,
@@ -35,6 +33,11 @@ export function SessionScreen(): ReactNode {
     readSessionReport(orm, id),
   );
   const isFinished = report?.session.state === 'finished';
+
+  async function remove(): Promise<void> {
+    if (await deleteWorkout(id)) goBack();
+  }
+
   return (
     <Screen
       title="Session Summary"
@@ -48,7 +51,21 @@ export function SessionScreen(): ReactNode {
           />
         )
       }
-      footer={<Button large kind="primary" label="Done" onPress={goBack} />}
+      footer={
+        <Inline>
+          {isFinished && (
+            <Button
+              large
+              label="Repeat"
+              spokenLabel="Repeat workout"
+              onPress={() => startWorkout({ repeatSessionId: id })}
+            />
+          )}
+          <Column grow>
+            <Button large kind="primary" label="Done" onPress={goBack} />
+          </Column>
+        </Inline>
+      }
     >
       {error && <FailedState title="The workout did not load" error={error} onRetry={refetch} />}
       {report === null && (
@@ -67,7 +84,7 @@ export function SessionScreen(): ReactNode {
           ))}
         </Section>
       )}
-      {isFinished && <WorkoutActions sessionId={id} />}
+      {isFinished && <Button kind="danger" label="Delete workout" onPress={remove} />}
     </Screen>
   );
 }
@@ -114,27 +131,5 @@ function Overview({ report }: { report: SessionReport }): ReactNode {
       </Inline>
       {!!session.note && <Notice icon="document-text-outline" message={session.note} />}
     </>
-  );
-}
-
-function WorkoutActions({ sessionId }: { sessionId: string }): ReactNode {
-  async function remove(): Promise<void> {
-    if (await deleteWorkout(sessionId)) goBack();
-  }
-  return (
-    <RowGroup>
-      <ListRow
-        icon="repeat"
-        title="Repeat workout"
-        onPress={() => startWorkout({ repeatSessionId: sessionId })}
-      />
-      <ListRow
-        icon="trash-outline"
-        tone="danger"
-        title="Delete workout"
-        trailing={null}
-        onPress={remove}
-      />
-    </RowGroup>
   );
 }

@@ -19,9 +19,9 @@ test('History lists finished workouts only, newest first, and counts no first as
   );
   await screen.findByText('Feb 2026');
   expect(rows()).toEqual([
-    'Heavy day · 2 Feb 2026 · Squat · 1 h 5 min · 1,305 kg · 2 PRs',
-    'Light day · 12 Jan 2026 · Squat, Bench press · 1 h 5 min · 910 kg',
-    'Volume day · 5 Jan 2026 · Squat, Pull-up · 1 h 5 min · 1,350 kg',
+    'Mon 2 · Heavy day · 2 PR · Squat · 1 h 5 min · 1,305 kg · Feb 2026',
+    'Mon 12 · Light day · Squat, Bench press · 1 h 5 min · 910 kg · Jan 2026',
+    'Mon 5 · Volume day · Squat, Pull-up · 1 h 5 min · 1,350 kg · Jan 2026',
   ]);
 });
 
@@ -76,7 +76,7 @@ test("an edit to an earlier workout takes away a later one's PRs", async () => {
 
 test('deleting a workout asks first, and returns to a History without it', async () => {
   await open('/history');
-  await press(/^Heavy day/);
+  await press(/Heavy day/);
   await press('Delete workout');
   await screen.findByText('Delete this workout?');
   await press('Delete workout');

@@ -24,12 +24,15 @@ export function RecordCard({ lift, records, opensGroup }: RecordCardProps): Reac
       {e1rm ? (
         <Touchable {...linkTo(e1rm, lift, unit)} style={styles.head}>
           <Column gap="none" grow>
-            <Text variant="strong">{lift.name}</Text>
+            <Text variant="strong">
+              {lift.name}
+              <Text tone="muted"> e1RM</Text>
+            </Text>
             <Text variant="readout" tone="record">
               {recordText(e1rm, unit)}
             </Text>
             <Text variant="label" tone="muted">
-              {dotted(`e1RM from ${setText(e1rm.set, unit)}`, dateText(e1rm.date), firstMark(e1rm))}
+              {originOf(e1rm, unit)}
             </Text>
           </Column>
           <Icon name="chevron-forward" size={18} tone="faint" />
@@ -49,11 +52,11 @@ export function RecordCard({ lift, records, opensGroup }: RecordCardProps): Reac
               style={[styles.tile, fontScale > 1.2 && styles.wideTile]}
             >
               <Text variant="overline" tone="muted">
-                {dotted(recordName(record), firstMark(record))}
+                {recordName(record)}
               </Text>
               <Text variant="strong">{recordText(record, unit)}</Text>
               <Text variant="caption" tone="faint">
-                {dateText(record.date)}
+                {originOf(record, unit)}
               </Text>
             </Touchable>
           ))}
@@ -70,8 +73,12 @@ export function RecordCard({ lift, records, opensGroup }: RecordCardProps): Reac
   );
 }
 
-function firstMark(record: StandingRecord): string | false {
-  return record.previous === null && 'first';
+function originOf({ kind, set, date, previous }: StandingRecord, unit: Unit): string {
+  return dotted(
+    kind === 'e1rm' && setText(set, unit),
+    dateText(date),
+    previous === null && 'first',
+  );
 }
 
 function linkTo(record: StandingRecord, lift: Lift, unit: Unit): ComponentProps<typeof Touchable> {
@@ -79,8 +86,7 @@ function linkTo(record: StandingRecord, lift: Lift, unit: Unit): ComponentProps<
     feedback: 'fill',
     'aria-label': dotted(
       `${lift.name} ${recordName(record)} ${recordText(record, unit)}`,
-      dateText(record.date),
-      firstMark(record),
+      originOf(record, unit),
     ),
     onPress: () => router.push(`/session/${record.sessionId}`),
   };

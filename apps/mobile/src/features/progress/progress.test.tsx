@@ -41,11 +41,10 @@ test('each metric leaves out warm-ups and misses, and a touch finds its point by
   ]) {
     choose(metric);
     choose(type);
-    const read = days.map((x) => {
+    days.forEach((x, index) => {
       touchChartAt(x);
-      return screen.getByTestId('chart-figure').props.children;
+      expect(screen.getByTestId('chart-figure')).toHaveTextContent(figures[index]);
     });
-    expect(read).toEqual(figures);
   }
   fireEvent.press(screen.getByRole('button', { name: 'Earlier point' }));
   expect(screen.getByTestId('chart-figure')).toHaveTextContent('75%');
@@ -86,17 +85,19 @@ test('records list main lifts first, follow a delete, and lead to their workout'
   fireEvent(list, 'contentSizeChange', 390, 1200);
   await screen.findByLabelText(/^Pull-up 10RM/);
   expect(records()).toEqual([
-    'Squat e1RM 204 kg · 2 Feb 2026',
+    'Squat e1RM 204 kg · 180 kg × 3 @ 8 · 2 Feb 2026',
     'Squat 2RM 135 kg · 12 Jan 2026 · first',
     'Squat 3RM 180 kg · 2 Feb 2026 · first',
     'Squat 4RM 135 kg · 12 Jan 2026 · first',
     'Squat 5RM 153 kg · 2 Feb 2026',
-    'Bench press e1RM 100 kg · 12 Jan 2026 · first',
+    'Bench press e1RM 100 kg · 100 kg × 1 @ 10 · 12 Jan 2026 · first',
     'Bench press 1RM 100 kg · 12 Jan 2026 · first',
     'Pull-up 10RM Bodyweight · 5 Jan 2026 · first',
   ]);
   await act(() => write((tx) => tx.remove('LoggedSet', ['third-0'])));
-  fireEvent.press(await screen.findByLabelText('Squat e1RM 180 kg · 5 Jan 2026 · first'));
+  fireEvent.press(
+    await screen.findByLabelText('Squat e1RM 180 kg · 150 kg × 5 @ 8 · 5 Jan 2026 · first'),
+  );
   await screen.findByText('Volume day');
 });
 

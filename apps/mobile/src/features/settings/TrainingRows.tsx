@@ -3,12 +3,14 @@ import { UNITS } from '@powerlog/shared/units';
 import { MAX_REST_SECONDS } from '@powerlog/shared/vocabulary';
 import { clockText, REST_STEP_SECONDS } from '@powerlog/shared/workout';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ComponentProps, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { attempt, ListRow, RowGroup, Segmented, Stepper, Text } from '@/components/ui';
 import { GymPicker, useDefaultGym } from '@/features/gyms';
 import { savePreferences, usePreferences } from '@/features/preferences';
+import { space } from '@/theme';
 
+const LARGE_TEXT = 1.3;
 const UNIT_CHOICES = UNITS.map((unit) => ({ value: unit, label: unit }));
 
 function save(changes: Partial<Payload<'User'>>): void {
@@ -22,7 +24,7 @@ export function TrainingRows(): ReactNode {
   return (
     <>
       <RowGroup>
-        <ListRow
+        <ControlRow
           icon="scale-outline"
           title="Units"
           control={
@@ -36,7 +38,7 @@ export function TrainingRows(): ReactNode {
             </View>
           }
         />
-        <ListRow
+        <ControlRow
           icon="timer-outline"
           title="Rest time"
           control={
@@ -84,4 +86,20 @@ export function TrainingRows(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ units: { minWidth: 140 }, rest: { minWidth: 44 } });
+/** With large text there is no room beside the title, so the control stands under it. */
+function ControlRow({ control, ...row }: ComponentProps<typeof ListRow>): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  if (fontScale < LARGE_TEXT) return <ListRow {...row} control={control} />;
+  return (
+    <View>
+      <ListRow {...row} />
+      <View style={styles.under}>{control}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  units: { minWidth: 140 },
+  rest: { minWidth: 44 },
+  under: { paddingHorizontal: space.lg, paddingBottom: space.md },
+});

@@ -1,22 +1,14 @@
-import {
-  chartSeries,
-  dayNumber,
-  groupedText,
-  type ChartPoint,
-  type LiftDay,
-  type Metric,
-  type Series,
-} from '@powerlog/shared/progress';
-import { formatNumber, type Unit } from '@powerlog/shared/units';
+import { chartSeries, dayNumber, type LiftDay, type Metric } from '@powerlog/shared/progress';
 import { format } from 'date-fns/format';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, Column, IconButton, Inline, Segmented, Text, type Choice } from '@/components/ui';
+import { Card, Inline, Segmented, Text, type Choice } from '@/components/ui';
 import { usePreferences } from '@/features/preferences';
 import { space } from '@/theme';
 import type { Lift } from '../queries';
 import type { ChartType } from './Marks';
-import { Plot, PLOT_HEIGHT } from './Plot';
+import { PLOT_HEIGHT } from './Plot';
+import { SeriesChart } from './SeriesChart';
 
 const METRICS: Choice<Metric>[] = [
   { value: 'e1rm', label: 'e1RM' },
@@ -38,15 +30,6 @@ const RANGES: Choice<number>[] = [
   { value: Infinity, label: 'All' },
 ];
 
-const MEASURES: Record<Metric, string> = {
-  e1rm: 'Best e1RM',
-  topSet: 'Top set',
-  volume: 'Total volume',
-  intensity: 'Average intensity',
-};
-
-const PERIODS = { day: '', week: ' by week', month: ' by month', year: ' by year' };
-
 export function LiftChart({ lift, days }: { lift: Lift; days: LiftDay[] }): ReactNode {
   const { unit } = usePreferences();
   const [metric, setMetric] = useState<Metric>('e1rm');
@@ -64,7 +47,7 @@ export function LiftChart({ lift, days }: { lift: Lift; days: LiftDay[] }): Reac
       <Segmented label="Metric" choices={METRICS} value={metric} onChange={setMetric} />
       <Card style={styles.card}>
         {series.points.length > 0 ? (
-          <Chart lift={lift} series={series} metric={metric} type={type} />
+          <SeriesChart name={lift.name} series={series} metric={metric} type={type} />
         ) : (
           <View style={styles.nothing}>
             <Text tone="muted" centered>
@@ -85,68 +68,6 @@ export function LiftChart({ lift, days }: { lift: Lift; days: LiftDay[] }): Reac
       </Inline>
     </>
   );
-}
-
-type ChartProps = { lift: Lift; series: Series; metric: Metric; type: ChartType };
-
-function Chart({ lift, series, metric, type }: ChartProps): ReactNode {
-  const { unit } = usePreferences();
-  const { points } = series;
-  // Kept as a day, so that the same date stays in view when the metric changes.
-  const [touchedDay, setTouchedDay] = useState<number | null>(null);
-  const point = points.find(({ day }) => day === touchedDay) ?? points.at(-1)!;
-  const [earlier, later] = [-1, 1].map((step) => points[points.indexOf(point) + step]);
-  const measure = MEASURES[metric] + PERIODS[series.period];
-  return (
-    <>
-      <Inline gap="none">
-        <Column gap="none" grow aria-live="polite">
-          <Text variant="label" tone="muted">
-            {measure}
-          </Text>
-          <Text testID="chart-figure" variant="readout" maxFontSizeMultiplier={1.3}>
-            {figureOf(point, metric, unit)}
-          </Text>
-          <Text variant="label" tone="muted">
-            {point.title}
-          </Text>
-        </Column>
-        <IconButton
-          icon="chevron-back"
-          label="Earlier point"
-          disabled={!earlier}
-          onPress={() => setTouchedDay(earlier?.day ?? null)}
-        />
-        <IconButton
-          icon="chevron-forward"
-          label="Later point"
-          disabled={!later}
-          onPress={() => setTouchedDay(later?.day ?? null)}
-        />
-      </Inline>
-      <Plot
-        label={`${lift.name}: ${measure}, ${type} chart from ${points[0]!.title} to ${points.at(-1)!.title}`}
-        points={points}
-        type={type}
-        startsAtZero={type === 'bar' || metric === 'volume'}
-        selected={point}
-        onTouch={setTouchedDay}
-      />
-    </>
-  );
-}
-
-function figureOf({ value, reps }: ChartPoint, metric: Metric, unit: Unit): string {
-  switch (metric) {
-    case 'e1rm':
-      return `${formatNumber(value, 1)} ${unit}`;
-    case 'topSet':
-      return `${formatNumber(value)} ${unit} × ${reps}`;
-    case 'volume':
-      return `${groupedText(value)} ${unit}`;
-    case 'intensity':
-      return `${formatNumber(value, 1)}%`;
-  }
 }
 
 const styles = StyleSheet.create({
