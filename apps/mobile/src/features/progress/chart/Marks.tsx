@@ -90,7 +90,7 @@ function LineOrDots({ type, spots, width, height }: MarksProps): ReactNode {
     <LineChart
       {...WITHOUT_AXES}
       // Each point of the first series gets three label views, so it is given only one.
-      dataSet={[{ ...series, data: series.data.slice(0, 1) }, series]}
+      dataSet={[{ ...series, data: series.data.slice(0, 1), hideDataPoints: true }, series]}
       initialSpacing={firstX}
       // The area closes at this spacing times the last index, whatever the points' own are.
       spacing={(spots.at(-1)!.x - firstX) / Math.max(gaps.length, 1)}
