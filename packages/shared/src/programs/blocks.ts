@@ -1,6 +1,6 @@
+import { runsOf } from '../lists';
 import type { DraftWeek, ProgramDraft } from './draft';
 import { editWeek, inOrder } from './edits';
-import { runsOf } from './set-rows';
 
 type BlockMark = NonNullable<DraftWeek['block']>;
 export type DraftBlock = { mark: BlockMark; firstWeek: number; weeks: DraftWeek[] };

@@ -58,7 +58,7 @@ export {
   withDates,
   type Calendar,
 } from './schedule';
-export { patchRow, repeatsSet, runsOf, setRows, type SetRow } from './set-rows';
+export { patchRow, repeatsSet, setRows, type SetRow } from './set-rows';
 export {
   maxText,
   readMaxes,

@@ -37,15 +37,18 @@ export function countDraft(
   return { weeks: draft.weeks.length, days: days.length, exercises: exercises.length, sets };
 }
 
+function identityOf({ exerciseId, name }: DraftExercise): string {
+  return (exerciseId ?? name).toLowerCase();
+}
+
 function indexesLike(day: DraftDay | undefined, exercise: DraftExercise): number[] {
-  const name = exercise.name.toLowerCase();
   return (day?.exercises ?? []).flatMap((other, index) =>
-    other.name.toLowerCase() === name ? [index] : [],
+    identityOf(other) === identityOf(exercise) ? [index] : [],
   );
 }
 
 /**
- * The same place in every other week that has it. An exercise is found by its name and not its
+ * The same place in every other week that has it. An exercise is found by what it is and not its
  * position, and a day's second squat pairs with the second squat.
  */
 export function twinsOf(draft: ProgramDraft, place: DraftPlace): DraftPlace[] {

@@ -1,9 +1,10 @@
 import type { Row } from '../entities';
+import { groupBy, runsOf, type Group } from '../lists';
 import { MAX_WEIGHT_KG, toKg, type Unit } from '../units';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../vocabulary';
 import { blocksOf, weeksOfBlocks, type DraftBlock } from './blocks';
 import type { DraftDay, DraftExercise, DraftSet, ProgramDraft } from './draft';
-import { BLANK_SET, runsOf } from './set-rows';
+import { BLANK_SET } from './set-rows';
 
 /** A program's stored rows, each list in the program's order. */
 export type Plan = {
@@ -22,16 +23,6 @@ type PlanContext = {
 };
 
 export const EMPTY_PLAN: Plan = { blocks: [], sessions: [], sets: [] };
-
-function groupBy<T>(items: readonly T[], keyOf: (item: T) => string): Map<string, T[]> {
-  const groups = new Map<string, T[]>();
-  for (const item of items) {
-    const group = groups.get(keyOf(item));
-    if (group) group.push(item);
-    else groups.set(keyOf(item), [item]);
-  }
-  return groups;
-}
 
 /** Days with no exercise are rest, and are left out with any week or block that has nothing else. */
 function trainingBlocks(draft: ProgramDraft): DraftBlock[] {
@@ -128,14 +119,14 @@ function draftSetOf(set: Row<'PlannedSet'>): DraftSet {
 /** One workout's sets, split by the exercise's place in the day. */
 export function slotsOf<T extends { slot: number; exerciseId: string }>(
   sets: readonly T[],
-): [T, ...T[]][] {
+): Group<T>[] {
   return runsOf(
     sets,
     (set, first) => set.slot === first.slot && set.exerciseId === first.exerciseId,
   );
 }
 
-export function weeksOf<T extends { week: number }>(sessions: readonly T[]): [T, ...T[]][] {
+export function weeksOf<T extends { week: number }>(sessions: readonly T[]): Group<T>[] {
   return runsOf(sessions, (session, first) => session.week === first.week);
 }
 

@@ -1,23 +1,10 @@
+import { runsOf, type Group } from '../lists';
 import type { DraftSet } from './draft';
 
 /** A run of like sets, which the grid shows as one line: 5 × 5 @ 75%. */
-export type SetRow = [DraftSet, ...DraftSet[]];
+export type SetRow = Group<DraftSet>;
 
 export const BLANK_SET: DraftSet = { isAmrap: false };
-
-/** Splits a list wherever an item does not continue the run that `first` began. */
-export function runsOf<T>(
-  items: readonly T[],
-  continues: (item: T, first: T) => boolean,
-): [T, ...T[]][] {
-  const runs: [T, ...T[]][] = [];
-  for (const item of items) {
-    const run = runs.at(-1);
-    if (run && continues(item, run[0])) run.push(item);
-    else runs.push([item]);
-  }
-  return runs;
-}
 
 const TARGET_FIELDS = [
   'reps',

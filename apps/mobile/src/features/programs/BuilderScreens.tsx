@@ -40,7 +40,7 @@ function Builder({ title, opened, save }: BuilderProps): ReactNode {
     <Screen
       title={title}
       scrolls={false}
-      actions={<Button kind="primary" label="Save" busy={isSaving} onPress={saveAndLeave} />}
+      actions={<Button kind="primary" label="Save" disabled={isSaving} onPress={saveAndLeave} />}
     >
       <ProgramEditor
         draft={draft}

@@ -1,4 +1,5 @@
 import type { Row } from '@powerlog/shared/entities';
+import { runsOf } from '@powerlog/shared/lists';
 import { barFor } from '@powerlog/shared/plates';
 import {
   intensityText,
@@ -6,7 +7,6 @@ import {
   repeatsSet,
   repsText,
   resolveTarget,
-  runsOf,
   slotsOf,
   type LoadBasis,
 } from '@powerlog/shared/programs';

@@ -23,7 +23,7 @@ import { ProgramWeeks } from './ProgramWeeks';
 import { maxLiftsOf } from './setup/max-lifts';
 import { ActivateSheet, MaxesSheet } from './setup/SetupSheets';
 import { WithProgram } from './WithProgram';
-import { counted, STATUS_NAMES } from './words';
+import { counted, MAX_KIND_NAMES, STATUS_NAMES } from './words';
 
 const LOAD_SOURCES = [
   { value: 'file', label: 'The written loads' },
@@ -82,7 +82,7 @@ function ProgramPage({ stored }: { stored: StoredProgram }): ReactNode {
         </Section>
       )}
       {lifts.length > 0 && (
-        <Section title={program.maxKind === 'oneRepMax' ? 'One-rep maxes' : 'Training maxes'}>
+        <Section title={MAX_KIND_NAMES[program.maxKind]}>
           <RowGroup>
             {lifts.map(({ id, name, kg }) => (
               <ListRow

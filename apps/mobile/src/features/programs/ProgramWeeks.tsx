@@ -1,5 +1,6 @@
 import type { Row } from '@powerlog/shared/entities';
-import { runsOf, weeksOf, type Plan } from '@powerlog/shared/programs';
+import { runsOf } from '@powerlog/shared/lists';
+import { weeksOf, type Plan } from '@powerlog/shared/programs';
 import { useState, type ReactNode } from 'react';
 import { Badge, Card, Column, Divider, Inline, Text } from '@/components/ui';
 import { PlannedExercises, type LoadContext } from './PlannedExercises';

@@ -18,6 +18,8 @@ export const STATUS_NAMES: Record<Row<'Program'>['status'], string> = {
   archived: 'Archived',
 };
 
+export const MAX_KIND_NAMES = { oneRepMax: 'One-rep maxes', trainingMax: 'Training maxes' };
+
 export function counted(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }

@@ -9,8 +9,8 @@ import { useToday } from './use-today';
 
 export function TrainScreen(): ReactNode {
   const [chosenId, setChosenId] = useState<string | null>(null);
-  const { data: today, error, refetch } = useToday(chosenId);
   const open = useOpenWorkout();
+  const { data: today, error, refetch } = useToday(chosenId ?? open?.plannedSessionId ?? null);
 
   async function start(plannedSessionId: string): Promise<void> {
     await startWorkout({ plannedSessionId });

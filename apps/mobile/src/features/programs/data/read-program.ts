@@ -1,5 +1,5 @@
 import type { Row } from '@powerlog/shared/entities';
-import { draftOfPlan, type Plan, type ProgramDraft } from '@powerlog/shared/programs';
+import { draftOfPlan, nextSession, type Plan, type ProgramDraft } from '@powerlog/shared/programs';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { desc, eq, sql } from 'drizzle-orm';
 import {
@@ -65,6 +65,16 @@ export async function readOutline(orm: Orm, program: Row<'Program'>): Promise<Ou
   };
 }
 
+/** A row can still say "active" after another device has replaced or finished its program. */
+export function trueStatus(
+  { program, sessions, finishedIds }: Outline,
+  activeId?: string,
+): Row<'Program'>['status'] {
+  if (program.status !== 'active') return program.status;
+  if (program.id !== activeId) return 'archived';
+  return nextSession(sessions, finishedIds) ? 'active' : 'completed';
+}
+
 export async function requireOutline(orm: Orm, programId: string): Promise<Outline> {
   const program = await readRow(orm, 'Program', programId);
   if (!program) throw new Error('This program has been deleted.');
@@ -103,7 +113,10 @@ export function useStoredProgram(programId: string): UseQueryResult<StoredProgra
     [...OUTLINE_TABLES, 'PlannedSet', 'Exercise'],
     async (orm) => {
       const program = await readRow(orm, 'Program', programId);
-      return program && readStoredProgram(orm, await readOutline(orm, program));
+      if (!program) return null;
+      const outline = await readOutline(orm, program);
+      const status = trueStatus(outline, (await readActiveProgram(orm))?.id);
+      return readStoredProgram(orm, { ...outline, program: { ...program, status } });
     },
   );
 }

@@ -3,7 +3,7 @@ import { trainedWeeks, weeksOf } from '@powerlog/shared/programs';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { desc } from 'drizzle-orm';
 import { programs, useLocalQuery, type Orm } from '@/db';
-import { OUTLINE_TABLES, readActiveProgram, readOutline } from './read-program';
+import { OUTLINE_TABLES, readActiveProgram, readOutline, trueStatus } from './read-program';
 
 export type ProgramSummary = Pick<Row<'Program'>, 'id' | 'name' | 'status'> & {
   weeks: number;
@@ -18,12 +18,12 @@ async function readPrograms(orm: Orm): Promise<ProgramSummary[]> {
   const active = await readActiveProgram(orm);
   const summaries: ProgramSummary[] = [];
   for (const program of await orm.select().from(programs).orderBy(desc(programs.createdAt))) {
-    const { sessions, finishedIds, loggedIds } = await readOutline(orm, program);
-    const isReplaced = program.status === 'active' && program.id !== active?.id;
+    const outline = await readOutline(orm, program);
+    const { sessions, finishedIds, loggedIds } = outline;
     summaries.push({
       id: program.id,
       name: program.name,
-      status: isReplaced ? 'archived' : program.status,
+      status: trueStatus(outline, active?.id),
       weeks: weeksOf(sessions).length,
       trainedWeeks: trainedWeeks(sessions, loggedIds),
       workouts: sessions.length,

@@ -24,21 +24,26 @@ const MAX_KINDS = [
   { value: 'trainingMax', label: 'Training maxes' },
 ] as const;
 
-export function MaxFields({
-  control,
-  lifts,
-  hint,
-}: Bound & { lifts: MaxLift[]; hint?: string }): ReactNode {
+type MaxFieldsProps = Bound & {
+  lifts: MaxLift[];
+  /** Once a template has been saved, its percentages refer to one kind of max for good. */
+  isKindFixed?: boolean;
+  hint?: string;
+};
+
+export function MaxFields({ control, lifts, isKindFixed, hint }: MaxFieldsProps): ReactNode {
   const { unit } = usePreferences();
   const { field: kind } = useController({ control, name: 'maxKind' });
   return (
     <Column>
-      <Segmented
-        label="These maxes are"
-        choices={MAX_KINDS}
-        value={kind.value}
-        onChange={kind.onChange}
-      />
+      {!isKindFixed && (
+        <Segmented
+          label="These maxes are"
+          choices={MAX_KINDS}
+          value={kind.value}
+          onChange={kind.onChange}
+        />
+      )}
       <View style={styles.maxes}>
         {lifts.map(({ id, name, isMain }, index) => (
           <FormField

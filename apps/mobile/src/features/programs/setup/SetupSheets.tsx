@@ -9,11 +9,11 @@ import {
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
-import { attempt, Button, confirm, Field, Sheet, Stepper } from '@/components/ui';
+import { attempt, Button, confirm, Field, Section, Sheet, Stepper } from '@/components/ui';
 import { readRow, write, type Transaction } from '@/db';
 import { activateProgram } from '../data/program-status';
 import type { Outline } from '../data/read-program';
-import { today } from '../words';
+import { MAX_KIND_NAMES, today } from '../words';
 import { confirmActivation, useSetupForm, type SetupForm } from './setup-form';
 import { CalendarFields, MaxFields } from './SetupFields';
 
@@ -54,7 +54,7 @@ function FormSheet({
           large
           kind="primary"
           label={action}
-          busy={isSubmitting}
+          disabled={isSubmitting}
           onPress={form.handleSubmit(onSubmit)}
         />
       }
@@ -77,6 +77,10 @@ async function saveMaxes(
   await tx.patch('Program', programId, { trainingMaxes, maxKind: typed.maxKind });
 }
 
+function maxesTitle({ source, maxKind }: Row<'Program'>): string {
+  return source === 'template' ? MAX_KIND_NAMES[maxKind] : 'Maxes';
+}
+
 type MaxesSheetProps = { program: Row<'Program'>; lifts: MaxLift[]; onClose(): void };
 
 export function MaxesSheet({ program, lifts: current, onClose }: MaxesSheetProps): ReactNode {
@@ -90,10 +94,17 @@ export function MaxesSheet({ program, lifts: current, onClose }: MaxesSheetProps
       write((tx) => saveMaxes(tx, program.id, lifts, setup)).then(onClose),
     );
   return (
-    <FormSheet title="Maxes" action="Save maxes" form={form} onSubmit={save} onClose={onClose}>
+    <FormSheet
+      title={maxesTitle(program)}
+      action="Save maxes"
+      form={form}
+      onSubmit={save}
+      onClose={onClose}
+    >
       <MaxFields
         control={form.control}
         lifts={lifts}
+        isKindFixed={program.source === 'template'}
         hint="Only workouts that you have not started change."
       />
     </FormSheet>
@@ -133,7 +144,15 @@ export function ActivateSheet({ outline, lifts: all, onClose }: ActivateSheetPro
       onSubmit={activate}
       onClose={onClose}
     >
-      {lifts.length > 0 && <MaxFields control={form.control} lifts={lifts} />}
+      {lifts.length > 0 && (
+        <Section title={maxesTitle(program)}>
+          <MaxFields
+            control={form.control}
+            lifts={lifts}
+            isKindFixed={program.source === 'template'}
+          />
+        </Section>
+      )}
       <CalendarFields control={form.control} />
       {lastWeek > 1 && (
         <Field

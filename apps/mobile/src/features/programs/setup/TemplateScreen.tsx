@@ -104,7 +104,7 @@ function TemplateForm({ templateKey, exercises }: TemplateProps): ReactNode {
             large
             kind="primary"
             label="Start program"
-            busy={isSubmitting}
+            disabled={isSubmitting}
             onPress={form.handleSubmit(start)}
             style={styles.action}
           />
