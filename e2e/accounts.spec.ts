@@ -16,7 +16,7 @@ test('a taken email, a wrong password and a stopped server each say so', async (
   const { url } = await ownServer.start();
   const { signedIn } = await RemoteAccount.signUp(url);
   await page.goto(url);
-  await button(page, 'Kilograms (kg)').click();
+  await button(page, /Kilograms/).click();
   await field(page, 'Email').fill(signedIn.user.email);
   await field(page, 'Password').fill('not the password');
   await button(page, 'Sign up').click();

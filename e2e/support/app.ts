@@ -29,7 +29,7 @@ async function enter(page: Page, action: string, email: string, password: string
 
 async function firstLaunch(page: Page, url: string, unit: Unit): Promise<void> {
   await page.goto(url);
-  await button(page, new RegExp(`\\(${unit}\\)`)).click();
+  await button(page, new RegExp(`^${unit} `)).click();
 }
 
 /** From a fresh install to Train, as a new lifter. */

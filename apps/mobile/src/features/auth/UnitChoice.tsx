@@ -17,12 +17,7 @@ export function UnitChoice({ onChoose }: { onChoose(unit: Unit): void }): ReactN
         <Text variant="heading">Which unit do you lift in?</Text>
         <Inline gap="md">
           {UNITS.map((unit) => (
-            <Touchable
-              key={unit}
-              aria-label={`${UNIT_NAMES[unit]} (${unit})`}
-              onPress={() => onChoose(unit)}
-              style={styles.choice}
-            >
+            <Touchable key={unit} onPress={() => onChoose(unit)} style={styles.choice}>
               <Text variant="display" tone="accent">
                 {unit}
               </Text>

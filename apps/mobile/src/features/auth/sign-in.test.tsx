@@ -18,7 +18,7 @@ test('a first launch asks for the unit, signs up, and seeds a gym in that unit',
     return url === '/auth/signup' ? [201, { token: 't', user: ACCOUNT }] : undefined;
   });
   await launchApp();
-  await press('Pounds (lb)');
+  await press(/Pounds/);
   await submit('Sign up', { server: '192.168.1.5:8080/' });
 
   await screen.findByRole('tab', { name: 'Train' });
@@ -36,7 +36,7 @@ test.each([
 ])('%s gets its own message, and the form keeps what was typed', async (_, answer, message) => {
   serverAnswers(() => answer);
   await launchApp();
-  await press('Kilograms (kg)');
+  await press(/Kilograms/);
   await submit('Sign up');
   await screen.findByText(message);
   expect(screen.getByLabelText('Password').props.value).toBe('long enough');

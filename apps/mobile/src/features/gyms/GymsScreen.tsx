@@ -62,12 +62,7 @@ function GymCard({ gym, isDefault }: { gym: Gym; isDefault: boolean }): ReactNod
   const inStock = gym.plates.filter(({ pairs }) => pairs > 0);
   return (
     <Card style={styles.card}>
-      <Touchable
-        feedback="fill"
-        aria-label={`${gym.name}${isDefault ? ', default' : ''}. ${describeGym(gym)}`}
-        onPress={() => openGym(gym.id)}
-        style={styles.body}
-      >
+      <Touchable feedback="fill" onPress={() => openGym(gym.id)} style={styles.body}>
         <Column gap="xs" style={styles.words}>
           <Inline wrap>
             <Text variant="heading" style={styles.name}>
