@@ -16,7 +16,7 @@ let dataDir: string;
 beforeEach(async () => void (dataDir = await mkdtemp(join(tmpdir(), 'powerlog-'))));
 afterEach(() => rm(dataDir, { recursive: true }));
 
-it('starts over a half-made first database, and flushes each commit to the disk', async () => {
+it('starts over a half-made first database, flushes each commit, and names a damaged one', async () => {
   await mkdir(join(dataDir, 'database.new'));
   await writeFile(join(dataDir, 'database.new', 'PG_VERSION'), '');
   const { db, close } = await openEmbedded(dataDir);
@@ -25,6 +25,9 @@ it('starts over a half-made first database, and flushes each commit to the disk'
   await db.execute(sql`insert into lifts values (180)`);
   expect(fsyncSync).toHaveBeenCalled();
   await close();
+
+  await rm(join(dataDir, 'database', 'global', 'pg_control'));
+  await expect(openEmbedded(dataDir)).rejects.toThrow('is damaged');
 });
 
 it('never gives the lock to two who ask at once, and frees it on release', async () => {

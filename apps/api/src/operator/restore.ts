@@ -35,8 +35,8 @@ async function unpack(file: string, folder: string): Promise<Manifest> {
     });
     return manifestSchema.parse(JSON.parse(await readFile(join(folder, MANIFEST_FILE), 'utf8')));
   } catch (error) {
-    const cause = errorCode(error) ?? 'no manifest';
-    throw new OperatorError(`Cannot read ${file} as a whole powerlog backup (${cause}).`);
+    const cause = errorCode(error) ? (error as Error).message : 'it has no manifest';
+    throw new OperatorError(`Cannot read ${file} as a whole powerlog backup: ${cause}.`);
   }
 }
 
