@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { credentialsSchema } from '@powerlog/shared/accounts';
 import { hashPassword } from 'better-auth/crypto';
 import { eq } from 'drizzle-orm';
@@ -13,7 +14,17 @@ export async function resetPassword(db: Database, email: string, password: strin
   if (!user) throw new OperatorError(`No account has the email ${data.email}.`);
   const hash = await hashPassword(data.password);
   await db.transaction(async (tx) => {
-    await tx.update(credentials).set({ password: hash }).where(eq(credentials.userId, user.id));
+    // Replaced, not updated: a sign-up that was cut short leaves an account with no password.
+    await tx.delete(credentials).where(eq(credentials.userId, user.id));
+    await tx
+      .insert(credentials)
+      .values({
+        id: randomUUID(),
+        userId: user.id,
+        accountId: user.id,
+        providerId: 'credential',
+        password: hash,
+      });
     await tx.delete(sessions).where(eq(sessions.userId, user.id));
   });
 }

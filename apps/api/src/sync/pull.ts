@@ -2,6 +2,7 @@ import type { RowKey } from '@powerlog/shared/sync';
 import { sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { NO_COMMIT, type Commit, type Cursor } from './cursor';
+import { headPosition } from './head';
 
 const PAGE_BYTES = 4_000_000;
 
@@ -21,7 +22,7 @@ async function readHistory(
   const { rows } = await db.execute<Commit>(sql`
     select position::float8, nonce from sync_commit
     where user_id = ${userId} and position in (
-      ${seen.position}, (select max(position) from sync_commit where user_id = ${userId})
+      ${seen.position}, ${headPosition(userId)}
     )
     order by 1 desc`);
   const isKnown = seen.position === 0 || rows.some((commit) => commit.nonce === seen.nonce);
@@ -51,7 +52,7 @@ async function readRange(
         sum(coalesce(octet_length(payload), 0)) over (order by position rows unbounded preceding)
           <= ${PAGE_BYTES} as fits
       from synced_row
-      where user_id = ${userId} and position > ${after} and position <= ${upTo}
+      where user_id = ${userId} and position > 0 and position > ${after} and position <= ${upTo}
     ) page`);
   const [{ json = null, firstLeft = null } = {}] = rows;
   return { json, read: firstLeft === null ? upTo : firstLeft - 1 };

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { UnauthorizedException } from '@nestjs/common';
 import { sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
+import { headPosition } from './head';
 import { fingerprint, settle, type Settlement, type Write } from './settle';
 
 // Each batch travels as one JSON parameter: a query built for 500 rows costs more than running it.
@@ -45,7 +46,7 @@ async function store(tx: Database, userId: string, rows: Write[]): Promise<void>
   const numbered = rows.map((row, index) => ({ ...row, turn: index + 1 }));
   await tx.execute(sql`
     with head as (
-      select coalesce(max(position), 0) as position from sync_commit where user_id = ${userId}
+      select coalesce(${headPosition(userId)}, 0) as position
     ), committed as (
       insert into sync_commit (user_id, position, nonce)
       select ${userId}, position + ${rows.length}, ${randomBytes(9).toString('base64url')} from head

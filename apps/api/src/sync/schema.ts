@@ -1,4 +1,5 @@
 import type { EntityName } from '@powerlog/shared/entities';
+import { sql } from 'drizzle-orm';
 import { bigint, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core';
 import { ownedByUser } from '../accounts/schema';
 
@@ -19,7 +20,11 @@ export const syncedRows = pgTable(
   },
   (row) => [
     primaryKey({ columns: [row.userId, row.table, row.rowId] }),
-    uniqueIndex('synced_row_position').on(row.userId, row.position),
+    // Every row meets this condition. It bars lookups by key from this index, which the planner
+    // would pick for a new account, and then read all of the account's rows for each key.
+    uniqueIndex('synced_row_position')
+      .on(row.userId, row.position)
+      .where(sql`position > 0`),
   ],
 );
 

@@ -5,6 +5,7 @@ import { TEST_PASSWORD, type TestAccount } from '../testing/client';
 import { startStandIn, type StandIn } from '../testing/stand-in';
 import { deletionOf, pullAll, setChange, sync } from '../testing/sync-client';
 import { deleteSyncedRow } from './delete-row';
+import { push } from './push';
 
 const HOUR = 3_600_000;
 
@@ -101,6 +102,26 @@ describe('taking changes', () => {
     const { cursor } = await sync(rival, [deletionOf(setChange('s'))]);
     expect(await weights()).toEqual([180]);
     expect((await sync(lifter, [], cursor)).rows).toMatchObject([{ deleted: false }]);
+  });
+
+  it("finds a row by its key, also for an account that the table's statistics do not know", async () => {
+    const veteran = await api.signUp();
+    for (const batch of 'abcd') await sync(veteran, sets(500, batch));
+    await api.db.execute(sql`analyze synced_row`);
+    await sync(lifter, sets(500));
+    const entriesRead = await api.db.transaction(async (tx) => {
+      const count = async () => {
+        const index = sql`'synced_row_position'::regclass`;
+        const { rows } = await tx.execute(sql`select pg_stat_get_xact_tuples_returned(${index}) n`);
+        return Number(rows[0].n);
+      };
+      const before = await count();
+      await push(tx, lifter.id, [
+        { table: 'LoggedSet', rowId: 'new', payload: null, updatedAt: 1 },
+      ]);
+      return (await count()) - before;
+    });
+    expect(entriesRead).toBe(0);
   });
 
   it("erases a deleted account's rows", async () => {
