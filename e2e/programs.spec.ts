@@ -85,7 +85,7 @@ test('a custom two-block program, reordered by a drag, becomes a started workout
 
   await button(page, 'Week 1 options').click();
   await button(page, 'Repeat week').click();
-  await button(page, /^Block options/).click();
+  await button(page, /Custom block$/).click();
   await button(page, 'Start a new block at week 2').click();
   await input(page, 'Block name').fill('Taper');
   await page.getByRole('radio', { name: 'Peak' }).click();

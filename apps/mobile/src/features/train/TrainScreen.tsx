@@ -18,7 +18,7 @@ export function TrainScreen(): ReactNode {
   }
 
   const mainAction = open
-    ? { label: 'Resume workout', onPress: () => router.push('/workout') }
+    ? { label: 'Resume workout', onPress: () => router.navigate('/workout') }
     : today && { label: 'Start', onPress: () => start(today.session.id) };
   return (
     <Screen

@@ -51,7 +51,7 @@ export function Cell({ place, column, text, rowName, isDoubted }: CellProps): Re
   return (
     <Touchable
       feedback="fill"
-      aria-label={`${spokenName(rowName, column)}: ${text || 'blank'}`}
+      aria-label={`${spokenName(rowName, column)}: ${text || `no ${columnName(column, unit)}`}`}
       onPress={() => editor.select(place, column)}
       style={[gridStyles.column, styles.cell, !text && styles.blank, isDoubted && styles.doubted]}
     >

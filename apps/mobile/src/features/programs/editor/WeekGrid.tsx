@@ -24,23 +24,18 @@ type WeekHeadingProps = { week: number; blockName: string; blockType: BlockType 
 export function WeekHeading({ week, blockName, blockType }: WeekHeadingProps): ReactNode {
   const { editor } = useEditor();
   const view = useRevealWhenSelected({ week });
-  const typeName = BLOCK_TYPE_NAMES[blockType];
   return (
     <View ref={view} collapsable={false} style={styles.heading}>
       <Text role="heading" aria-level={2} variant="title">
         Week {week + 1}
       </Text>
-      <Touchable
-        aria-label={`Block options: ${blockName}, ${typeName}`}
-        onPress={() => editor.open('blockMenu', { week })}
-        style={styles.block}
-      >
+      <Touchable onPress={() => editor.open('blockMenu', { week })} style={styles.block}>
         <Column gap="none" style={styles.blockWords}>
           <Text variant="labelStrong" numberOfLines={1}>
             {blockName}
           </Text>
           <Text variant="caption" tone="muted" numberOfLines={1}>
-            {typeName} block
+            {BLOCK_TYPE_NAMES[blockType]} block
           </Text>
         </Column>
         <Icon name="chevron-down" size={14} tone="faint" />

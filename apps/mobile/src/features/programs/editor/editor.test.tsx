@@ -101,13 +101,13 @@ test('weeks are reordered without dragging, and a removed one comes back with Un
 test('a block is split, named and typed, then joined again', async () => {
   const shown = await openEditor([weekOf(5), weekOf(3)]);
   await press('Week 2', 'radio');
-  await press(/^Block options/);
+  await press(/ block$/);
   await press('Start a new block at week 2');
   fireEvent.changeText(await screen.findByLabelText('Block name'), 'Taper');
   await press('Peak', 'radio');
   await press('Close');
   expect(shown.draft.weeks[1].block).toEqual({ name: 'Taper', type: 'peak' });
-  await press(/^Block options/);
+  await press(/ block$/);
   await press('Join the block before');
   expect(shown.draft.weeks[1].block).toBeUndefined();
 });
