@@ -32,10 +32,10 @@ test('quick taps on a stepper all count, and the heaviest load follows', async (
 
 test('a name that is still being typed is saved when the screen is left', async () => {
   await renderApp({ url: '/gyms' });
-  await press(/^My gym ?Default/);
+  await press('My gym');
   await type('Name', ' Garage ');
   await press('Done');
-  await screen.findByRole('button', { name: /^Garage ?Default/ });
+  await screen.findByRole('button', { name: 'Garage' });
   expect((await stored()).name).toBe('Garage');
 });
 
