@@ -5,6 +5,7 @@ import { corner, space, themedStyles } from '@/theme';
 import { Field, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useTypedEcho } from './use-typed-echo';
 
 type InputProps = Omit<
   TextInputProps,
@@ -30,6 +31,7 @@ export function TextField({
   ...input
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
+  const typing = useTypedEcho(input);
   const margin = textAlign === 'center' ? 0 : space.md;
   return (
     <Field label={label} hideLabel={hideLabel} error={error} hint={hint} style={style}>
@@ -50,6 +52,7 @@ export function TextField({
           }}
           style={styles.input}
           {...input}
+          {...typing}
         />
         {icon && (
           <View style={[styles.adornment, styles.icon]}>

@@ -1,6 +1,7 @@
 export { Badge } from './Badge';
 export { Button } from './Button';
 export { Card, Divider, RowGroup } from './Card';
+export { createCarriedContext } from './carried-context';
 export { Chip, ChipRow } from './Chip';
 export { ChoiceChip } from './ChoiceChip';
 export { confirm, ConfirmHost } from './confirm';

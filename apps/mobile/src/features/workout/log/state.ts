@@ -12,8 +12,9 @@ import {
   type Sets,
   type Setting,
 } from '@powerlog/shared/workout';
-import { createContext, use } from 'react';
+import { use } from 'react';
 import { useStore, type StoreApi } from 'zustand';
+import { createCarriedContext } from '@/components/ui';
 import type { LocalStore } from '@/db';
 
 /** The field under the keypad. Its text reaches the set only when the lifter leaves it. */
@@ -67,7 +68,7 @@ export type LogState = Workout &
 /** One workout's sets, held for the screen. SQLite stays the truth. */
 export type Log = StoreApi<LogState>;
 
-export const LogContext = createContext<Log | null>(null);
+export const LogContext = createCarriedContext<Log | null>(null);
 
 export function useLog(): Log {
   const log = use(LogContext);

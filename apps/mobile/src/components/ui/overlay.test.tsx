@@ -1,0 +1,44 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Profiler, use, useState } from 'react';
+import { PaperProvider } from 'react-native-paper';
+import { createCarriedContext, Text, TextField } from '.';
+import { Overlay } from './Overlay';
+
+const overlay = (children) => (
+  <Overlay label="Sheet" onClose={() => undefined}>
+    {children}
+  </Overlay>
+);
+
+test('a screen’s context reaches into an overlay, and follows its changes', async () => {
+  const Lift = createCarriedContext('none');
+  const Name = () => <Text>{use(Lift)}</Text>;
+  const app = (lift) => <Lift value={lift}>{overlay(<Name />)}</Lift>;
+  render(app('Squat'), { wrapper: PaperProvider });
+  await screen.findByText('Squat');
+  screen.rerender(app('Deadlift'));
+  await screen.findByText('Deadlift');
+});
+
+test('a field in an overlay is never set back to its old text, and its owner has the last word', async () => {
+  function Note() {
+    const [text, setText] = useState('bel');
+    return overlay(
+      <TextField label="Note" value={text} onChangeText={(typed) => setText(typed.trim())} />,
+    );
+  }
+  let commits;
+  const watch = () => commits?.push(screen.getByLabelText('Note').props.value);
+  render(
+    <Profiler id="app" onRender={watch}>
+      <PaperProvider>
+        <Note />
+      </PaperProvider>
+    </Profiler>,
+  );
+  const field = await screen.findByLabelText('Note');
+  commits = [];
+  fireEvent.changeText(field, 'belt ');
+  expect([...new Set(commits)]).toEqual(['belt ', 'belt']);
+  commits = undefined;
+});
