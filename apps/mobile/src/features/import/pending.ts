@@ -27,11 +27,13 @@ type State = { owner: LocalStore | null; pending: Pending | null };
 
 const useHeld = create<State>(() => ({ owner: null, pending: null }));
 let keeping: ReturnType<typeof setTimeout> | undefined;
+let keptSource: Source | null = null;
 
 async function load(owner: LocalStore): Promise<void> {
   const [source, review] = await owner.read((orm) =>
     Promise.all([readLocal<Source>(orm, SOURCE_KEY), readLocal<Review>(orm, REVIEW_KEY)]),
   );
+  keptSource = source;
   useHeld.setState({ owner, pending: source && review && { source, review } });
 }
 
@@ -40,13 +42,24 @@ function stopKeeping(): void {
   keeping = undefined;
 }
 
-function keepCorrections(): void {
+function keep(): void {
   const { owner, pending } = useHeld.getState();
   if (keeping === undefined || !owner || !pending) return;
   stopKeeping();
-  void attempt('Your corrections are not stored yet', () =>
-    owner.write((tx) => tx.setLocal(REVIEW_KEY, pending.review)),
-  );
+  const { source, review } = pending;
+  void attempt('This preview will be lost if the app closes', async () => {
+    await owner.write(async (tx) => {
+      if (source !== keptSource) await tx.setLocal(SOURCE_KEY, source);
+      await tx.setLocal(REVIEW_KEY, review);
+    });
+    keptSource = source;
+  });
+}
+
+/** The screen changes at once, and the disk follows. */
+function hold(owner: LocalStore | null, pending: Pending): void {
+  useHeld.setState({ owner, pending });
+  keeping ??= setTimeout(keep, KEEP_WITHIN_MS);
 }
 
 /** Undefined until it is read. */
@@ -60,16 +73,14 @@ export function usePending(): Pending | null | undefined {
         useHeld.setState({ owner: store, pending: null });
       });
     }
-    return keepCorrections;
+    return keep;
   }, [store]);
   return owner === store ? pending : undefined;
 }
 
 export function changeReview(change: (review: Review) => Review): void {
-  const { pending } = useHeld.getState();
-  if (!pending) return;
-  useHeld.setState({ pending: { ...pending, review: change(pending.review) } });
-  keeping ??= setTimeout(keepCorrections, KEEP_WITHIN_MS);
+  const { owner, pending } = useHeld.getState();
+  if (pending) hold(owner, { ...pending, review: change(pending.review) });
 }
 
 /** Puts a reading up for review, in place of any other. */
@@ -82,22 +93,14 @@ export async function openReview(
   const owner = currentStore();
   const exercises = await owner.read(readExercises);
   const review = startReview(result, { exercises, unit: preferences().unit, options, earlier });
-  stopKeeping();
-  useHeld.setState({ owner, pending: { source, review } });
-  // The preview does not wait for the disk.
-  void attempt('This preview will be lost if you leave', () =>
-    owner.write(async (tx) => {
-      await tx.setLocal(SOURCE_KEY, source);
-      await tx.setLocal(REVIEW_KEY, review);
-    }),
-  );
+  hold(owner, { source, review });
 }
 
 /** Ends the import, in one transaction with whatever `finish` writes. */
 export async function closeReview<Result>(
   finish: (tx: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  keepCorrections();
+  keep();
   const result = await currentStore().write(async (tx) => {
     await tx.setLocal(SOURCE_KEY, null);
     await tx.setLocal(REVIEW_KEY, null);

@@ -11,6 +11,7 @@ import {
   TextField,
   useLeaveGuard,
 } from '@/components/ui';
+import { useExercises } from '@/features/exercises';
 import { fileDrop } from '@/platform/file-drop';
 import { discardImport } from '../commands';
 import { GridScreen } from '../grid/GridScreen';
@@ -47,6 +48,8 @@ function Unsaved({ pending, onOpen }: { pending: Pending; onOpen(): void }): Rea
 
 export function ImportScreen(): ReactNode {
   const pending = usePending();
+  // Read while the lifter looks for the file, so that the preview is drawn once.
+  useExercises();
   const [text, setText] = useState('');
   const allowLeaving = useLeaveGuard(text.trim() !== '');
   const openPreview = (): void => {
