@@ -2,7 +2,6 @@ import type { ExpoConfig } from 'expo/config';
 import { withCrashReports } from './firebase-config';
 
 const APP_ID = 'app.powerlog';
-const MICROPHONE_TEXT = 'Powerlog records sound with your form videos.';
 
 const config: ExpoConfig = {
   name: 'Powerlog',
@@ -10,20 +9,29 @@ const config: ExpoConfig = {
   scheme: 'powerlog',
   version: '1.0.0',
   icon: './assets/icon.png',
+  // On its side a phone has no room for the keypad and a set. An iPad still turns.
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     infoPlist: {
       NSLocalNetworkUsageDescription: 'Powerlog syncs with your own server on this network.',
+      // A server at home is often plain HTTP, under a name that only its owner knows.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: true },
     },
   },
   android: {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: '#000000' },
-    // Without it the end-of-rest alert can come minutes late.
-    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    // Without them the end-of-rest alert can come minutes late. Android 14 withholds the first.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM', 'android.permission.USE_EXACT_ALARM'],
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
   },
   web: { output: 'single', favicon: './assets/icon.png' },
   experiments: { reactCompiler: true },
@@ -32,7 +40,8 @@ const config: ExpoConfig = {
     'expo-sqlite',
     'expo-video',
     '@react-native-community/datetimepicker',
-    'expo-notifications',
+    './without-push',
+    ['expo-notifications', { icon: './assets/notification.png' }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
@@ -42,7 +51,7 @@ const config: ExpoConfig = {
       'expo-camera',
       {
         cameraPermission: 'Powerlog films your sets so that you can review your form.',
-        microphonePermission: MICROPHONE_TEXT,
+        microphonePermission: 'Powerlog records sound with your form videos.',
         barcodeScannerEnabled: false,
       },
     ],
@@ -54,7 +63,7 @@ const config: ExpoConfig = {
         granularPermissions: [],
       },
     ],
-    // A server at home is often plain HTTP.
+    // Plain HTTP, as on iOS.
     ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
   ],
 };

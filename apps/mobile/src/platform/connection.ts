@@ -11,6 +11,13 @@ export async function readConnection(): Promise<Connection> {
 
 /** Returns the way to stop listening. */
 export function onConnectionChange(listener: () => void): () => void {
-  const subscription = addNetworkStateListener(listener);
+  let last: string | undefined;
+  // Android reports each change of signal strength too, which would cut every retry delay short.
+  const subscription = addNetworkStateListener(({ type, isInternetReachable }) => {
+    const state = `${type} ${isInternetReachable}`;
+    if (state === last) return;
+    last = state;
+    listener();
+  });
   return () => subscription.remove();
 }
