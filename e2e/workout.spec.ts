@@ -6,7 +6,7 @@ import { seededRandom } from '@powerlog/shared/samples';
 import { programOf, squatHistory } from '@powerlog/shared/workout/testing';
 import { button, expect, field, shown, test } from './support';
 import { launchOptions, PHONE } from './support/browser';
-import { cell, startPlannedWorkout, WATCH_COMMIT } from './support/workout';
+import { addExercise, cell, startPlannedWorkout, WATCH_COMMIT } from './support/workout';
 
 const fives = (count: number) =>
   programOf(Array(count).fill({ reps: 5, targetPercent: 75, targetRpe: 8 }));
@@ -62,6 +62,11 @@ test('on a small phone nothing clips, targets are 44 points and the keypad hides
   await button(page, 'Log set').click();
   await expect(button(page, 'Complete Squat set 4')).toBeInViewport({ ratio: 1 });
   await expect.poll(faults).toEqual([]);
+
+  await addExercise(page, 'Pull-up');
+  await button(page, 'Complete Pull-up set 1').click();
+  await expect(button(page, 'Hide keypad')).toBeVisible();
+  await expect(shown(page, 'Enter the weight, or 0 for bodyweight.')).toBeInViewport({ ratio: 1 });
 });
 
 test('a back-dated workout moves in History, and can be repeated', async ({ page, server }) => {

@@ -59,8 +59,8 @@ test('check 12: deleting the set that holds a PR reverts it to the previous best
   await expect(button(page, /^Squat 3RM 195 kg/)).toBeVisible();
   await button(page, /^Squat e1RM 221 kg/).click();
   await button(page, 'Edit workout').click();
-  await expect(page.getByRole('toolbar', { name: 'Squat set 2' })).toBeVisible();
-  await button(page, 'More').click();
+  await button(page, 'Options for Squat set 2').click();
+  await button(page.getByRole('toolbar', { name: 'Squat set 2' }), 'More').click();
   await button(page, 'Delete set').click();
   await button(page, 'Done editing').click();
   await button(page, 'Done').click();

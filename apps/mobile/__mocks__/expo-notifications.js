@@ -1,7 +1,12 @@
 // The phone's scheduler and its permission prompt, as far as the rest alert uses them.
-const phone = { pending: new Map(), permission: 'undetermined', answer: 'granted', prompts: 0 };
+const phone = { pending: new Map(), granted: false, answer: true, prompts: 0 };
 
-const permissions = () => ({ status: phone.permission, granted: phone.permission === 'granted' });
+// As on Android 13, the status is "denied" even before the first prompt.
+const permissions = () => ({
+  granted: phone.granted,
+  status: phone.granted ? 'granted' : 'denied',
+  canAskAgain: true,
+});
 
 module.exports = {
   phone,
@@ -11,7 +16,7 @@ module.exports = {
   getPermissionsAsync: async () => permissions(),
   async requestPermissionsAsync() {
     phone.prompts += 1;
-    phone.permission = await phone.answer;
+    phone.granted = await phone.answer;
     return permissions();
   },
   scheduleNotificationAsync: async (request) => void phone.pending.set(request.identifier, request),

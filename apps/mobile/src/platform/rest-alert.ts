@@ -5,9 +5,12 @@ export type RestAlert = { at: number; title: string; body: string };
 
 const ALERT_ID = 'rest-over';
 const CHANNEL_ID = 'rest-timer';
+/** iOS rounds a date down to its second, and throws if that has passed. */
+const SOONEST_MS = 1500;
 
 // A cancellation must not overtake a request that is still waiting at the permission prompt.
 const inTurn = createQueue();
+let hasAsked = false;
 
 async function mayNotify(): Promise<boolean> {
   // Android shows its prompt only once a channel exists. On iOS this does nothing.
@@ -16,8 +19,10 @@ async function mayNotify(): Promise<boolean> {
     importance: Notifications.AndroidImportance.HIGH,
     enableVibrate: true,
   });
-  const { granted, status } = await Notifications.getPermissionsAsync();
-  if (status !== Notifications.PermissionStatus.UNDETERMINED) return granted;
+  // Android reports "denied" before it has ever asked, so the status cannot be the test.
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted || !canAskAgain || hasAsked) return granted;
+  hasAsked = true;
   return (await Notifications.requestPermissionsAsync()).granted;
 }
 
@@ -26,7 +31,7 @@ export function setRestAlert(alert: RestAlert | null): Promise<void> {
   return inTurn(async () => {
     await Notifications.cancelScheduledNotificationAsync(ALERT_ID);
     await Notifications.dismissNotificationAsync(ALERT_ID);
-    if (!alert || !(await mayNotify()) || alert.at <= Date.now()) return;
+    if (!alert || !(await mayNotify()) || alert.at - Date.now() < SOONEST_MS) return;
     await Notifications.scheduleNotificationAsync({
       identifier: ALERT_ID,
       content: { title: alert.title, body: alert.body, sound: true },

@@ -43,15 +43,19 @@ function bestE1rmOf(sets: readonly PastSet[]): number | null {
   return sets.filter(isWorkDone).reduce((best, set) => Math.max(best, set.e1rm ?? 0), 0) || null;
 }
 
-export function summariseRecent(
-  recent: readonly PastSet[],
-): Pick<LiftHistory, 'recentRated' | 'recentBestE1rm'> {
+/** From one exercise's done sets of the recent workouts, each workout's in their order. */
+export function summariseRecent(recent: readonly PastSet[]): Omit<LiftHistory, 'bests'> {
+  const latest = latestOf(recent);
   const rated = recent.filter(isRated);
   const lastSessionId = latestOf(rated)?.sessionId;
   const [strongest] = rated
     .filter((set) => set.sessionId === lastSessionId)
     .sort((a, b) => b.e1rm - a.e1rm);
-  return { recentRated: strongest ?? null, recentBestE1rm: bestE1rmOf(recent) };
+  return {
+    lastTime: recent.filter((set) => set.sessionId === latest?.sessionId),
+    recentRated: strongest ?? null,
+    recentBestE1rm: bestE1rmOf(recent),
+  };
 }
 
 /** Last time's set in the same place: the third working set for the third, and so on. */

@@ -37,7 +37,7 @@ describe('entry', () => {
     expect(screen.getByText('e1RM 19.2')).toBeTruthy();
     await tap('0');
     await focus('RIR');
-    await tap('RIR 2');
+    await tap(/^RIR 2:/);
     expect(cell('RPE')).toHaveDisplayValue('8');
     expect(screen.getByText('e1RM 204')).toBeTruthy();
     expect(screen.getByText('+4')).toBeTruthy();

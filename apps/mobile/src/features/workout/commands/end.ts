@@ -6,7 +6,7 @@ import { settleProgram } from '@/features/programs';
 import { confirmClipLoss } from '@/features/videos';
 import { closeLog } from '../log/open-log';
 import { readSets } from '../log/queries';
-import { OPEN_WORKOUT_KEY, removeSetRows, writeSets } from '../log/saving';
+import { OPEN_WORKOUT_KEY, removeSetRows, writeOwn, writeSets } from '../log/saving';
 import { exerciseName, type Log, type LogState } from '../log/state';
 import { closeEntry, commitEntry } from './entry';
 
@@ -33,9 +33,9 @@ export async function finishWorkout(log: Log): Promise<void> {
   closeEntry(log);
   if (!log.getState().sets.some(isAttempted)) return discardWorkout(log);
   if (!(await agreeToSkipPending(log.getState()))) return;
-  const { db, session } = log.getState();
+  const { session } = log.getState();
   const isFinished = await attempt('The workout was not finished', () =>
-    db.write(async (tx) => {
+    writeOwn(log, async (tx) => {
       const { sets, saved } = log.getState();
       await writeSets(tx, saved.sets, skipPending(sets));
       await tx.patch('Session', session.id, {

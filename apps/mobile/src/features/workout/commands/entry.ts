@@ -71,7 +71,10 @@ export function commitEntry(log: Log): boolean {
 export function openField(log: Log, setId: string, field: Field, prompt?: string): void {
   const { entry } = log.getState();
   if (entry?.setId === setId && entry.field === field && !prompt) return;
-  if (commitEntry(log)) remember(log, { entry: { setId, field, typed: null, prompt } });
+  if (!commitEntry(log)) return;
+  // A set that was picked earlier must not pull the table back to it when the keypad closes.
+  log.setState({ selectedId: null });
+  remember(log, { entry: { setId, field, typed: null, prompt } });
 }
 
 /** Puts the keypad away. Text that was refused is dropped, and the set keeps what it had. */

@@ -4,7 +4,7 @@ import { attempt } from '@/components/ui';
 import { readRow } from '@/db';
 import { reportError } from '@/platform/crash-reports';
 import { readSets } from '../log/queries';
-import { writeSets } from '../log/saving';
+import { writeOwn, writeSets } from '../log/saving';
 import { isOpen, type Log } from '../log/state';
 
 /** The log reads the row back, and re-rounds its loads if the gym is another. */
@@ -16,9 +16,9 @@ export function saveSession(log: Log, changes: Partial<Payload<'Session'>>): Pro
 }
 
 export function markShown(log: Log, state: 'active' | 'minimised'): void {
-  const { db, session, phase } = log.getState();
+  const { session, phase } = log.getState();
   if (phase !== 'open') return;
-  db.write(async (tx) => {
+  writeOwn(log, async (tx) => {
     const stored = await readRow(tx.orm, 'Session', session.id);
     // It may just have been finished on another device, and must not be reopened.
     if (isOpen(stored) && stored.state !== state) await tx.put('Session', { ...stored, state });

@@ -90,7 +90,7 @@ function KeypadHeader({ set, field }: KeypadProps): ReactNode {
           <Chip
             icon="return-down-back"
             label={`Last ${liftedText(last, unit)}`}
-            spokenLabel={`Use last time's ${liftedText(last, unit)}`}
+            spokenLabel={`Use last ${liftedText(last, unit)}`}
             onPress={() =>
               enter(log, set.id, { weight: last.weight, reps: last.reps, isWeightTyped: true })
             }

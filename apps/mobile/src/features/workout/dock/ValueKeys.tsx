@@ -83,7 +83,7 @@ export function RirKeys({ set }: { set: LoggedSet }): ReactNode {
               key={rir}
               label={String(rir)}
               caption={`RPE ${effortFromRir(rir).rpe}`}
-              spokenLabel={`RIR ${rir}`}
+              spokenLabel={`RIR ${rir}: RPE ${effortFromRir(rir).rpe}`}
               kind={set.rir === rir ? 'chosen' : 'plain'}
               onPress={() => enter(log, set.id, effortFromRir(rir))}
             />

@@ -56,7 +56,7 @@ export function openLog(workout: Workout, moment: Moment = NO_MOMENT): Log {
     isLive: isOpen(workout.session),
     saved: { sets: workout.sets, rest },
     phase: 'open',
-    selectedId: null,
+    selectedId: isOpen(workout.session) ? null : (workout.sets[0]?.id ?? null),
     sheet: null,
     vouchedWeights: [],
   }));

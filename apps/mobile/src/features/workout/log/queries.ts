@@ -69,17 +69,17 @@ async function readHistories(
       isAmong(loggedSets.exerciseId, exerciseIds),
       gte(loggedSets.completedAt, since),
       liftedBefore(session),
-      eq(loggedSets.isWarmup, false),
+      // The sets' own time is what the index has; the workout's keeps it whole at the edge.
+      gte(sessions.startedAt, since),
     ),
   );
   const bests = await readBests(orm, exerciseIds, session.startedAt);
   const histories: Record<string, LiftHistory> = {};
   for (const [exerciseId, best] of Object.entries(bests)) {
-    histories[exerciseId] = {
-      ...summariseRecent(recent.filter((set) => set.exerciseId === exerciseId)),
-      lastTime: await readLastTime(orm, session, exerciseId),
-      bests: best,
-    };
+    const history = summariseRecent(recent.filter((set) => set.exerciseId === exerciseId));
+    if (history.lastTime.length === 0)
+      history.lastTime = await readLastTime(orm, session, exerciseId);
+    histories[exerciseId] = { ...history, bests: best };
   }
   return histories;
 }

@@ -14,6 +14,17 @@ export function isOwnChange(log: Log, changed: ReadonlySet<TableName>): boolean 
   return authors.get(changed) === log;
 }
 
+/** A write whose outcome the log knows already. */
+export function writeOwn<Result>(
+  log: Log,
+  job: (tx: Transaction) => Promise<Result>,
+): Promise<Result> {
+  return log.getState().db.write((tx) => {
+    authors.set(tx.changed, log);
+    return job(tx);
+  });
+}
+
 export async function removeSetRows(tx: Transaction, setIds: string[]): Promise<void> {
   if (setIds.length === 0) return;
   await removeClipsOfSets(tx, setIds);
@@ -54,9 +65,8 @@ function takeBack(log: Log, error: unknown): void {
 /** Writes whatever the screen holds that SQLite does not, including what an earlier write lost. */
 export async function save(log: Log): Promise<boolean> {
   try {
-    const { sets, rest } = await log.getState().db.write(async (tx) => {
+    const { sets, rest } = await writeOwn(log, async (tx) => {
       const state = log.getState();
-      authors.set(tx.changed, log);
       await writeShown(tx, state);
       return state;
     });

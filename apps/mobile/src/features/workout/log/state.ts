@@ -89,11 +89,9 @@ export function findSet(
 
 /** The set that shows its tools: the one being edited or picked, else the next to lift. */
 export function currentSet(state: LogState): LoggedSet | undefined {
-  return (
-    findSet(state, state.entry?.setId ?? state.selectedId) ??
-    nextSet(state.sets) ??
-    latestOf(state.sets.filter(isAttempted))
-  );
+  const picked = findSet(state, state.entry?.setId ?? state.selectedId);
+  if (picked || !state.isLive) return picked;
+  return nextSet(state.sets) ?? latestOf(state.sets.filter(isAttempted));
 }
 
 export function historyOf({ histories }: Surroundings, exerciseId: string): LiftHistory {

@@ -1,5 +1,5 @@
 import { clockText, FIELDS, slotKey, type LoggedSet } from '@powerlog/shared/workout';
-import { memo, use, type ReactNode, type Ref } from 'react';
+import { memo, use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { Chip, Icon, IconButton, Inline, Text, Touchable } from '@/components/ui';
@@ -9,16 +9,17 @@ import { addSet, openSheet } from '../commands/sets';
 import { currentSet, exerciseName, useLog, useLogged } from '../log/state';
 import { columnName, ColumnsContext } from './columns';
 import { SetRow } from './SetRow';
+import type { KeepInView } from './use-keep-in-view';
 
 type ExerciseTableProps = {
   slot: string;
   clipCounts: Record<string, number | undefined>;
-  currentRef: Ref<View>;
+  keepInView: KeepInView;
 };
 
 const StillSetRow = memo(SetRow);
 
-export function ExerciseTable({ slot, clipCounts, currentRef }: ExerciseTableProps): ReactNode {
+export function ExerciseTable({ slot, clipCounts, keepInView }: ExerciseTableProps): ReactNode {
   const styles = useStyles();
   const sets = useLogged(useShallow((state) => state.sets.filter((set) => slotKey(set) === slot)));
   const last = sets.at(-1);
@@ -32,7 +33,7 @@ export function ExerciseTable({ slot, clipCounts, currentRef }: ExerciseTablePro
           key={set.id}
           set={set}
           clips={clipCounts[set.id] ?? 0}
-          currentRef={currentRef}
+          keepInView={keepInView}
         />
       ))}
       <AddSetButton last={last} />

@@ -57,8 +57,7 @@ function OfferNotice({ offer }: { offer: Offer }): ReactNode {
   const { unit } = usePreferences();
   const weight = formatWeight(offer.loads[0]?.weight ?? 0, unit);
   const caution =
-    offer.exceeds &&
-    ` This is above your recent best e1RM of ${formatWeight(offer.exceeds, unit, 1)}.`;
+    offer.exceeds && ` Above your recent best e1RM of ${formatWeight(offer.exceeds, unit, 1)}.`;
   return (
     <Notice
       tone={caution ? 'warning' : undefined}

@@ -98,7 +98,6 @@ const useStyles = themedStyles((colors) => ({
     ...typography.figure,
     lineHeight: undefined,
     minHeight: size.touch,
-    margin: 1.5,
     padding: 0,
     borderWidth: 2,
     borderColor: 'transparent',

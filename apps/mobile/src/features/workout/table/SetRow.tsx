@@ -6,7 +6,7 @@ import {
   type Field,
   type LoggedSet,
 } from '@powerlog/shared/workout';
-import { use, useDeferredValue, type ReactNode, type Ref } from 'react';
+import { use, useDeferredValue, useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text, Touchable } from '@/components/ui';
 import { usePreferences } from '@/features/preferences';
@@ -20,8 +20,9 @@ import { SetCell } from './SetCell';
 import { SetFacts } from './SetFacts';
 import { SetTick } from './SetTick';
 import { SetTools } from './SetTools';
+import type { KeepInView } from './use-keep-in-view';
 
-type SetRowProps = { set: LoggedSet; clips: number; currentRef: Ref<View> };
+type SetRowProps = { set: LoggedSet; clips: number; keepInView: KeepInView };
 
 /** A target is only ever a hint in an empty field: it is never taken as what was felt. */
 function hintFor({ target, status }: LoggedSet, field: Field): string {
@@ -30,7 +31,7 @@ function hintFor({ target, status }: LoggedSet, field: Field): string {
   return field === 'rpe' && target?.targetRpe ? `@${target.targetRpe}` : '';
 }
 
-export function SetRow({ set, clips, currentRef }: SetRowProps): ReactNode {
+export function SetRow({ set, clips, keepInView }: SetRowProps): ReactNode {
   const styles = useStyles();
   const columns = use(ColumnsContext);
   const log = useLog();
@@ -45,13 +46,15 @@ export function SetRow({ set, clips, currentRef }: SetRowProps): ReactNode {
   const reading = readEntry(set, entry);
   const error = reading && 'error' in reading ? reading.error : null;
   const look = isAttempted(set) ? 'logged' : set.status === 'skipped' ? 'skipped' : 'open';
+  const row = useRef<View>(null);
+  const editedField = entry?.field;
+
+  useEffect(() => {
+    if (hasTools) return keepInView(row.current);
+  }, [hasTools, editedField, keepInView]);
 
   return (
-    <View
-      ref={hasTools ? currentRef : undefined}
-      collapsable={false}
-      style={hasTools && styles.current}
-    >
+    <View ref={row} collapsable={false} style={hasTools && styles.current}>
       <View style={[styles.row, styles[set.status]]}>
         <View style={columns.line}>
           <Touchable

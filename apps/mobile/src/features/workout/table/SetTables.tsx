@@ -1,5 +1,5 @@
-import { slotsOf } from '@powerlog/shared/workout';
-import type { ReactNode } from 'react';
+import { slotKey, slotsOf } from '@powerlog/shared/workout';
+import { useDeferredValue, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useShallow } from 'zustand/react/shallow';
@@ -7,27 +7,35 @@ import { Button, EmptyState } from '@/components/ui';
 import { useClipCounts } from '@/features/videos';
 import { space } from '@/theme';
 import { openSheet } from '../commands/sets';
-import { useLog, useLogged } from '../log/state';
+import { currentSet, useLog, useLogged, type LogState } from '../log/state';
 import { ColumnsContext, LARGEST_SCALE_ON_ONE_LINE, oneLine, twoLines } from './columns';
 import { ExerciseTable } from './ExerciseTable';
 import { useKeepInView } from './use-keep-in-view';
+
+/** The exercises down to the one after the current, which is as far as a phone shows at first. */
+function firstSlotCount(state: LogState): number {
+  const current = currentSet(state);
+  return slotsOf(state.sets).findIndex(({ key }) => current && key === slotKey(current)) + 2;
+}
 
 /** Every exercise of the workout, under a header that scrolls with them. */
 export function SetTables({ header }: { header: ReactNode }): ReactNode {
   const log = useLog();
   const slots = useLogged(useShallow((state) => slotsOf(state.sets).map((slot) => slot.key)));
+  const isWhole = useDeferredValue(true, false);
+  const drawn = useLogged((state) => (isWhole ? Infinity : firstSlotCount(state)));
   const clipCounts = useClipCounts(useLogged((state) => state.session.id));
   const { fontScale } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
-  const { scrollRef, contentRef, currentRef, scrollProps } = useKeepInView();
+  const { scrollRef, contentRef, keepInView, scrollProps } = useKeepInView();
   const addExercise = (): void => openSheet(log, { kind: 'addExercise' });
   return (
     <ColumnsContext value={fontScale > LARGEST_SCALE_ON_ONE_LINE ? twoLines : oneLine}>
       <ScrollView ref={scrollRef} keyboardShouldPersistTaps="always" {...scrollProps}>
         <View ref={contentRef} collapsable={false} style={{ paddingBottom: space.xxxl + bottom }}>
           {header}
-          {slots.map((slot) => (
-            <ExerciseTable key={slot} slot={slot} clipCounts={clipCounts} currentRef={currentRef} />
+          {slots.slice(0, drawn).map((slot) => (
+            <ExerciseTable key={slot} slot={slot} clipCounts={clipCounts} keepInView={keepInView} />
           ))}
           {slots.length > 0 ? (
             <Button icon="add" label="Add exercise" onPress={addExercise} style={styles.add} />

@@ -8,6 +8,7 @@ import { size, space } from '@/theme';
 export const LARGEST_SCALE_ON_ONE_LINE = 1.2;
 
 const line = { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.sm } as const;
+const cell = { margin: 1.5 };
 const number = { width: size.touch };
 const tick = { width: size.touch, marginLeft: space.xs };
 
@@ -15,8 +16,8 @@ export const oneLine = StyleSheet.create({
   line,
   number,
   tick,
-  weight: { flex: 1.6, minWidth: size.touch },
-  other: { flex: 1, minWidth: size.touch },
+  weight: { ...cell, flex: 1.6, minWidth: size.touch },
+  other: { ...cell, flex: 1, minWidth: size.touch },
 });
 
 /** Number, weight and reps; then RPE, RIR and the tick. */
@@ -24,8 +25,8 @@ export const twoLines = StyleSheet.create({
   line: { ...line, flexWrap: 'wrap' },
   number,
   tick,
-  weight: { flexGrow: 1, flexBasis: '45%', minWidth: 0 },
-  other: { flexGrow: 1, flexBasis: '32%', minWidth: 0 },
+  weight: { ...cell, flexGrow: 1, flexBasis: '45%', minWidth: 0 },
+  other: { ...cell, flexGrow: 1, flexBasis: '32%', minWidth: 0 },
 });
 
 export const ColumnsContext = createContext<typeof oneLine | typeof twoLines>(oneLine);

@@ -1,51 +1,52 @@
-import { useDeferredValue, useEffect, useEffectEvent, useRef, type RefObject } from 'react';
+import { useRef, type RefObject } from 'react';
 import type { ScrollView, ScrollViewProps, View } from 'react-native';
 import { space, useReducedMotion } from '@/theme';
-import { currentSet, useLogged } from '../log/state';
 
-type KeepInView = {
+/** Scrolls a row into view, and again whenever the dock takes more room. Gives the way to stop. */
+export type KeepInView = (row: View | null) => () => void;
+
+type Scrolling = {
   scrollRef: RefObject<ScrollView | null>;
   contentRef: RefObject<View | null>;
-  currentRef: RefObject<View | null>;
   scrollProps: Pick<ScrollViewProps, 'onLayout' | 'onScroll' | 'scrollEventThrottle'>;
+  keepInView: KeepInView;
 };
 
+type Span = { top: number; height: number };
+
 /** The least scrolling that shows a row whole, or its top when it is taller than the window. */
-export function offsetToShow(
-  row: { top: number; height: number },
-  window: { top: number; height: number },
-): number {
+function offsetToShow(row: Span, window: Span): number {
   const lowest = row.top + row.height + space.sm - window.height;
   return Math.max(0, Math.min(Math.max(window.top, lowest), row.top - space.sm));
 }
 
-/** Keeps the current set clear of the keypad and the rest bar as they come up. */
-export function useKeepInView(): KeepInView {
+export function useKeepInView(): Scrolling {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  const currentRef = useRef<View>(null);
+  const kept = useRef<View>(null);
   const viewport = useRef({ top: 0, height: Infinity });
   const animated = !useReducedMotion();
-  // Deferred as the row's tools are, so that it is measured with them.
-  const place = useDeferredValue(
-    useLogged((state) => `${currentSet(state)?.id} ${state.entry?.field}`),
-  );
 
-  function reveal(): void {
+  function reveal(row: View | null): void {
     if (!contentRef.current) return;
-    currentRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+    row?.measureLayout(contentRef.current, (_left, top, _width, height) => {
       const y = offsetToShow({ top, height }, viewport.current);
       if (y !== viewport.current.top) scrollRef.current?.scrollTo({ y, animated });
     });
   }
 
-  const revealLatest = useEffectEvent(reveal);
-  useEffect(() => revealLatest(), [place]);
+  function keepInView(row: View | null): () => void {
+    kept.current = row;
+    reveal(row);
+    return () => {
+      if (kept.current === row) kept.current = null;
+    };
+  }
 
   return {
     scrollRef,
     contentRef,
-    currentRef,
+    keepInView,
     scrollProps: {
       scrollEventThrottle: 32,
       onScroll: ({ nativeEvent }) => void (viewport.current.top = nativeEvent.contentOffset.y),
@@ -54,7 +55,7 @@ export function useKeepInView(): KeepInView {
         if (layout.height === 0) return;
         const hasShrunk = layout.height < viewport.current.height;
         viewport.current.height = layout.height;
-        if (hasShrunk) reveal();
+        if (hasShrunk) reveal(kept.current);
       },
     },
   };
