@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { listeners } from 'expo-network';
-import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 import { ACCOUNT, renderApp, serverAnswers, sqlite } from '~testing';
@@ -57,7 +56,8 @@ test('a refused set gives a notice, holds up nothing, and can be sent again', as
   serverTakes({ refuse: ({ rowId }) => rowId === 'bad' && 'Too heavy.' });
   await renderApp({ fill: (tx) => logSet('bad')(tx).then(() => logSet('good')(tx)) });
   await act(syncNow);
-  await act(async () => router.push('/sync'));
+  await screen.findByText('1 refused change, kept on this device.');
+  fireEvent.press(screen.getByRole('button', { name: 'Review' }));
   await screen.findByText('Set: Squat, 180 kg × 3');
   screen.getByText('Too heavy.');
   screen.getByText('1 unsent change');
