@@ -5,7 +5,7 @@ import { readExercises } from '@/features/exercises';
 import { preferences } from '@/features/preferences';
 import { saveDraft, type SaveOptions } from '@/features/programs';
 import { newId } from '@/platform/ids';
-import { closeReview, openReview, titleOf, type Pending } from './pending';
+import { closeReview, openReview, type Pending } from './pending';
 
 export type Destination = SaveOptions['into'];
 
@@ -27,17 +27,6 @@ export function saveImport({ review }: Pending, into?: Destination): Promise<str
       }),
     });
   });
-}
-
-export async function discardImport({ source }: Pending): Promise<void> {
-  const isSure = await confirm({
-    title: 'Discard this import?',
-    message: `${titleOf(source)} and your corrections to it will be dropped.`,
-    action: 'Discard',
-    destructive: true,
-  });
-  if (isSure)
-    await attempt('The import was not discarded', () => closeReview(async () => undefined));
 }
 
 /** Reads the kept grids another way, offline. Gives whether the preview now shows that reading. */

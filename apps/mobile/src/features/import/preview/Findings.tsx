@@ -31,7 +31,7 @@ export function Findings({ review, onOpen }: FindingsProps): ReactNode {
       {isUnitAssumed && (
         <Notice
           tone="warning"
-          message="Which unit are its loads in?"
+          message={`The file names no unit. Its loads are read as ${review.draft.unit}.`}
           action={UNITS.map((unit) => (
             <Chip
               key={unit}

@@ -2,9 +2,10 @@ import type { DraftPlace, ProgramDraft } from '@powerlog/shared/programs';
 import { Redirect } from 'expo-router';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { attempt, Button, IconButton, Inline, Screen } from '@/components/ui';
+import { attempt, Button, Inline, Screen } from '@/components/ui';
 import { ProgramEditor, usePrograms } from '@/features/programs';
-import { discardImport, readAgain, saveImport, type Destination } from '../commands';
+import { readAgain, saveImport, type Destination } from '../commands';
+import { DiscardButton } from '../DiscardButton';
 import { GridScreen } from '../grid/GridScreen';
 import { changeReview, titleOf, usePending, type Pending } from '../pending';
 import { DestinationSheet } from './DestinationSheet';
@@ -63,14 +64,7 @@ function Preview({ pending, isSaving, onSave }: PreviewProps): ReactNode {
       title="Preview"
       subtitle={titleOf(source)}
       scrolls={false}
-      actions={
-        <IconButton
-          icon="trash-outline"
-          tone="muted"
-          label="Discard import"
-          onPress={() => discardImport(pending)}
-        />
-      }
+      actions={<DiscardButton source={pending.source} />}
       footer={
         <Inline>
           {!!programs?.length && (

@@ -3,7 +3,6 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'rea
 import type { ScrollView } from 'react-native';
 import {
   Button,
-  IconButton,
   ListRow,
   RowGroup,
   Screen,
@@ -13,7 +12,7 @@ import {
 } from '@/components/ui';
 import { useExercises } from '@/features/exercises';
 import { fileDrop } from '@/platform/file-drop';
-import { discardImport } from '../commands';
+import { DiscardButton } from '../DiscardButton';
 import { GridScreen } from '../grid/GridScreen';
 import { titleOf, usePending, type Pending } from '../pending';
 import { sizeText } from '../words';
@@ -32,14 +31,7 @@ function Unsaved({ pending, onOpen }: { pending: Pending; onOpen(): void }): Rea
           title={`Continue with ${titleOf(pending.source)}`}
           detail={sizeText(pending.review.draft)}
           onPress={onOpen}
-          control={
-            <IconButton
-              icon="trash-outline"
-              tone="muted"
-              label="Discard import"
-              onPress={() => discardImport(pending)}
-            />
-          }
+          control={<DiscardButton source={pending.source} />}
         />
       </RowGroup>
     </Section>
