@@ -2,13 +2,15 @@
 const Database = require('better-sqlite3');
 
 const files = new Map();
+const open = new WeakSet();
 
 async function openDatabaseAsync(name) {
   if (!files.has(name)) files.set(name, new Database(':memory:'));
   const database = files.get(name);
+  open.add(database);
   return {
     execAsync: async (sql) => void database.exec(sql),
-    closeAsync: async () => undefined,
+    closeAsync: async () => void open.delete(database),
     async prepareAsync(sql) {
       const statement = database.prepare(sql);
       return {
@@ -25,5 +27,8 @@ async function openDatabaseAsync(name) {
 module.exports = {
   files,
   openDatabaseAsync,
-  deleteDatabaseAsync: async (name) => void files.delete(name),
+  async deleteDatabaseAsync(name) {
+    if (open.has(files.get(name))) throw new Error('Unable to delete a database that is open.');
+    files.delete(name);
+  },
 };

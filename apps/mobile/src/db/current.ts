@@ -7,6 +7,7 @@ import { createStore, type ChangeListener, type LocalStore } from './store';
 import type { Orm, Transaction } from './transaction';
 
 let current: LocalStore | null = null;
+let closed = Promise.resolve();
 const listeners = new Set<ChangeListener>();
 
 /** Hears which tables changed, after each commit. Returns the way to stop. */
@@ -43,9 +44,10 @@ export async function openDatabase(accountId: string): Promise<void> {
 }
 
 export async function closeDatabase(): Promise<void> {
-  const closing = current;
+  if (current) closed = current.close();
   current = null;
-  await closing?.close();
+  // A second caller waits too: a phone refuses to delete a file that is still closing.
+  await closed.finally(() => (closed = Promise.resolve()));
 }
 
 export async function eraseDatabase(accountId: string): Promise<void> {

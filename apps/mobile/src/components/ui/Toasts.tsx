@@ -1,6 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { toast, Toaster } from 'sonner-native';
 import { corner, maxWidth, size, space, themedStyles } from '@/theme';
 import { Icon } from './Icon';
@@ -16,7 +15,6 @@ export type Toast = {
 };
 
 export function Toasts({ latest }: { latest: Toast }): ReactNode {
-  const styles = useStyles();
   useEffect(() => {
     const id = toast.custom(<ToastCard {...latest} onDone={() => toast.dismiss(id)} />, {
       duration: latest.action || latest.reason ? 7000 : 3500,
@@ -26,9 +24,8 @@ export function Toasts({ latest }: { latest: Toast }): ReactNode {
   }, [latest]);
   return (
     <TopLayer>
-      <GestureHandlerRootView style={styles.layer}>
-        <Toaster position="top-center" offset={size.row} />
-      </GestureHandlerRootView>
+      {/* A window of its own would hold VoiceOver for as long as the toast shows. */}
+      <Toaster position="top-center" offset={size.row} fullWindowOverlay={false} />
     </TopLayer>
   );
 }
@@ -66,7 +63,6 @@ function ToastCard({ message, reason, action, onDone }: Toast & { onDone(): void
 }
 
 const useStyles = themedStyles((colors) => ({
-  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   margins: { alignItems: 'center', paddingHorizontal: space.lg },
   card: {
     width: '100%',

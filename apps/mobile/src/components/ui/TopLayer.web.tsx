@@ -1,4 +1,6 @@
 import { createPortal } from 'react-dom';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type * as Native from './TopLayer';
 
 const ABOVE_MODALS = {
@@ -8,5 +10,16 @@ const ABOVE_MODALS = {
   pointerEvents: 'none',
 } as const;
 
+export const TopLayerHost: typeof Native.TopLayerHost = ({ children }) => children;
+
 export const TopLayer: typeof Native.TopLayer = ({ children }) =>
-  createPortal(<div style={ABOVE_MODALS}>{children}</div>, document.body);
+  createPortal(
+    <div style={ABOVE_MODALS}>
+      <GestureHandlerRootView style={styles.layer}>{children}</GestureHandlerRootView>
+    </div>,
+    document.body,
+  );
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+});

@@ -28,5 +28,6 @@ export { Stat } from './Stat';
 export { Stepper } from './Stepper';
 export { Text } from './Text';
 export { NumberField, SearchField, TextField } from './TextField';
+export { TopLayerHost } from './TopLayer';
 export { Touchable } from './Touchable';
 export { useLeaveGuard } from './use-leave-guard';

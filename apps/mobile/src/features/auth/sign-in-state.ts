@@ -2,7 +2,7 @@ import type { SignedIn } from '@powerlog/shared/accounts';
 import { SIGN_IN_KEY } from '@powerlog/shared/vocabulary';
 import { create } from 'zustand';
 import { secureStore } from '@/platform/secure-store';
-import { loadDeviceChoices, serverUrl } from './device-choices';
+import { loadDeviceChoices, serverUrl, useDeviceChoices } from './device-choices';
 
 export type Account = SignedIn['user'];
 
@@ -23,11 +23,16 @@ export const useSignIn = create<SignInState>(() => ({
 /** Asks no server: offline, the stored token keeps the app usable. */
 export async function restoreSignIn(): Promise<void> {
   const [stored] = await Promise.all([secureStore.get(SIGN_IN_KEY), loadDeviceChoices()]);
-  useSignIn.setState({ signedIn: stored ? JSON.parse(stored) : null });
+  if (!stored) return useSignIn.setState({ signedIn: null });
+  const { server, ...signedIn }: SignedIn & { server?: string } = JSON.parse(stored);
+  if (server) useDeviceChoices.setState({ server });
+  useSignIn.setState({ signedIn });
 }
 
 export async function keepSignIn(signedIn: SignedIn, isNew: boolean): Promise<void> {
-  await secureStore.set(SIGN_IN_KEY, JSON.stringify(signedIn));
+  // An iPhone keeps the token through a reinstall, and nothing else, so its server goes with it.
+  const { server } = useDeviceChoices.getState();
+  await secureStore.set(SIGN_IN_KEY, JSON.stringify({ ...signedIn, server }));
   useSignIn.setState({ signedIn, isNew, expiredEmail: null });
 }
 

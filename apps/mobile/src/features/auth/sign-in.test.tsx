@@ -1,6 +1,7 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { ACCOUNT, launchApp, relaunchApp, renderApp, serverAnswers, sqlite } from '~testing';
-import { api, signOut } from '.';
+import { api, serverAccess, signOut } from '.';
 
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
@@ -58,6 +59,19 @@ test('a 401 returns to Sign in, and the same account finds its rows again', asyn
   await submit('Sign in');
   await screen.findByRole('tab', { name: 'Train' });
   expect(sqlite().prepare('select id from SavedMeet').all()).toEqual([{ id: 'm' }]);
+});
+
+test('a token that outlives a reinstall, as on an iPhone, still knows its server', async () => {
+  serverAnswers(({ url }) =>
+    url === '/auth/signup' ? [201, { token: 't', user: ACCOUNT }] : undefined,
+  );
+  await launchApp();
+  await press(/Kilograms/);
+  await submit('Sign up');
+  await screen.findByRole('tab', { name: 'Train' });
+  await AsyncStorage.clear();
+  await relaunchApp();
+  expect(serverAccess().baseURL).toBe('https://log.example.com');
 });
 
 test('signing out works offline and lasts through a relaunch', async () => {

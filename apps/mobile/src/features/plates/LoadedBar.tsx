@@ -63,7 +63,6 @@ function Readout({
   const fontSize = Math.max(SMALLEST_READOUT, Math.min(typography.readout.fontSize, fitting));
   return (
     <>
-      {' '}
       <Text variant="overline" tone="muted">
         {label}
       </Text>

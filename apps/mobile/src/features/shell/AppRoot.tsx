@@ -4,7 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Platform, useColorScheme, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
-import { Button, ConfirmHost, FailedState, ToastHost } from '@/components/ui';
+import { Button, ConfirmHost, FailedState, ToastHost, TopLayerHost } from '@/components/ui';
 import { queryClient } from '@/db';
 import { signOut, Welcome } from '@/features/auth';
 import { startCrashReports } from '@/platform/crash-reports';
@@ -24,12 +24,14 @@ export function AppRoot(): ReactNode {
   return (
     <SchemeContext value={scheme}>
       <QueryClientProvider client={queryClient}>
-        <PaperProvider theme={paperTheme(scheme)}>
-          <StatusBar style="auto" />
-          <CurrentStage />
-          <ConfirmHost />
-        </PaperProvider>
-        <ToastHost />
+        <TopLayerHost>
+          <PaperProvider theme={paperTheme(scheme)}>
+            <StatusBar style="auto" />
+            <CurrentStage />
+            <ConfirmHost />
+          </PaperProvider>
+          <ToastHost />
+        </TopLayerHost>
       </QueryClientProvider>
     </SchemeContext>
   );

@@ -1,19 +1,30 @@
-import { Stack } from 'expo-router';
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SyncRunner } from '@/features/sync';
 import { UploadRunner } from '@/features/videos';
-import { themedStyles, useIsWide } from '@/theme';
+import { themedStyles, useColors, useIsWide } from '@/theme';
 import { SideRail } from './SideRail';
 
 export function SignedInApp(): ReactNode {
   const styles = useStyles();
   const isWide = useIsWide();
+  // What shows behind the corners of a screen as it slides.
+  const backdrop = { ...DefaultTheme.colors, background: useColors().canvas };
   return (
     <View style={styles.frame}>
       {isWide && <SideRail />}
       <View role="main" style={styles.main}>
-        <Stack screenOptions={{ headerShown: false, contentStyle: styles.main }} />
+        <ThemeProvider value={{ ...DefaultTheme, colors: backdrop }}>
+          <Stack
+            screenOptions={{
+              headerShown: false,
+              contentStyle: styles.main,
+              // iOS 26 would go back on any drag to the right, such as a video's or a chart's.
+              fullScreenGestureEnabled: false,
+            }}
+          />
+        </ThemeProvider>
       </View>
       <SyncRunner />
       <UploadRunner />
