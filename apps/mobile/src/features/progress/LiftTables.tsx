@@ -8,13 +8,13 @@ import {
   type PeriodRow,
 } from '@powerlog/shared/progress';
 import { weightText } from '@powerlog/shared/units';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button, RowGroup, Section, Text } from '@/components/ui';
 import { usePreferences } from '@/features/preferences';
 import { space } from '@/theme';
 
-const FIRST_ROWS = 4;
+const FIRST_ROWS = { block: 3, week: 6 };
 const MORE_ROWS = 12;
 const HEADINGS = ['VOLUME', '%1RM', 'RPE', 'e1RM'];
 const FIGURES_WIDTH = 196;
@@ -23,6 +23,8 @@ const BLANK = '–';
 export function LiftTables({ days }: { days: LiftDay[] }): ReactNode {
   const { unit } = usePreferences();
   const blocks = blockTable(days);
+  // The weeks start out of sight, so the chart does not wait for them.
+  const daysForWeeks = useDeferredValue<LiftDay[] | null>(days, null);
   return (
     <>
       <Section title="By block">
@@ -35,7 +37,7 @@ export function LiftTables({ days }: { days: LiftDay[] }): ReactNode {
         )}
       </Section>
       <Section title="By week">
-        <PeriodTable period="week" rows={weekTable(days)} />
+        {daysForWeeks && <PeriodTable period="week" rows={weekTable(daysForWeeks)} />}
         <Text variant="label" tone="faint">
           {`Volume and top e1RM are in ${unit}. %1RM is the average intensity, and the average RPE shows fatigue.`}
         </Text>
@@ -47,7 +49,7 @@ export function LiftTables({ days }: { days: LiftDay[] }): ReactNode {
 type Period = PeriodRow & Partial<BlockRow>;
 
 function PeriodTable({ period, rows }: { period: 'block' | 'week'; rows: Period[] }): ReactNode {
-  const [shown, setShown] = useState(FIRST_ROWS);
+  const [shown, setShown] = useState(FIRST_ROWS[period]);
   return (
     <>
       <RowGroup role="table" aria-label={`By ${period}`}>

@@ -67,7 +67,7 @@ test('the tables give volume, intensity, fatigue and the top e1RM against the bl
     ...['Peak', '1,305', '82%', '8.5', '204', 'Meet prep · 2 Feb 2026', '+24 kg'],
     ...['Base', '2,160', '75%', '7.5', '180', 'Meet prep · 5 Jan 2026'],
   ]);
-  expect(textsIn(screen.getByLabelText('By week')).slice(11)).toEqual([
+  expect(textsIn(await screen.findByLabelText('By week')).slice(11)).toEqual([
     ...['Week 2', '810', '75%', '–', '148.5', 'Base · 12 Jan 2026'],
     ...['Week 1', '1,350', '75%', '7.5', '180', 'Base · 5 Jan 2026'],
   ]);
