@@ -1,6 +1,5 @@
 export { dateTicks, valueTicks } from './axes';
 export { dateText, dayNumber, dayText, monthText, weekdayName } from './calendar';
-export { groupBy } from './group-by';
 export { withIntensity, type LiftDay } from './lift-log';
 export {
   bestsOf,

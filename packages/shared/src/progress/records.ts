@@ -1,4 +1,4 @@
-import { groupBy } from './group-by';
+import { groupBy } from '../lists';
 
 /** Anything closer is a tie, so a weight that went through pounds never beats itself. */
 export const TIE_KG = 0.01;

@@ -1,5 +1,5 @@
 import type { Row } from '../entities';
-import { groupBy } from './group-by';
+import { groupBy } from '../lists';
 
 type LoggedSet = Row<'LoggedSet'>;
 export type WorkingSet = LoggedSet & { weight: number; reps: number };

@@ -1,5 +1,5 @@
+import { groupBy } from '../lists';
 import { dateOfDay, dateText, dayText, mondayOf } from './calendar';
-import { groupBy } from './group-by';
 import { figuresOf, type Figures, type LiftDay } from './lift-log';
 import { dotted } from './wording';
 

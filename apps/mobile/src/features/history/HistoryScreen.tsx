@@ -1,4 +1,5 @@
-import { groupBy, monthText } from '@powerlog/shared/progress';
+import { groupBy } from '@powerlog/shared/lists';
+import { monthText } from '@powerlog/shared/progress';
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';

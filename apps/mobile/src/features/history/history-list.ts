@@ -1,4 +1,5 @@
-import { groupBy, netRecords } from '@powerlog/shared/progress';
+import { groupBy } from '@powerlog/shared/lists';
+import { netRecords } from '@powerlog/shared/progress';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { exercises, isAmong, loggedSets, sessions, type Orm } from '@/db';
 import { isWorkingSetRow, readRecordsOfSessions, sessionDate } from '@/features/records';

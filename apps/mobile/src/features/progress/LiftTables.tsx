@@ -14,7 +14,7 @@ import { Button, RowGroup, Section, Text } from '@/components/ui';
 import { usePreferences } from '@/features/preferences';
 import { space } from '@/theme';
 
-const FIRST_ROWS = { block: 3, week: 6 };
+const FIRST_ROWS = { block: 3, week: 4 };
 const MORE_ROWS = 12;
 const HEADINGS = ['VOLUME', '%1RM', 'RPE', 'e1RM'];
 const FIGURES_WIDTH = 196;

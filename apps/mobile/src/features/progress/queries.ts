@@ -1,4 +1,5 @@
-import { groupBy, withIntensity, type LiftDay, type RecordMark } from '@powerlog/shared/progress';
+import { groupBy } from '@powerlog/shared/lists';
+import { withIntensity, type LiftDay, type RecordMark } from '@powerlog/shared/progress';
 import { CATEGORIES } from '@powerlog/shared/vocabulary';
 import { and, eq, exists, sql } from 'drizzle-orm';
 import { exercises, loggedSets, personalRecords, sessions, type Orm } from '@/db';

@@ -1,4 +1,5 @@
-import { bestsOf, groupBy, type Bests, type SetRecord } from '@powerlog/shared/progress';
+import { groupBy } from '@powerlog/shared/lists';
+import { bestsOf, type Bests, type SetRecord } from '@powerlog/shared/progress';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { isAmong, loggedSets, personalRecords, type Orm } from '@/db';
 import { readStanding, refreshRecords } from './refresh';
