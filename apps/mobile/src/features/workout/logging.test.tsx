@@ -1,6 +1,6 @@
 import { presetGym } from '@powerlog/shared/plates';
 import { squatHistory } from '@powerlog/shared/workout/testing';
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
 import {
   beginWorkout,
@@ -150,5 +150,42 @@ describe('marks and undo', () => {
     await tap('Undo', /^Undo Squat set 2/, /^Undo Squat set 1/);
     expect(storedSets('*')).toEqual(before);
     expect(screen.queryByLabelText('Rest timer')).toBeNull();
+  });
+});
+
+describe('changing the workout', () => {
+  test('a swap gives the remaining sets to the new exercise', async () => {
+    await beginWorkout();
+    await tap('Complete Squat set 1', 'Options for Squat', /Swap exercise/, /^Deadlift$/);
+    expect(storedSets('exerciseId, weight')).toEqual([
+      ['squat', 150],
+      ['deadlift', null],
+      ['deadlift', null],
+    ]);
+  });
+
+  test('notes are kept however their sheet is closed', async () => {
+    const note = (text) => fireEvent.changeText(screen.getByLabelText('Note'), text);
+    await beginWorkout();
+    await tap('More', /Add note/);
+    note('Knee caved');
+    await tap('Close', 'Options for Squat', /Pin a note/);
+    note('Rack 12');
+    await tap('Done', 'Workout options', /Name and note/);
+    note('Slept badly');
+    await tap('Close');
+    expect(storedSets('note')[0]).toEqual(['Knee caved']);
+    expect(screen.getByText(/Rack 12/)).toBeTruthy();
+    expect(screen.getByText('Slept badly')).toBeTruthy();
+  });
+
+  test('last time is found beyond the 42 days that suggestions look at', async () => {
+    await beginWorkout([{ reps: 5, targetRpe: 8 }], {
+      rows: squatHistory({ 90: [[140, 5, 8]], 120: [[130, 5]] }),
+    });
+    expect(screen.getByText("From the program's max of 200 kg")).toBeTruthy();
+    await focus('Weight');
+    await tap('Use last 140 × 5');
+    expect(storedSets('weight')).toEqual([[140]]);
   });
 });

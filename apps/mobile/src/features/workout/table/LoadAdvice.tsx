@@ -7,7 +7,7 @@ import {
   type LoggedSet,
   type Offer,
 } from '@powerlog/shared/workout';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Notice, Text } from '@/components/ui';
 import { NextSetPlates } from '@/features/plates';
@@ -16,6 +16,7 @@ import { space } from '@/theme';
 import { earlierLoads, openPlates } from '../commands/plates';
 import { takeOffer } from '../commands/sets';
 import { settingOf, useLog, useLogged } from '../log/state';
+import { ColumnsContext, twoLines } from './columns';
 
 /** Why the next set has its weight, a better one if there is one, and the plates that make it. */
 export function LoadAdvice({ set }: { set: LoggedSet }): ReactNode {
@@ -58,13 +59,24 @@ function OfferNotice({ offer }: { offer: Offer }): ReactNode {
   const weight = formatWeight(offer.loads[0]?.weight ?? 0, unit);
   const caution =
     offer.exceeds && ` Above your recent best e1RM of ${formatWeight(offer.exceeds, unit, 1)}.`;
-  return (
-    <Notice
-      tone={caution ? 'warning' : undefined}
-      icon="pulse"
-      message={`${reasonText(offer.reason, unit)}.${caution || ''}`}
-      action={<Button kind="quiet" label={`Use ${weight}`} onPress={() => takeOffer(log, offer)} />}
+  const isLargeText = use(ColumnsContext) === twoLines;
+  const accept = (
+    <Button
+      kind={isLargeText ? 'secondary' : 'quiet'}
+      label={`Use ${weight}`}
+      onPress={() => takeOffer(log, offer)}
     />
+  );
+  return (
+    <>
+      <Notice
+        tone={caution ? 'warning' : undefined}
+        icon="pulse"
+        message={`${reasonText(offer.reason, unit)}.${caution || ''}`}
+        action={!isLargeText && accept}
+      />
+      {isLargeText && accept}
+    </>
   );
 }
 
