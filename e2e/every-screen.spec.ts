@@ -1,0 +1,150 @@
+import type { Page } from '@playwright/test';
+import { sampleLog, sampleProgram } from '@powerlog/shared/samples';
+import axe from 'axe-core';
+import { button, expect, openTab, RemoteAccount, shown, signIn, test } from './support';
+import { chooseFile } from './support/import';
+import { startWithSampleMeets } from './support/meets';
+import { tiles } from './support/videos';
+import { cell, logSet } from './support/workout';
+
+const PROGRAM = `Block 1 - Volume
+Week 1
+Day 1
+Squat 1x3 @8, 4x5 @72.5%
+Comp bench 5x5 @75%
+Spider curl 3x10-12
+Day 2
+Deadlift 3x3 @80%
+Larsen press 4x6 RPE 7`;
+
+const SMALLEST = { width: 320, height: 640 };
+
+/** Checks the screen in both themes on the smallest phone. SCREENSHOTS=FOLDER keeps pictures too. */
+async function inspect(page: Page, name: string) {
+  const usual = page.viewportSize();
+  await page.evaluate(axe.source);
+  for (const colorScheme of ['light', 'dark']) {
+    await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
+    if (process.env.SCREENSHOTS) {
+      await page.waitForTimeout(600);
+      await page.screenshot({ path: `${process.env.SCREENSHOTS}/${name}-${colorScheme}.png` });
+    }
+    await page.setViewportSize(SMALLEST);
+    await expect
+      .configure({ soft: true, timeout: 5000 })
+      .poll(() => faultsOn(page), { message: `${name}, ${colorScheme}` })
+      .toEqual([]);
+    await page.setViewportSize(usual);
+  }
+}
+
+function faultsOn(page: Page) {
+  return page.evaluate(async () => {
+    const tags = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+    const { violations } = await window.axe.run({ runOnly: tags, resultTypes: ['violations'] });
+    return violations.flatMap(({ id, nodes }) =>
+      nodes.map(({ html }) => `${id}: ${html.replace(/ class="[^"]*"/g, '').slice(0, 200)}`),
+    );
+  });
+}
+
+async function sampleAccount(url: string) {
+  const account = await RemoteAccount.signUp(url);
+  await account.push({ ...sampleLog(120, new Date()), ...sampleProgram(new Date()) });
+  return account;
+}
+
+async function visit(page: Page, url: string, name: string, sign: string | RegExp) {
+  await page.goto(url);
+  await shown(page, sign).first().waitFor();
+  await inspect(page, name);
+}
+
+test.describe.configure({ timeout: 400_000 });
+
+test('the screens before an account are accessible', async ({ page, server }) => {
+  await visit(page, server.url, 'unit', 'Kilograms');
+  await button(page, /Kilograms/).click();
+  await button(page, 'Sign up').click();
+  await inspect(page, 'sign-up');
+});
+
+test('the screens of a workout and its videos are accessible', async ({ page, server }) => {
+  await signIn(page, await sampleAccount(server.url));
+  await button(page, 'Start').waitFor();
+  await inspect(page, 'train');
+  await button(page, 'Start').click();
+  await logSet(page, 'Squat set 1', { weight: 140, reps: 8, rpe: 7.5 });
+  await inspect(page, 'workout');
+  await cell(page, 'Weight', 'Squat set 2').click();
+  await inspect(page, 'keypad');
+  await button(page, 'Plates').click();
+  await shown(page, /per side/i)
+    .last()
+    .waitFor();
+  await button(page, 'Back').waitFor();
+  await inspect(page, 'plates');
+  await button(page, 'Back').click();
+  await button(page, 'Record').click();
+  await button(page, 'Start recording').click();
+  await shown(page, /^0:0[1-9] \/ 3:00$/).waitFor();
+  await inspect(page, 'camera');
+  await button(page, 'Stop').click();
+  await button(page, 'Minimise').click();
+  await openTab(page, 'Videos');
+  await tiles(page).waitFor();
+  await inspect(page, 'videos');
+  await tiles(page).click();
+  await button(page, 'Share').waitFor();
+  await inspect(page, 'player');
+});
+
+test('the screens of the past and of settings are accessible', async ({ page, server }) => {
+  const { url } = server;
+  await signIn(page, await sampleAccount(url));
+  await button(page, 'Start').waitFor();
+  await visit(page, `${url}/progress`, 'progress', 'Squat');
+  await visit(page, `${url}/history`, 'history', /Squat day/);
+  await visit(page, `${url}/session/sample-workout-116`, 'summary', 'Squat');
+  await visit(page, `${url}/session/sample-workout-116/edit`, 'past-workout', 'Squat');
+  await visit(page, `${url}/settings`, 'settings', 'Sign out');
+  await visit(page, `${url}/sync`, 'sync', 'Sync now');
+  await visit(page, `${url}/exercises`, 'exercises', 'Squat');
+  await visit(page, `${url}/gyms`, 'gyms', 'Add gym');
+  await visit(page, `${url}/gyms/first-gym`, 'gym', /^Plates/);
+});
+
+test('the screens of programs and import are accessible', async ({ page, server }) => {
+  const { url } = server;
+  await signIn(page, await sampleAccount(url));
+  await button(page, 'Start').waitFor();
+  await visit(page, `${url}/programs`, 'programs', 'Sample program');
+  await visit(page, `${url}/program/sample-program`, 'program', /Squat day/);
+  await visit(page, `${url}/program/sample-program/edit`, 'editor', 'Squat');
+  await visit(page, `${url}/program/templates`, 'templates', /Sheiko/);
+  await visit(page, `${url}/program/template/531`, 'template', 'Squat');
+  await visit(page, `${url}/import`, 'import', 'Choose a file');
+  await chooseFile(page, { name: 'Spring block.txt', content: PROGRAM });
+  await button(page, 'Save').waitFor();
+  await inspect(page, 'preview');
+});
+
+test('the screens of meets are accessible', async ({ page, ownServer }) => {
+  await startWithSampleMeets(ownServer);
+  await signIn(page, await RemoteAccount.signUp(ownServer.url));
+  await visit(page, `${ownServer.url}/meets`, 'meets', /^Sample/);
+  await button(page, /^Sample/)
+    .first()
+    .click();
+  await button(page, /^Save/).waitFor();
+  await inspect(page, 'upcoming-meet');
+  await button(page, 'Back').click();
+  await page.getByRole('radio', { name: 'Results' }).click();
+  await button(page, /^Sample Open 1,/).click();
+  const lifter = button(page, /Sample lifter \d+,/).first();
+  await lifter.waitFor();
+  await inspect(page, 'results');
+  await lifter.click();
+  await shown(page, 'Bodyweight').waitFor();
+  await inspect(page, 'lifter');
+});
