@@ -23,8 +23,7 @@ import { WorkerPool } from './worker-pool';
 
 type MultipartFile = { originalname: string; mimetype: string; buffer: Buffer };
 
-/** Multer refuses a file that reaches its size limit, so the limit is one byte past ours. */
-const LIMITS = { fileSize: IMPORT_LIMITS.fileBytes + 1, files: 1, fields: 10, fieldSize: 1024 };
+const LIMITS = { fileSize: IMPORT_LIMITS.fileBytes, files: 1, fields: 10, fieldSize: 1024 };
 
 @Catch(PayloadTooLargeException)
 class TooLargeFilter implements ExceptionFilter {

@@ -14,14 +14,17 @@ import { sheetsFromWorkbook } from './formats/workbook';
 import { checkWorkbookZip } from './formats/zip';
 
 const SAMPLE_BYTES = 64 * 1024;
+/** Bytes that are not text decode to many control characters. */
+const MOST_CONTROL_SHARE = 0.02;
 /** The grids in a reply are for showing and reading again on a phone. */
 const MOST_GRID_CHARACTERS = 600_000;
 
 function decode(bytes: Buffer, fileName: string): string {
   const encoding = isUtf8(bytes) ? 'utf8' : (detect(bytes.subarray(0, SAMPLE_BYTES)) ?? '');
   const text = iconv.encodingExists(encoding) ? iconv.decode(bytes, encoding) : '\0';
-  // eslint-disable-next-line no-control-regex -- control characters are what tells bytes from text
-  if (!/[\0-\x08]|^\{\\rtf/.test(text.slice(0, SAMPLE_BYTES))) return text;
+  const sample = text.slice(0, SAMPLE_BYTES);
+  const controls = sample.match(/[^\P{Cc}\s]/gu)?.length ?? 0;
+  if (controls <= sample.length * MOST_CONTROL_SHARE && !sample.startsWith('{\\rtf')) return text;
   throw new Refusal(failure(/\.(pdf|xlsx?|ods)$/i.test(fileName) ? 'damaged' : 'unsupported'));
 }
 

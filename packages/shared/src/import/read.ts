@@ -99,7 +99,7 @@ export function readSheets(sheets: Sheet[], options: ReadOptions = {}): Reading 
       trained,
       maxes.map(({ origin }) => origin),
     ),
-    doubts: [...doubtsAbout(groups, reversed, unit), ...passedOver],
+    doubts: [...doubtsAbout(groups, reversed), ...passedOver],
     programs: offers,
     program: index,
     sheetsRead: offer.sheets,

@@ -33,7 +33,7 @@ const patterns = lazy(() => {
     week: [
       new RegExp(`${WORD_START}${week}${gap}${figure}${range}((?:, ?\\d\\d?${NOT_A_COUNT})*)`),
       new RegExp(
-        `(?:第\\s?|^)(\\d+|${spelled})(?:[-~](\\d+))?\\s?(?:${ORDINAL}\\s?${week}|(?=[^a-z ])${week})`,
+        `(?:第\\s?|^\\s*)(\\d+|${spelled})(?:[-~](\\d+))?\\s?(?:${ORDINAL}\\s?${week}|(?=[^a-z ])${week})`,
       ),
       new RegExp(`^(\\d\\d?|${spelled}) (?!weeks)${week}$`),
       new RegExp(
@@ -47,7 +47,7 @@ const patterns = lazy(() => {
       new RegExp(
         `${WORD_START}${day}${gap}(?:\\d\\d?\\.(?=\\d))?${figure}(?![a-z]{2})([a-d]${WORD_END})?`,
       ),
-      new RegExp(`(?:第\\s?|^)(\\d+|${spelled})\\s?(?:${ORDINAL}\\s?${day}|(?=[^a-z ])${day})`),
+      new RegExp(`(?:第\\s?|^\\s*)(\\d+|${spelled})\\s?(?:${ORDINAL}\\s?${day}|(?=[^a-z ])${day})`),
       new RegExp(`^(\\d|${spelled}) day(?= ?$| ?[(:,-])`),
     ],
     shortDay: /(?<![a-z])d ?(\d)(?!\d)/,
@@ -71,7 +71,10 @@ function found(match: RegExpExecArray, mark: Mark): Found {
 }
 
 function firstMatch(candidates: RegExp[], text: string): RegExpExecArray | undefined {
-  return candidates.map((pattern) => pattern.exec(text)).find((match) => match !== null);
+  return candidates
+    .map((pattern) => pattern.exec(text))
+    .filter((match) => match !== null)
+    .sort((a, b) => a.index - b.index)[0];
 }
 
 function findWeek(text: string): Found | undefined {

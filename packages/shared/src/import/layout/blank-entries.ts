@@ -5,6 +5,11 @@ import { originAt, type Grid } from './grid';
 
 const LONGEST_LISTED_NAME = 50;
 
+/** In a text a blank line ends a list. In a sheet one blank row means nothing. */
+function neighbourRow(grid: Grid, row: number, step: 1 | -1): number {
+  return grid.isText || grid.rows[row + step]?.some(Boolean) ? row + step : row + step * 2;
+}
+
 function isListedLift(label: Label, isUnderEntry: boolean, isOverEntry: boolean): boolean {
   const { text, level, isOfHeading, isInNameColumn } = label;
   const isTitle =
@@ -32,8 +37,14 @@ export function findBlankEntries(
   const [blanks, titles]: [Entry[], Label[]] = [[], []];
   for (const label of labels) {
     const { row, column, text, groups = [{}] } = label;
-    const above = filled.get(`${row - 1}:${column}`);
-    if (!isListedLift(label, above !== undefined, filled.has(`${row + 1}:${column}`))) {
+    const above = filled.get(`${neighbourRow(grid, row, -1)}:${column}`);
+    if (
+      !isListedLift(
+        label,
+        above !== undefined,
+        filled.has(`${neighbourRow(grid, row, 1)}:${column}`),
+      )
+    ) {
       titles.push(label);
       continue;
     }

@@ -62,9 +62,15 @@ export function findEntries(grid: Grid, own?: SheetMapping): Findings {
     explained,
     own && (own.repeatsAre ?? 'weeks'),
   );
+  // Words outside the lifter's columns may still head a day; figures there are no sets.
+  const isUnmapped = (column: number): boolean => own?.columns[column] === undefined;
   for (const [row, cells] of own ? grid.rows.entries() : []) {
     for (const column of cells.keys())
-      if ((own?.columns[column] ?? 'ignore') === 'ignore') explained.add(row, column);
+      if (
+        (isUnmapped(column) && /\d ?[x×*@%]|^[\d.,]+$/i.test(cells[column] ?? '')) ||
+        own?.columns[column] === 'ignore'
+      )
+        explained.add(row, column);
   }
   const loose = readLooseCells(grid, headings, explained);
 
@@ -90,6 +96,6 @@ export function findEntries(grid: Grid, own?: SheetMapping): Findings {
     headings: [...headings.marks, ...tables.headings].sort(inReadingOrder),
     dates: headings.dates,
     unread: [...loose.unread, ...loose.entries.filter(isExample).map(({ origin }) => origin)],
-    mapping: own ?? describePanels(panels, headingColumns),
+    mapping: own ?? describePanels(grid, panels, headingColumns, tables.entries),
   };
 }

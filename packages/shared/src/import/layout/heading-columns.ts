@@ -26,7 +26,10 @@ export function findHeadingColumns(grid: Grid, panels: Panel[]): HeadingColumn[]
   }
   return grid.rows.flatMap((cells, row) => {
     const isHeader = tablesIn.has(row);
-    if (!isHeader && (cells.filter(Boolean).length < 2 || cells.some((text) => /^\d/.test(text))))
+    if (
+      !isHeader &&
+      (cells.filter(Boolean).length < 2 || cells.some((text) => /^[\d.,]+$/.test(text)))
+    )
       return [];
     const below = row + (isRule(grid.rows[row + 1]) ? 2 : 1);
     // Outside a table's own titles, only the bare word over a filled cell heads a column.

@@ -56,6 +56,7 @@ export function findHeadings(
     found: Partial<Record<Heading['kind'], Mark>>,
     { row, column }: Position,
     text: string,
+    from = column,
   ): void => {
     for (const kind of ['week', 'day', 'block', 'program'] as const) {
       const mark = found[kind];
@@ -64,7 +65,7 @@ export function findHeadings(
         ...mark,
         kind,
         row,
-        column,
+        column: from,
         text: text.replace(/\s+/g, ' '),
         level: grid.levels[row],
       });
@@ -75,6 +76,10 @@ export function findHeadings(
   const titleRows = new Set([...headerRows, ...columns.map(({ row }) => row)]);
   for (const { kind, row: top, column } of columns) {
     cells.add(top, column);
+    // A table's only such column heads the whole row, wherever it stands.
+    const isOnly = !columns.some(
+      (other) => other.row === top && other.kind === kind && other.column !== column,
+    );
     for (let row = top + 1; row < grid.rows.length && !titleRows.has(row); row += 1) {
       const text = textAt(grid, row, column);
       if (grid.isText && top >= 0 && grid.rows[row]?.length === 1) break;
@@ -85,6 +90,7 @@ export function findHeadings(
           { ...((kind === 'week' || kind === 'day') && parse(text)), [kind]: mark },
           { row, column },
           text,
+          isOnly ? 0 : column,
         );
     }
   }

@@ -1,10 +1,13 @@
 import { keyOf } from '../language/names';
+import { countSets } from '../notation/expand';
 import { COLUMN_ROLES, type ColumnRole, type SheetMapping } from '../types';
-import { inReadingOrder, type Heading } from './entry';
+import { inReadingOrder, type Entry, type Heading } from './entry';
 import type { Grid } from './grid';
 import type { Column } from './header-rows';
 import type { HeadingColumn } from './heading-columns';
 import { isTarget, splitAtRepeats, type Panel } from './panels';
+import { targetColumns } from './panel-columns';
+import { readPanel } from './table-rows';
 
 function mappedColumns({ columns }: SheetMapping): Column[] {
   return Object.entries(columns).map(([index, role]) => ({
@@ -55,19 +58,58 @@ export function withMappedRows(grid: Grid, found: Heading[], { rows }: SheetMapp
   return [...kept, ...added].sort(inReadingOrder);
 }
 
-/** The roles that the reader found, for the lifter to correct. */
-export function describePanels(panels: Panel[], headingColumns: HeadingColumn[]): SheetMapping {
-  const columns: Record<number, ColumnRole> = {};
-  const headerRow = panels[0]?.headerRow;
-  for (const panel of panels.filter((each) => each.headerRow === headerRow)) {
-    for (const { index, role } of panel.columns) {
-      const known = role === 'series' ? 'scheme' : COLUMN_ROLES.find((each) => each === role);
-      if (known && !['exercise', 'ignore', 'week', 'day', 'block'].includes(known))
-        columns[index] = known;
-    }
-    if (panel.nameColumn !== undefined) columns[panel.nameColumn] = 'exercise';
-  }
-  for (const { kind, column } of headingColumns.filter(({ row }) => row === headerRow))
-    if (kind !== 'program') columns[column] = kind;
-  return { columns, rows: {} };
+function rolesOf(grid: Grid, panel: Panel): [number, ColumnRole][] {
+  const targets = targetColumns(grid, panel);
+  const hasReps = targets.some(({ role }) => role === 'reps');
+  const notes = panel.columns
+    .filter(({ role }) => role === 'note')
+    .map((column) => ({ ...column, span: [column.index] }));
+  return [...targets, ...notes].flatMap(({ role, index, span }): [number, ColumnRole][] => {
+    if (role === 'series' && span.length === 2)
+      return [
+        [index, 'load'],
+        [index + 1, 'reps'],
+      ];
+    const known =
+      role === 'series'
+        ? hasReps
+          ? 'load'
+          : 'scheme'
+        : COLUMN_ROLES.find((each) => each === role);
+    return known ? [[index, known]] : [];
+  });
+}
+
+/** The roles that the reader found, for the lifter to correct; none where roles cannot say it all. */
+export function describePanels(
+  grid: Grid,
+  panels: Panel[],
+  headingColumns: HeadingColumn[],
+  entries: Entry[],
+): SheetMapping {
+  const headerRow = entries[0]?.headerRow;
+  const first = panels.filter((panel) => panel.headerRow === headerRow);
+  const columns: Record<number, ColumnRole> = Object.fromEntries(
+    first.flatMap((panel) => rolesOf(grid, panel)),
+  );
+  for (const { nameColumn } of first)
+    if (nameColumn !== undefined) columns[nameColumn] = 'exercise';
+  for (const { kind, row, column } of headingColumns)
+    if (row === headerRow && kind !== 'program') columns[column] = kind;
+  const mapping: SheetMapping = {
+    columns,
+    rows: {},
+    repeatsAre: first.some((panel) => panel.columns.some(({ role }) => role === 'sets'))
+      ? 'weeks'
+      : 'sets',
+  };
+
+  const setsIn = (read: Entry[]): number =>
+    read.flatMap(({ groups }) => groups).reduce((sum, group) => sum + countSets(group), 0);
+  const readAgain = mappedPanels(grid, mapping).flatMap((panel) => readPanel(grid, panel));
+  const isExpressible =
+    first.length > 0 && !first.some((panel) => panel.columns.some(({ lift }) => lift));
+  return isExpressible && setsIn(readAgain) === setsIn(entries)
+    ? mapping
+    : { columns: {}, rows: {} };
 }

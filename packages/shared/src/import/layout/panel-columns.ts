@@ -8,9 +8,10 @@ import { isTarget, type Panel } from './panels';
 export type SpannedColumn = Column & { span: number[] };
 
 const WIDEST_SERIES = 4;
+const PLURAL = /sets|series|satze|rounds|подход[ыо]|组数/;
 
 /** "1, 2, 3, 1, 2" under "Set" numbers the rows, where "3, 3, 4" counts sets. */
-function numbersRows(grid: Grid, panel: Panel, column: number): boolean {
+function numbersRows(grid: Grid, panel: Panel, { index: column, key }: Column): boolean {
   const nameIn = (row: number): string => textAt(grid, row, panel.nameColumn ?? -1);
   let [steps, others, last] = [0, 0, NaN];
   for (let row = panel.headerRow + 1; row < panel.endRow; row += 1) {
@@ -21,7 +22,8 @@ function numbersRows(grid: Grid, panel: Panel, column: number): boolean {
     else if (figure !== 1) others += 1;
     last = figure;
   }
-  return steps > others * 2;
+  // Counts often rise by one too, so a plural title needs the numbering to be long and unbroken.
+  return PLURAL.test(key) ? others === 0 && steps >= 6 : steps > others * 2;
 }
 
 /** Sets and reps may be given once, to the left of a load for each week. */
@@ -77,8 +79,9 @@ export function targetColumns(grid: Grid, panel: Panel): SpannedColumn[] {
   return all
     .filter((column) => !(column.isOfOneSet && isPrescribed) && !isOutranked(column))
     .filter(
-      ({ role, index }) =>
-        role !== 'setNumber' && !(role === 'sets' && numbersRows(grid, panel, index)),
+      (column) =>
+        column.role !== 'setNumber' &&
+        !(column.role === 'sets' && numbersRows(grid, panel, column)),
     )
     .map((column) => ({ ...column, span: spanOf(grid, panel, column) }));
 }

@@ -71,7 +71,7 @@ function targetReader(grid: Grid, columns: SpannedColumn[]): (row: number) => Se
       );
     }
     const range =
-      /sets|reps|rpe|rir/.test(role) && text.length > 3
+      /sets|reps|rpe|rir/.test(role) && text.length > 2
         ? rangeFromDate(factsAt(grid, row, index).date ?? text)
         : undefined;
     if (range)

@@ -87,15 +87,12 @@ export function unreadIn(
 }
 
 /** The guesses that hold for the whole file. */
-export function doubtsAbout(groups: SetGroup[], reversed: PairForm[], unit?: Unit): string[] {
+export function doubtsAbout(groups: SetGroup[], reversed: PairForm[]): string[] {
   const isChained = groups.some(({ pair }) => pair === 'chained');
   return [
     reversed.some((form) => form !== 'chained') &&
       'Figures such as 8×3 were read as reps, then sets.',
     isChained &&
       `Figures such as 100×5×3 were read as load, ${reversed.includes('chained') ? 'sets, then reps' : 'reps, then sets'}.`,
-    !unit &&
-      groups.some(({ load }) => load?.[0]?.low) &&
-      'The file does not say whether its loads are in kg or lb.',
   ].filter((doubt) => typeof doubt === 'string');
 }

@@ -33,12 +33,23 @@ function tableScore(text: string, delimiter: string): number {
     return isTable ? 1 + evenness : 0;
   }
   const isSentences = share(rows, (row) => row.slice(1).some((cell) => /^ \S/.test(cell))) > 0.5;
-  const isWide = share(rows, (row) => row.length > 2) >= 0.6;
-  return evenness >= 0.6 && isWide && !isSentences && rows.length > 1 ? evenness : 0;
+  // Two fields a line may be no more than a decimal comma.
+  const isWide =
+    share(rows, (row) => row.length > 2) >= 0.6 ||
+    (evenness > 0.9 && share(rows, ([, second = '']) => /^\d+\b(?! ?[x×])/.test(second)) < 0.3);
+  return evenness >= 0.6 &&
+    isWide &&
+    (!isSentences ||
+      (evenness > 0.9 && share(rows, (row) => row.length > 3) > 0.9 && rows.length > 3)) &&
+    rows.length > 1
+    ? evenness
+    : 0;
 }
 
 /** The rows of a CSV or TSV, whatever it is called. Undefined for any other text. */
-export function parseDelimited(text: string, mostRows: number): string[][] | undefined {
+export function parseDelimited(source: string, mostRows: number): string[][] | undefined {
+  // A quote opens a field only right after the separator.
+  const text = source.replace(/([,;]) {1,4}"(?![",;\n])/g, '$1"');
   const scores = SEPARATORS.map((separator) => tableScore(text.slice(0, 100_000), separator));
   const best = Math.max(...scores);
   if (best === 0) return undefined;

@@ -1,0 +1,175 @@
+import { CFB } from '@e965/xlsx';
+import { IMPORT_LIMITS } from '@powerlog/shared/import';
+import { draftOf, outline } from '@powerlog/shared/import/testing';
+import fc from 'fast-check';
+import iconv from 'iconv-lite';
+import { describe, expect, it } from 'vitest';
+import { readFile } from './read-file';
+import { pdfOf, workbookOf } from './testing/files';
+
+const TABLE = [
+  ['Exercise', 'Sets', 'Reps', 'Weight'],
+  ['Squat', '3', '5', '100'],
+];
+const read = async (bytes: Buffer, fileName = 'plan.xlsx') =>
+  draftOf(await readFile(bytes, fileName));
+const number = (v: number, more: { z?: string; f?: string }) => ({ t: 'n' as const, v, ...more });
+
+function containerOf(fileType: 'zip' | 'cfb', name: string): Buffer {
+  const container = CFB.utils.cfb_new();
+  CFB.utils.cfb_add(container, name, Buffer.alloc(64));
+  return CFB.write(container, { type: 'buffer', fileType });
+}
+
+describe('formats', () => {
+  it.each([
+    ['XLSX', workbookOf({ Plan: TABLE })],
+    ['XLS', workbookOf({ Plan: TABLE }, 'biff8')],
+    ['ODS', workbookOf({ Plan: TABLE }, 'ods')],
+    ['PDF', pdfOf([TABLE])],
+    ['TSV', Buffer.from(TABLE.map((row) => row.join('\t')).join('\n'))],
+  ])('reads %s whatever the file is called', async (_, bytes) => {
+    expect(outline(await read(bytes, 'plan.csv'))).toEqual(['1.1 Squat 3x5 100']);
+  });
+
+  it.each([
+    ['utf8', false],
+    ['utf8', true],
+    ['utf16le', true],
+    ['utf16be', true],
+    ['windows-1252', false],
+  ])('reads text in %s, with a byte order mark: %s', async (encoding, addBOM) => {
+    const bytes = iconv.encode(
+      'Exercice;Séries;Répétitions\r\nDéveloppé couché;3;8–10\r\n',
+      encoding,
+      { addBOM },
+    );
+    expect(outline(await read(bytes, 'plan.csv'))).toEqual(['1.1 Développé couché 3x8-10']);
+  });
+});
+
+describe('workbooks', () => {
+  it('reads what number formats add, and what they round away', async () => {
+    const rows = [
+      [number(1, { z: '"WEEK "0' })],
+      TABLE[0]!.with(3, '%'),
+      ['Squat', 1, number(8, { z: '"x"0"+"' }), number(80, { z: '0"%"' })],
+      ['Bench', 1, 5, number(0.725, { z: '0%' })],
+    ];
+    const next = [[number(2, { z: '"WEEK "0' })], ['Squat', 1, 3, 0.85]];
+    expect(outline(await read(workbookOf({ Plan: [...rows, ...next] })))).toEqual([
+      '1.1 Squat 1x8+ 80% | Bench 1x5 72.5%',
+      '2.1 Squat 1x3 85%',
+    ]);
+  });
+
+  it('turns a date back into the rep range that it was, as a guess', async () => {
+    const { weeks } = await read(
+      workbookOf({ Plan: [TABLE[0]!, ['Squat', 1, number(45357, { z: 'm/d' })]] }),
+    );
+    expect(weeks[0]?.days[0]?.exercises[0]?.sets[0]).toMatchObject({
+      reps: 3,
+      repsMax: 6,
+      origin: { doubt: expect.stringContaining('date') },
+    });
+  });
+
+  it.each([
+    ['MROUND(Maxes!$B$2*0.8,2.5)', 160, { targetPercent: 80, targetLoad: 160 }],
+    ['ROUND(Maxes!B2*72.5%/5,0)*5', 145, { targetPercent: 72.5 }],
+    [
+      'IF(Maxes!A5="kg",FLOOR(Maxes!B2*0.9,2.5)-2.5,FLOOR(Maxes!B2*0.9,5)-5)',
+      177.5,
+      { targetPercent: 90, stepOffset: -1 },
+    ],
+    ['MROUND(Maxes!B3*0.7,2.5)', 0, { targetPercent: 70 }],
+  ])('finds the percent in %s', async (f, cached, set) => {
+    const Maxes = [['Lift', '1RM'], ['Squat', 200], ['Bench', 0], [], ['kg']];
+    const { weeks } = await read(
+      workbookOf({ Maxes, Plan: [TABLE[0]!, ['Squat', 1, 5, number(cached, { f })]] }),
+    );
+    expect(weeks[0]?.days[0]?.exercises[0]?.sets[0]).toMatchObject(set);
+  });
+
+  it.each(['D2*0.9', 'D3*0.9', 'VLOOKUP(A3,A1:D2,4)*0.9'])(
+    'finds no percent of a max in %s',
+    async (f) => {
+      const bytes = workbookOf({
+        Plan: [TABLE[0]!, ['Squat', 1, 5, 100], ['Squat', 1, 5, number(90, { f })]],
+      });
+      expect(outline(await read(bytes))).toEqual(['1.1 Squat 1x5 100, 1x5 90']);
+    },
+  );
+
+  it('sends back no large sheet that the program does not need', async () => {
+    const Data = Array.from({ length: 9000 }, (_, i) => [`reading ${i}`, 'x'.repeat(80)]);
+    const draft = await read(workbookOf({ Data, Plan: TABLE }));
+    expect([draft.sheets.map(({ name }) => name), draft.sheetsLeftOut]).toEqual([
+      ['Plan'],
+      ['Data'],
+    ]);
+  });
+});
+
+describe('bad files', () => {
+  const workbook = workbookOf({ Plan: TABLE });
+  const bomb = Buffer.from(workbook);
+  bomb.writeUInt32LE(IMPORT_LIMITS.unpackedBytes + 1, bomb.indexOf('PK\x01\x02', 0, 'latin1') + 24);
+  const secret = `<${'ab'.repeat(32)}>`;
+  const manySheets = Object.fromEntries(
+    Array.from({ length: IMPORT_LIMITS.sheets + 1 }, (_, i) => [`S${i}`, [[i]]]),
+  );
+
+  it.each([
+    ['an empty file', 'a.txt', Buffer.alloc(0), 'empty'],
+    ['an empty workbook', 'a.xlsx', workbookOf({ Plan: [] }), 'empty'],
+    ['half a workbook', 'a.xlsx', workbook.subarray(0, 900), 'damaged'],
+    ['half a PDF', 'a.pdf', pdfOf([TABLE]).subarray(0, 40), 'damaged'],
+    ['noise called a workbook', 'a.xlsx', Buffer.alloc(500, '\x01\x02a'), 'damaged'],
+    ['a picture', 'a.png', Buffer.alloc(500, '\x89PNG\0\0', 'latin1'), 'unsupported'],
+    ['a Word file', 'a.docx', containerOf('zip', 'word/document.xml'), 'unsupported'],
+    ['a workbook with a password', 'a.xlsx', containerOf('cfb', 'EncryptedPackage'), 'encrypted'],
+    [
+      'a PDF with a password',
+      'a.pdf',
+      pdfOf(
+        [TABLE],
+        `/ID[<00><00>]/Encrypt<</Filter/Standard/V 1/R 2/P -4/O${secret}/U${secret}>>`,
+      ),
+      'encrypted',
+    ],
+    ['a PDF without text', 'a.pdf', pdfOf([[]]), 'scanned'],
+    [
+      'a price list',
+      'a.xlsx',
+      workbookOf({
+        Shop: [
+          ['Item', 'Price'],
+          ['Bench', 235],
+        ],
+      }),
+      'notAProgram',
+    ],
+    ['too many pages', 'a.pdf', pdfOf(Array(IMPORT_LIMITS.pages + 1).fill([])), 'pastLimit'],
+    ['too many sheets', 'a.xlsx', workbookOf(manySheets), 'pastLimit'],
+    ['too much once unpacked', 'a.xlsx', bomb, 'pastLimit'],
+  ])('%s gets its own reason', async (_, fileName, bytes, reason) => {
+    expect(await readFile(bytes, fileName)).toMatchObject({ state: 'failed', reason });
+  });
+
+  it('answers for any file with bytes changed', async () => {
+    const files = fc.constantFrom(workbook, workbookOf({ Plan: TABLE }, 'ods'), pdfOf([TABLE]));
+    await fc.assert(
+      fc.asyncProperty(
+        files,
+        fc.array(fc.tuple(fc.nat(), fc.nat(255)), { minLength: 1, maxLength: 8 }),
+        async (file, changes) => {
+          const bytes = Buffer.from(file);
+          for (const [at, byte] of changes) bytes[at % bytes.length] = byte;
+          expect(['parsed', 'failed']).toContain((await readFile(bytes, 'a')).state);
+        },
+      ),
+      { seed: 531, numRuns: 60 },
+    );
+  });
+});

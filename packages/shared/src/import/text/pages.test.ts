@@ -1,0 +1,67 @@
+import { expect, it } from 'vitest';
+import { sheetFromPages } from './sheet-from-pages';
+
+/** Type of size 10, five points to a character, in the order that it is drawn. */
+const page = (...pieces: [text: string, left: number, top: number][]) =>
+  pieces.map(([text, left, top]) => ({ text, left, right: left + text.length * 5, top, size: 10 }));
+const rowsOf = (...pieces: Parameters<typeof page>) =>
+  sheetFromPages([page(...pieces)]).rows.map((cells) => cells.join('|'));
+const TITLES: Parameters<typeof page> = [
+  ['Exercise', 0, 0],
+  ['Sets', 100, 0],
+  ['Reps', 150, 0],
+];
+
+it.each([
+  ['top', 20],
+  ['middle', 26],
+  ['bottom', 32],
+])('joins a wrapped name whose figures stand at the %s of the row', (_, top) => {
+  expect(
+    rowsOf(
+      ...TITLES,
+      ['Romanian deadlift', 0, 20],
+      ['with straps', 0, 32],
+      ['3', 105, top],
+      ['8', 155, top],
+    ),
+  ).toEqual(['Exercise|Sets|Reps', 'Romanian deadlift with straps|3|8']);
+});
+
+it('does not join a day’s title to the name under it', () => {
+  expect(
+    rowsOf(...TITLES, ['Day 2', 0, 20], ['Squat', 0, 32], ['3', 105, 32], ['8', 155, 32]).slice(1),
+  ).toEqual(['Day 2', 'Squat|3|8']);
+});
+
+it('keeps an empty cell’s place', () => {
+  expect(rowsOf(...TITLES, ['Squat', 0, 20], ['8', 155, 20]).at(-1)).toBe('Squat||8');
+});
+
+it('lifts a day’s name from the middle of its rows to the first', () => {
+  const rows = rowsOf(
+    ['Monday', 0, 20],
+    ['Squat 3x5', 80, 0],
+    ['Bench 3x5', 80, 20],
+    ['Row 3x8', 80, 40],
+  );
+  expect(rows).toEqual(['Monday|Squat 3x5', 'Bench 3x5', 'Row 3x8']);
+});
+
+it('reads a page in two columns one after the other', () => {
+  const column = (left: number, day: number): Parameters<typeof page> => [
+    [`Day ${day}`, left, 0],
+    ...[1, 2, 3, 4].map((i) => [`Row ${day}x${i}`, left, i * 12] as [string, number, number]),
+  ];
+  expect(rowsOf(...column(0, 1), ...column(300, 2)).slice(4, 7)).toEqual([
+    'Row 1x4',
+    'Day 2',
+    'Row 2x1',
+  ]);
+});
+
+it('restores a range whose soft hyphen was dropped, and leaves out the page number', () => {
+  expect(rowsOf(['Curl 3 sets x 8 12 reps', 0, 0], ['7', 300, 700])).toEqual([
+    'Curl 3 sets x 8-12 reps',
+  ]);
+});
