@@ -1,13 +1,38 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useId, type ReactNode } from 'react';
 import { BackHandler, Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { create } from 'zustand';
 import { useCarriedContexts } from './carried-context';
 
 export type OverlayProps = { label: string; onClose(): void; children: ReactNode };
 
+/** Lowest first. A phone has no `aria-modal`, so all but the last is hidden from screen readers. */
+const useOpenOverlays = create<string[]>(() => []);
+
+/** Around the screens. */
+export function UnderOverlays({ children }: { children: ReactNode }): ReactNode {
+  const isCovered = useOpenOverlays((open) => open.length > 0);
+  return (
+    // Never flattened, or hiding it would move every native view inside.
+    <View aria-hidden={isCovered} collapsable={false} style={styles.layer}>
+      {children}
+    </View>
+  );
+}
+
+function useIsCovered(): boolean {
+  const id = useId();
+  useEffect(() => {
+    useOpenOverlays.setState((open) => [...open, id], true);
+    return () => useOpenOverlays.setState((open) => open.filter((other) => other !== id), true);
+  }, [id]);
+  return useOpenOverlays((open) => open.slice(0, -1).includes(id));
+}
+
 /** A layer above every screen. Not a native modal: iOS cannot show one while another is closing. */
 export function Overlay({ onClose, children }: OverlayProps): ReactNode {
   const content = useCarriedContexts(children);
+  const isCovered = useIsCovered();
   useEffect(() => Keyboard.dismiss(), []);
   // Back goes to the newest listener, so listening anew would take it from a dialog above.
   const close = useEffectEvent(onClose);
@@ -22,7 +47,7 @@ export function Overlay({ onClose, children }: OverlayProps): ReactNode {
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
-        <View aria-modal onAccessibilityEscape={onClose} style={styles.layer}>
+        <View aria-hidden={isCovered} onAccessibilityEscape={onClose} style={styles.layer}>
           {content}
         </View>
       </KeyboardAvoidingView>

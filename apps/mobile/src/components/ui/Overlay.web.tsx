@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { Modal } from 'react-native';
-import type { OverlayProps } from './Overlay';
+import type * as Native from './Overlay';
+
+export const UnderOverlays: typeof Native.UnderOverlays = ({ children }) => children;
 
 /** The browser's modal keeps focus inside and closes on Escape. */
-export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
+export function Overlay({ label, onClose, children }: Native.OverlayProps): ReactNode {
   return (
     <Modal transparent aria-label={label} onRequestClose={onClose}>
       {children}

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { maxWidth, size, space, themedStyles } from '@/theme';
 import { IconButton } from './IconButton';
@@ -45,6 +45,8 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const column = [styles.column, { maxWidth: maxWidth[width] }];
   const bottomInset = isTab ? 0 : insets.bottom;
+  // Only this way does iOS scroll the focused field clear of the keyboard, but it lifts no footer.
+  const scrollsClear = Platform.OS === 'ios' && scrolls && !footer;
   const back =
     leading === undefined && !isTab ? (
       <IconButton icon="arrow-back" label="Back" onPress={goBack} />
@@ -54,6 +56,7 @@ export function Screen({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      enabled={!scrollsClear}
       style={[
         styles.screen,
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
@@ -90,6 +93,7 @@ export function Screen({
       {scrolls ? (
         <ScrollView
           ref={scrollRef}
+          automaticallyAdjustKeyboardInsets={scrollsClear}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             column,

@@ -16,6 +16,7 @@ export { ListRow, SwitchRow } from './ListRow';
 export { MenuSheet, type MenuItem } from './MenuSheet';
 export { Notice } from './Notice';
 export { attempt, notify, notifyFailure, ToastHost } from './notify';
+export { UnderOverlays } from './Overlay';
 export { ProgressBar } from './ProgressBar';
 export { DateRangeChip, RangeButtons, RangeChip, type RangeEditorProps } from './RangeChip';
 export { reasonOf } from './reason';

@@ -1,8 +1,8 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Profiler, use, useState } from 'react';
+import { Fragment, Profiler, use, useState } from 'react';
 import { PaperProvider } from 'react-native-paper';
 import { createCarriedContext, Text, TextField } from '.';
-import { Overlay } from './Overlay';
+import { Overlay, UnderOverlays } from './Overlay';
 
 const overlay = (children) => (
   <Overlay label="Sheet" onClose={() => undefined}>
@@ -18,6 +18,25 @@ test('a screen’s context reaches into an overlay, and follows its changes', as
   await screen.findByText('Squat');
   screen.rerender(app('Deadlift'));
   await screen.findByText('Deadlift');
+});
+
+test('a screen reader finds only the top overlay, and the screen again once all have closed', async () => {
+  const app = (...names) => (
+    <UnderOverlays>
+      <Text>Screen</Text>
+      {names.map((name) => (
+        <Fragment key={name}>{overlay(<Text>{name}</Text>)}</Fragment>
+      ))}
+    </UnderOverlays>
+  );
+  const spoken = () => screen.getAllByText(/./).map((text) => text.props.children);
+  render(app('Sheet', 'Question'), { wrapper: PaperProvider });
+  await screen.findByText('Question');
+  expect(spoken()).toEqual(['Question']);
+  screen.rerender(app('Sheet'));
+  expect(spoken()).toEqual(['Sheet']);
+  screen.rerender(app());
+  expect(spoken()).toEqual(['Screen']);
 });
 
 test('a field in an overlay is never set back to its old text, and its owner has the last word', async () => {

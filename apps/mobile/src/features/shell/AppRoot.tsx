@@ -4,7 +4,14 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Platform, useColorScheme, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
-import { Button, ConfirmHost, FailedState, ToastHost, TopLayerHost } from '@/components/ui';
+import {
+  Button,
+  ConfirmHost,
+  FailedState,
+  ToastHost,
+  TopLayerHost,
+  UnderOverlays,
+} from '@/components/ui';
 import { queryClient } from '@/db';
 import { signOut, Welcome } from '@/features/auth';
 import { startCrashReports } from '@/platform/crash-reports';
@@ -27,7 +34,9 @@ export function AppRoot(): ReactNode {
         <TopLayerHost>
           <PaperProvider theme={paperTheme(scheme)}>
             <StatusBar style="auto" />
-            <CurrentStage />
+            <UnderOverlays>
+              <CurrentStage />
+            </UnderOverlays>
             <ConfirmHost />
           </PaperProvider>
           <ToastHost />
