@@ -41,7 +41,7 @@ const patterns = lazy(() => {
       ),
     ],
     namedWeek: new RegExp(
-      `^(?:${week} [a-d]${WORD_END}|${wordsOf('deload', 'peak')} ${week}|\\d+ weeks? out)`,
+      `^(?:${week} [a-d]${WORD_END}|${wordsOf('deload', 'peak')} ${week}|\\d+ weeks? out|(?:\\d\\d?['’]?s|5[/-]3[/-]1) week)`,
     ),
     day: [
       new RegExp(

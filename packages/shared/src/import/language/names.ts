@@ -89,6 +89,10 @@ export function isBlockTitle(text: string): boolean {
   );
 }
 
+export function isDeload(text: string): boolean {
+  return /^(de-?load|taper|descarga|entlastung|разгрузка):?$/i.test(text);
+}
+
 export function unitIn(text: string): Unit | undefined {
   const [kg, lb] = [mentions(text, 'kg'), mentions(text, 'lb')];
   if (kg === lb) return undefined;

@@ -10,6 +10,7 @@ import { spreadOverLoads } from './load-matrix';
 import { readLooseCells } from './loose-cells';
 import { describePanels, mappedHeadingColumns, mappedPanels } from './mapping';
 import { findPanels, type Panel } from './panels';
+import { shareWithListedLifts } from './shared-sets';
 import { readSideways } from './sideways';
 import { readTables } from './tables';
 
@@ -72,7 +73,17 @@ export function findEntries(grid: Grid, own?: SheetMapping): Findings {
       )
         explained.add(row, column);
   }
-  const loose = readLooseCells(grid, headings, explained);
+  const read = readLooseCells(grid, headings, explained);
+  const loose = {
+    ...read,
+    ...(tables.entries.length === 0 &&
+      shareWithListedLifts(
+        grid,
+        read.entries,
+        read.labels,
+        new Set(headings.marks.map(({ row }) => row)),
+      )),
+  };
 
   // Where tables hold the program, figures in the words around them are only examples.
   const isMostlyTables = tables.entries.length > loose.entries.length * 2;

@@ -1,6 +1,6 @@
 import { headsTable, parseColumnTitle, type ColumnTitle } from '../language/column-titles';
 import { mentions } from '../language/match';
-import { looksLikeLift } from '../language/names';
+import { isDeload, looksLikeLift } from '../language/names';
 import { figureIn } from '../notation/cells';
 import { parsePrescription } from '../notation/prescription';
 import { isRule, remembering, textAt, type Grid } from './grid';
@@ -51,6 +51,10 @@ export function findHeaderRows(grid: Grid): HeaderRow[] {
     const titles = titlesIn(row);
     if (!titles.some(Boolean) && !titlesIn(row - 1).some(Boolean)) return;
     for (const column of numberedColumns(grid, row, 'week')) titles[column] = SERIES;
+    cells.forEach((text, column) => {
+      if (isDeload(text) && titles.slice(0, column).some((title) => title?.role === 'series'))
+        titles[column] = SERIES;
+    });
     for (const column of numberedColumns(grid, row, 'sets'))
       titles[column] = { ...SERIES, isOfOneSet: true };
     const values = cells.filter(

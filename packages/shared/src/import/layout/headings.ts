@@ -1,6 +1,6 @@
 import { dayNumbers, parseDate, type WrittenDate } from '../language/dates';
 import { parseHeading, type HeadingText, type Mark } from '../language/headings';
-import { hasLetters } from '../language/names';
+import { blockTypeOf, hasLetters, isDeload, keyOf } from '../language/names';
 import { figureIn, isPlaceholder } from '../notation/cells';
 import type { Heading } from './entry';
 import { Cells, factsAt, remembering, textAt, type Grid, type Position } from './grid';
@@ -17,6 +17,8 @@ export type Headings = {
   /** What a cell says besides its week and day. */
   restOf: (text: string) => string;
 };
+
+const MOST_DELOADS = 50;
 
 function parseFirstLine(text: string): HeadingText | undefined {
   return hasLetters(text) || /^w\d/i.test(text)
@@ -96,8 +98,21 @@ export function findHeadings(
   }
 
   const remarks = remarksIn(grid, panels);
+  // "Accumulation, Intensification, Realization" across a row are weeks.
+  const isStage = remembering(
+    (text) => /ation$|^deload$/i.test(text) && blockTypeOf(text) !== undefined,
+  );
+  // After numbered weeks, a bare "Deload" in their row or column is one more.
+  const deloads: (Position & { text: string })[] = [];
   const dated: (Position & { date: WrittenDate; text: string })[] = [];
   grid.rows.forEach((texts, row) => {
+    const stages = texts.flatMap((text, column) =>
+      text.length < 20 && /^\D{4}/.test(text) && isStage(text) && !cells.has(row, column)
+        ? [{ text, column }]
+        : [],
+    );
+    for (const { text, column } of new Set(stages.map(({ text }) => text)).size > 2 ? stages : [])
+      add({ week: { key: keyOf(text) } }, { row, column }, `${text} week`);
     const across = numberedColumns(grid, row, 'week');
     for (const column of across) add(parse(`Week ${texts[column]}`) ?? {}, { row, column }, '');
     texts.forEach((text, column) => {
@@ -114,8 +129,25 @@ export function findHeadings(
       const date = heading ? undefined : parseDate(factsAt(grid, row, column).date ?? text);
       if (heading) add(heading, { row, column }, text);
       if (date) dated.push({ row, column, date, text });
+      if (!heading && deloads.length < MOST_DELOADS && isDeload(text))
+        deloads.push({ row, column, text });
+      if (/^[A-F]:?$/.test(text) && texts.filter(Boolean).length === 1)
+        add({ day: { key: text.charAt(0) } }, { row, column }, text);
     });
   });
+
+  for (const { row, column, text } of deloads) {
+    const isPeer = (week: Heading): boolean =>
+      week.kind === 'week' &&
+      (week.row === row
+        ? week.column < column
+        : week.column === column && week.row < row && week.level === grid.levels[row]);
+    const isOnWeekRow = marks.some(
+      (week) => week.kind === 'week' && week.row === row && week.column === 0 && columns.length > 0,
+    );
+    if (marks.filter(isPeer).length >= 2 && !isOnWeekRow)
+      add({ week: { key: 'deload' } }, { row, column }, `${text} week`);
+  }
 
   const days = dayNumbers(dated.map(({ date }) => date));
   return {

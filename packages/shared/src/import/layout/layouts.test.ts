@@ -88,6 +88,27 @@ describe('tables', () => {
     ]);
   });
 
+  it('takes a bare Deload after numbered weeks for one more', () => {
+    expect(grid('Lift|Week 1|Week 2|Deload', 'Squat|3x5|3x3|2x5')).toEqual([
+      '1.1 Squat 3x5',
+      '2.1 Squat 3x3',
+      '3.1 Squat 2x5',
+    ]);
+    expect(grid('Week 1', 'Squat 3x5', 'Week 2', 'Squat 3x3', 'Deload', 'Squat 2x5')).toHaveLength(
+      3,
+    );
+  });
+
+  it('reads weights that have no title, and boxes to tick as sets', () => {
+    expect(grid('Lift|Sets|Reps|', 'Squat|☐ ☐|5|100')).toEqual(['1.1 Squat 2x5 100']);
+  });
+
+  it('does not start a week at a Block column that only sorts a day', () => {
+    expect(
+      grid('Day|Block|Lift|Sets|Reps', '1|Main|Squat|3|5', '1|A1|Row|3|8', '2|Extra|Dips|3|8'),
+    ).toEqual(['1.1 Squat 3x5 | Row 3x8', '1.2 Dips 3x8']);
+  });
+
   it('reads a table on its side', () => {
     expect(grid('||Week 1|Week 2', 'Squat|Sets|4|5', '|Reps|6|3', '|Weight|100|110')).toEqual([
       '1.1 Squat 4x6 100',
@@ -108,6 +129,24 @@ describe('tables', () => {
 describe('cells without titles', () => {
   it.each(['Bench|135|x8|155|x6+', 'Bench|135|8|155|6+', 'Bench|8|135|6+|155'])('%s', (row) => {
     expect(grid(row)).toEqual(['1.1 Bench 1x8 135, 1x6+ 155']);
+  });
+
+  it('gives one row’s sets to each week or lift that heads a load', () => {
+    expect(grid('||Week 1|Week 2', 'Squat|3x5|100|105')).toEqual([
+      '1.1 Squat 3x5 100',
+      '2.1 Squat 3x5 105',
+    ]);
+    expect(grid('|Squat|Bench', '5 x|100|60', '3+ x|120|70')).toEqual([
+      '1.1 Squat 1x5 100, 1x3+ 120 | Bench 1x5 60, 1x3+ 70',
+    ]);
+  });
+
+  it('takes the stages of a wave across a row as weeks', () => {
+    expect(grid('|Accumulation|Intensification|Realization', 'Squat|5x10|3x10|1x10+')).toEqual([
+      '1.1 Squat 5x10',
+      '2.1 Squat 3x10',
+      '3.1 Squat 1x10+',
+    ]);
   });
 
   it('marks bare sets, reps and load as a guess', () => {
@@ -180,6 +219,17 @@ describe('text', () => {
     expect(text('Monday', 'Squat', 'Week 1: 5x5', 'Week 2: 5x4', 'Leg curl 3x12')).toEqual([
       '1.1 Squat 5x5 | Leg curl 3x12',
       '2.1 Squat 5x4 | Leg curl 3x12',
+    ]);
+  });
+
+  it('takes a lone letter as a day', () => {
+    expect(text('A', 'Squat 3x5', 'B', 'Bench 3x5')).toEqual(['1.1 Squat 3x5', '1.2 Bench 3x5']);
+  });
+
+  it('gives a heading’s sets to the lifts listed under it', () => {
+    expect(text('Day 1: 3x10', '- Squat', '- Row', 'Day 2: 4x6', '- Bench', '- Dips')).toEqual([
+      '1.1 Squat 3x10 | Row 3x10',
+      '1.2 Bench 4x6 | Dips 4x6',
     ]);
   });
 

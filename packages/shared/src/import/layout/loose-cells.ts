@@ -58,6 +58,9 @@ function completesLineAbove(
 export function readLooseCells(grid: Grid, headings: Headings, explained: Cells): LooseReading {
   const [itemsIn, titlesLog] = [remembering(parseItems), remembering(isLogTitle)];
   const reading: LooseReading = { entries: [], labels: [], unread: [] };
+  const weekColumns = new Set(
+    headings.marks.flatMap(({ kind, column }) => (kind === 'week' ? [column] : [])),
+  );
   const logColumns = new Set<number>();
   const noted = new Map<Entry, number>();
   const lastNoted = (entry: Entry): number => noted.get(entry) ?? entry.row;
@@ -68,7 +71,7 @@ export function readLooseCells(grid: Grid, headings: Headings, explained: Cells)
     !itemsIn(text).some(({ name, isExplicit }) => name && isExplicit && looksLikeLift(name));
 
   grid.rows.forEach((cells, row) => {
-    const line = new LooseRow(grid, row);
+    const line = new LooseRow(grid, row, weekColumns);
     const level = grid.levels[row];
     const above = reading.entries.at(-1);
     const [only = '', another] = cells.filter(Boolean);

@@ -16,6 +16,8 @@ import { originAt, type Grid } from './grid';
 
 type Figure = { column: number; text: string };
 
+const MOST_COUNTS = 4;
+const LIGHTEST_LOAD = 20;
 const GUESSED = 'These columns have no titles, so their meaning was guessed.';
 
 /** Completes an entry's last sets with what they lack. False when they already state it. */
@@ -38,6 +40,7 @@ export class LooseRow {
   constructor(
     private readonly grid: Grid,
     private readonly row: number,
+    private readonly weekColumns: Set<number>,
   ) {}
 
   get isEmpty(): boolean {
@@ -96,52 +99,75 @@ export class LooseRow {
     }
   }
 
-  /** "Squat | 5 | 5 | 100" and "Squat | 135 | 8 | 155 | 6" have only their order to go by. */
+  /** Figures have only their order and size to go by. `isSure` when a target such as 70% follows. */
   settleFigures(isSure = false): void {
-    const { figures, grid, row, open } = this;
-    const texts = figures.map(({ text }) => text);
-    const [first, last] = [figures[0]?.column ?? 0, figures.at(-1)?.column ?? 0];
+    const { figures } = this;
     this.figures = [];
-    const known = open?.groups.at(-1);
+    if (figures.length === 0) return;
+    if (this.open) this.completeWith(this.open, figures);
+    else if (this.lead && !this.readPairs(figures)) this.readCounts(figures, isSure);
+  }
+
+  /** "Squat | 135 | 8 | 155 | 6". */
+  private readPairs(figures: Figure[]): boolean {
+    const loadPlace = loadPlaceInPairs(figures.map(({ text }) => text));
+    if (loadPlace === undefined) return false;
+    for (let i = 0; i < figures.length; i += 2) {
+      const [load, reps] = [figures[i + loadPlace], figures[i + 1 - loadPlace]];
+      if (!load || !reps) break;
+      const [from, to] = [Math.min(load.column, reps.column), Math.max(load.column, reps.column)];
+      this.start(this.withLoad(readCell(reps.text, 'reps'), load), from, to);
+    }
+    return true;
+  }
+
+  /** "Squat | 5 | 5 | 100" or "Squat | 100 | 5". */
+  private readCounts(figures: Figure[], isSure: boolean): void {
+    const columns = figures.map(({ column }) => column);
+    const read =
+      figures.length > MOST_COUNTS ? [] : readUntitledCells(figures.map(({ text }) => text));
+    const [group = {}] = withFormula(read, this.grid, this.row, columns);
     const isOfLift = looksLikeLift(this.lead?.name ?? '');
-    const loadPlace = this.lead && !open ? loadPlaceInPairs(texts) : undefined;
-    if (loadPlace !== undefined) {
-      for (let i = 0; i < figures.length; i += 2) {
-        const [load = { column: 0, text: '' }, reps = load] = [
-          figures[i + loadPlace],
-          figures[i + 1 - loadPlace],
-        ];
-        const groups = overlay(readCell(reps.text, 'reps'), readCell(load.text, 'load'));
-        this.start(
-          withFormula(groups, grid, row, [load.column]),
-          Math.min(load.column, reps.column),
-          Math.max(load.column, reps.column),
-        );
-      }
+    const isWhole = group.sets
+      ? isOfLift || isSure || hasIntensity(group)
+      : isOfLift && group.load && figures.length === 2;
+    if (group.reps && isWhole)
+      this.start(
+        [{ ...group, pair: 'plain', doubt: GUESSED }],
+        Math.min(...columns),
+        Math.max(...columns),
+      );
+  }
+
+  /** "3x5 | 100" has one load. "3x5 | 100 | 105" has one for each week or lift that heads them. */
+  private completeWith(open: Entry, figures: Figure[]): void {
+    const [known = {}, texts] = [open.groups.at(-1), figures.map(({ text }) => text)];
+    const isAcross = open.name
+      ? figures.every(({ column }) => this.weekColumns.has(column))
+      : texts.every((text) => parseFloat(text) >= LIGHTEST_LOAD);
+    if (figures.length > 1 && isAcross && !known.load && open.groups.length === 1) {
+      // "5 x" before a load counts reps.
+      const scheme = known.reps
+        ? known
+        : { ...known, sets: undefined, reps: known.sets && [known.sets] };
+      this.entries.pop();
+      for (const figure of figures)
+        this.start(this.withLoad([scheme], figure), figure.column, figure.column);
       return;
     }
     const [group] =
-      texts.length > 0 && texts.length <= 4
-        ? withFormula(
-            readUntitledCells(texts, known),
-            grid,
-            row,
-            known?.reps || texts.length > 1 ? figures.map(({ column }) => column) : [],
-          )
-        : [];
-    if (!group) return;
-    if (open && known) {
-      if (!known.reps || (texts.length === 1 && !isCounted(group)))
-        addTo(open, known.percent ? { ...group, percent: undefined } : group);
-    } else if (
-      group.sets &&
-      group.reps &&
-      (isOfLift || (this.lead && (isSure || hasIntensity(group))))
-    ) {
-      this.start([{ ...group, pair: 'plain', doubt: GUESSED }], first, last);
-    } else if (group.reps && group.load && isOfLift && texts.length === 2) {
-      this.start([{ ...group, doubt: GUESSED }], first, last);
-    }
+      texts.length > (known.reps ? 1 : MOST_COUNTS) ? [] : readUntitledCells(texts, known);
+    if (!group || (known.reps && isCounted(group)) || !addTo(open, group)) return;
+    open.groups = withFormula(
+      open.groups,
+      this.grid,
+      this.row,
+      figures.map(({ column }) => column),
+    );
+  }
+
+  private withLoad(groups: SetGroup[], { text, column }: Figure): SetGroup[] {
+    return withFormula(overlay(groups, readCell(text, 'load')), this.grid, this.row, [column]);
   }
 
   private start(groups: SetGroup[], from: number, to: number, item?: Item): void {

@@ -48,7 +48,14 @@ function pickSource(sources: Source[], entry: Entry): Source | undefined {
     )[0];
   const above = best(inReach.filter(({ column }) => column >= entry.column));
   const toTheLeft = best(inReach.filter(({ column }) => column < entry.column));
-  return above && (above.isLift || above.entry || !toTheLeft?.isLift) ? above : toTheLeft;
+  const isNearer =
+    above &&
+    toTheLeft?.isLift &&
+    toTheLeft.row === above.row &&
+    entry.column - toTheLeft.column < above.column - entry.column;
+  return above && !isNearer && (above.isLift || above.entry || !toTheLeft?.isLift)
+    ? above
+    : toTheLeft;
 }
 
 /**

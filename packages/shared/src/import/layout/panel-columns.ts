@@ -8,6 +8,7 @@ import { isTarget, type Panel } from './panels';
 export type SpannedColumn = Column & { span: number[] };
 
 const WIDEST_SERIES = 4;
+const WEIGHT = /^([2-9]\d|\d{3})([.,]\d+)? ?(kg|lbs?)?$/i;
 const PLURAL = /sets|series|satze|rounds|подход[ыо]|组数/;
 
 /** "1, 2, 3, 1, 2" under "Set" numbers the rows, where "3, 3, 4" counts sets. */
@@ -49,19 +50,21 @@ function spanOf(grid: Grid, panel: Panel, { role, index }: Column): number[] {
   return Array.from({ length: Math.max(width, 1) }, (_, i) => index + i);
 }
 
-/** A load column that holds "85%" may have the weight itself in an untitled column beside it. */
-function loadsBeside(grid: Grid, { headerRow, columns }: Panel): Column[] {
-  const holdsEffort = (index: number): boolean =>
-    [1, 2, 3].some((step) => /%|rpe/i.test(textAt(grid, headerRow + step, index)));
-  return columns
+/** The weights may stand untitled after a table's last title, or beside a load column of "85%". */
+function untitledLoads(grid: Grid, { headerRow, columns, last }: Panel): Column[] {
+  const holds = (index: number, pattern: RegExp): boolean =>
+    [1, 2, 3].some((step) => pattern.test(textAt(grid, headerRow + step, index)));
+  const loads = columns.filter(({ role }) => role === 'load' || role === 'series');
+  const before =
+    loads.length > 0
+      ? loads.filter(({ role, index }) => role === 'load' && holds(index, /%|rpe/i))
+      : columns.filter(({ index }) => index === last);
+  return before
     .filter(
-      ({ role, index }) =>
-        role === 'load' &&
-        headerRow >= 0 &&
-        !textAt(grid, headerRow, index + 1) &&
-        holdsEffort(index),
+      ({ index }) =>
+        headerRow >= 0 && !textAt(grid, headerRow, index + 1) && holds(index + 1, WEIGHT),
     )
-    .map((column) => ({ ...column, index: column.index + 1 }));
+    .map(({ index, unit }) => ({ index: index + 1, role: 'load', key: 'load', unit }));
 }
 
 /** The columns that give a panel's targets, without those that only number or log its sets. */
@@ -69,7 +72,7 @@ export function targetColumns(grid: Grid, panel: Panel): SpannedColumn[] {
   const all = [
     ...sharedColumns(panel),
     ...panel.columns.filter(isTarget),
-    ...loadsBeside(grid, panel),
+    ...untitledLoads(grid, panel),
   ];
   const has = (...roles: Role[]): boolean =>
     all.some((column) => roles.includes(column.role) && !column.isOfOneSet);

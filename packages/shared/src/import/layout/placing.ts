@@ -101,6 +101,18 @@ export function placeEntries(
     ? { ...ofSheet, ...named?.day, kind: 'day' }
     : undefined;
   const blockOf = headingsOver(entries, headingsOfKind(headings, 'block', entries));
+  // A "Block" column that changes within a day only sorts that day's exercises.
+  const sortsExercises = entries.some((entry, i) => {
+    const before = entries[i - 1];
+    return (
+      before &&
+      dayOf.has(entry) &&
+      dayOf.get(entry) === dayOf.get(before) &&
+      weekOf.get(entry) === weekOf.get(before) &&
+      blockOf.get(entry) !== blockOf.get(before)
+    );
+  });
+  if (sortsExercises) blockOf.clear();
   const programOf = headingsOver(entries, headingsOfKind(headings, 'program', entries));
   return repeatInEveryWeek(
     entries.map((entry) => ({

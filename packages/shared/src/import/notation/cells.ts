@@ -22,8 +22,9 @@ export function rangeFromDate(text: string): string | undefined {
   return date && `${Math.min(date.month, date.day)}-${Math.max(date.month, date.day)}`;
 }
 
-/** "1+2F" is a top set and two more. */
+/** "1+2F" is a top set and two more, and a row of boxes to tick is a set each. */
 function addedSets(text: string): SetGroup | undefined {
+  if (/^[☐□⬜ ]+$/.test(text)) return { sets: { low: text.replace(/ /g, '').length } };
   const sum = /^(\d) ?\+ ?(\d) ?([a-z]*)$/i.exec(text);
   return sum
     ? { sets: { low: Number(sum[1]) + Number(sum[2]) }, note: `Sets: ${text}` }

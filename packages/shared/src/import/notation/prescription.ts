@@ -160,13 +160,15 @@ export function parsePrescription(text: string, column?: BareKind): Prescription
     groups,
     before: trimJoints(text.slice(0, chains[0]?.start)),
     after: joinNotes(...leftovers, ...chains.flatMap((chain) => wordsKept(text, chain))) ?? '',
-    isExplicit: used.some(
-      ({ chain, group }) =>
-        isCounted(group) &&
-        (chain.links.length > 1 ||
-          chain.opensWithTimes ||
-          chain.after?.type === 'at' ||
-          /sets|reps/.test(chain.links[0]?.kind ?? '')),
-    ),
+    isExplicit:
+      groups.some(({ reps, percent }) => reps && percent) ||
+      used.some(
+        ({ chain, group }) =>
+          isCounted(group) &&
+          (chain.links.length > 1 ||
+            chain.opensWithTimes ||
+            chain.after?.type === 'at' ||
+            /sets|reps/.test(chain.links[0]?.kind ?? '')),
+      ),
   };
 }
