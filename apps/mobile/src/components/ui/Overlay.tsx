@@ -1,8 +1,9 @@
-import { useEffect, useEffectEvent, useId, type ReactNode } from 'react';
-import { BackHandler, Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useEffect, useId, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { create } from 'zustand';
 import { useCarriedContexts } from './carried-context';
+import { useBackButton } from './use-back-button';
 
 export type OverlayProps = { label: string; onClose(): void; children: ReactNode };
 
@@ -34,15 +35,7 @@ export function Overlay({ onClose, children }: OverlayProps): ReactNode {
   const content = useCarriedContexts(children);
   const isCovered = useIsCovered();
   useEffect(() => Keyboard.dismiss(), []);
-  // Back goes to the newest listener, so listening anew would take it from a dialog above.
-  const close = useEffectEvent(onClose);
-  useEffect(() => {
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      close();
-      return true;
-    });
-    return () => listener.remove();
-  }, []);
+  useBackButton(onClose);
 
   return (
     <Portal>

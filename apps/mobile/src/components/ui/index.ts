@@ -31,4 +31,5 @@ export { Text } from './Text';
 export { NumberField, SearchField, TextField } from './TextField';
 export { TopLayerHost } from './TopLayer';
 export { Touchable } from './Touchable';
+export { useBackButton } from './use-back-button';
 export { useLeaveGuard } from './use-leave-guard';

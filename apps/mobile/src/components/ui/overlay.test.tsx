@@ -1,5 +1,6 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Fragment, Profiler, use, useState } from 'react';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { createCarriedContext, Text, TextField } from '.';
 import { Overlay, UnderOverlays } from './Overlay';
@@ -38,6 +39,23 @@ test('a screen reader finds only the top overlay, and the screen again once all 
   screen.rerender(app());
   expect(spoken()).toEqual(['Screen']);
 });
+
+if (Platform.OS === 'android') {
+  test('Back closes the top overlay, even after the one below has been drawn again', async () => {
+    const closed = [];
+    const closeQuestion = () => closed.push('question');
+    const app = () => (
+      <>
+        <Overlay label="Sheet" onClose={() => closed.push('sheet')} />
+        <Overlay label="Question" onClose={closeQuestion} />
+      </>
+    );
+    render(app(), { wrapper: PaperProvider });
+    await act(async () => screen.rerender(app()));
+    DeviceEventEmitter.emit('hardwareBackPress');
+    expect(closed).toEqual(['question']);
+  });
+}
 
 test('a field in an overlay is never set back to its old text, and its owner has the last word', async () => {
   function Note() {

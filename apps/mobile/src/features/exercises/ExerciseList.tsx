@@ -3,6 +3,7 @@ import { MAX_NAME_LENGTH } from '@powerlog/shared/vocabulary';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Badge, ListRow, SearchField } from '@/components/ui';
 import { space } from '@/theme';
 import type { Exercise } from './exercise-data';
@@ -18,6 +19,7 @@ type ExerciseListProps = {
 /** A search field over a list that fills its parent. Archived exercises come last. */
 export function ExerciseList({ exercises, onChoose, onCreate }: ExerciseListProps): ReactNode {
   const [query, setQuery] = useState('');
+  const { bottom } = useSafeAreaInsets();
   const typed = query.trim();
   const found = searchExercises(typed, exercises).sort(
     (a, b) => Number(a.isArchived) - Number(b.isArchived),
@@ -45,7 +47,7 @@ export function ExerciseList({ exercises, onChoose, onCreate }: ExerciseListProp
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.list}
+        contentContainerStyle={{ paddingBottom: space.xxxl + bottom }}
         renderItem={({ item }) => (
           <ListRow
             title={item.name}
@@ -72,5 +74,4 @@ export function ExerciseList({ exercises, onChoose, onCreate }: ExerciseListProp
 
 const styles = StyleSheet.create({
   search: { marginHorizontal: space.lg, marginBottom: space.sm },
-  list: { paddingBottom: space.xxxl },
 });

@@ -6,7 +6,15 @@ import {
 } from '@powerlog/shared/import';
 import { NO_MAPPING, withMapping, type Review } from '@powerlog/shared/import-review';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
-import { Button, confirm, IconButton, Notice, Screen, useLeaveGuard } from '@/components/ui';
+import {
+  Button,
+  confirm,
+  IconButton,
+  Notice,
+  Screen,
+  useBackButton,
+  useLeaveGuard,
+} from '@/components/ui';
 import { titleOf, type Source } from '../pending';
 import { describeFirst, sizeText } from '../words';
 import { GridTools } from './GridTools';
@@ -51,6 +59,8 @@ export function GridScreen({
     };
     if (!hasMarks || (await confirm(question))) onClose();
   }
+  // The grid is no route, so Back would leave the whole import.
+  useBackButton(close);
 
   const sheet = sheets.find(({ name }) => name === sheetName) ?? sheets[0];
   if (!sheet) return null;
