@@ -9,6 +9,7 @@ import {
   type MeetEntry,
   type MeetPage,
   type MeetQuery,
+  type MeetResult,
   type MeetStatus,
 } from '@powerlog/shared/meets';
 import { and, asc, desc, eq, getTableColumns, gte, inArray, lte, sql, type SQL } from 'drizzle-orm';
@@ -52,20 +53,30 @@ export class MeetsService {
   }
 
   async entries(meetId: string, query: EntryQuery): Promise<MeetEntry[]> {
-    const rows = await this.db
-      .select()
-      .from(meetEntries)
-      .where(eq(meetEntries.meetId, meetId))
-      .orderBy(meetEntries.line);
+    const rows = await readResults(this.db, meetId);
     if (rows.length === 0) await this.find(meetId);
-    const entries = rows.map(({ line: _line, ...result }, index) => ({
+    const entries = rows.map((result, index) => ({
       id: `${meetId}-${index + 1}`,
+      meetId,
       ...result,
       dots: dots(result),
       wilks: wilks(result),
     }));
     return rankEntries(entries, query);
   }
+}
+
+/** As one JSON value, which the embedded database hands over several times faster than rows. */
+async function readResults(db: Database, id: string): Promise<MeetResult[]> {
+  const { meetId, line, ...fields } = getTableColumns(meetEntries);
+  const named = Object.entries(fields).map(
+    ([key, column]) => sql`${column} as ${sql.identifier(key)}`,
+  );
+  const { rows } = await db.execute<{ results: MeetResult[] | null }>(sql`
+    select json_agg(result) as results from (
+      select ${sql.join(named, sql`, `)} from ${meetEntries} where ${meetId} = ${id} order by ${line}
+    ) as result`);
+  return rows[0]?.results ?? [];
 }
 
 function matching({

@@ -1,6 +1,5 @@
-import * as z from 'zod/mini';
 import { OPEN_RANGE, type Range } from '../ranges';
-import { parseTypedNumber, toKg, type Unit } from '../units';
+import { toKg, type Unit } from '../units';
 
 export type ClipFilter = {
   search: string;
@@ -17,17 +16,6 @@ export const NO_CLIP_FILTER: ClipFilter = {
   weightKg: OPEN_RANGE,
   dates: OPEN_RANGE,
 };
-
-function isBlankOrAmount(text: string): boolean {
-  return text.trim() === '' || (parseTypedNumber(text) ?? -1) >= 0;
-}
-
-const typedEnd = z.pipe(
-  z.string().check(z.refine(isBlankOrAmount, 'Enter a number, or leave it empty.')),
-  z.transform(parseTypedNumber),
-);
-
-export const typedRangeSchema = z.object({ from: typedEnd, to: typedEnd });
 
 /** Widened by the rounding of the display, so that 100 kg, shown as 220.46 lb, is within 220.46. */
 export function storedWeightRange({ from, to }: Range<number>, unit: Unit): Range<number> {

@@ -1,5 +1,5 @@
 export { describeFigures, describeLoad, type SetFigures } from './caption';
-export { NO_CLIP_FILTER, storedWeightRange, typedRangeSchema, type ClipFilter } from './filter';
+export { NO_CLIP_FILTER, storedWeightRange, type ClipFilter } from './filter';
 export {
   CLIP_EXTENSIONS,
   clipTypeOf,
@@ -11,6 +11,7 @@ export {
   UPLOAD_CHUNK_BYTES,
   type ClipType,
 } from './limits';
+export { typedRangeSchema } from './typed-range';
 export {
   formatContentRange,
   newVideoSchema,

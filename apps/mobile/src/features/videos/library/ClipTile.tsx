@@ -13,7 +13,7 @@ import { useUploadMark } from '../upload/use-upload-mark';
 
 export const TILE_MARGIN = space.xs;
 
-export function ClipTile({ clip }: { clip: Clip }): ReactNode {
+export function ClipTile({ clip, columns }: { clip: Clip; columns: number }): ReactNode {
   const styles = useStyles();
   const { unit } = usePreferences();
   const upload = useUploadMark(clip);
@@ -24,7 +24,7 @@ export function ClipTile({ clip }: { clip: Clip }): ReactNode {
         .filter(Boolean)
         .join(', ')}
       onPress={() => router.push(`/video/${encodeURIComponent(clip.id)}`)}
-      style={styles.tile}
+      style={[styles.tile, { width: `${100 / columns}%` }]}
     >
       <View style={styles.picture}>
         <Icon name="videocam-outline" size={24} tone="faint" />

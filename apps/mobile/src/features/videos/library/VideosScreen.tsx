@@ -1,7 +1,6 @@
 import { NO_CLIP_FILTER } from '@powerlog/shared/videos';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { Button, EmptyState, FailedState, Screen } from '@/components/ui';
 import { useLocalQuery, videos } from '@/db';
 import { usePreferences } from '@/features/preferences';
@@ -15,6 +14,7 @@ const CLIPS_A_PAGE = 60;
 /** The width that a tile's caption needs at the ordinary size of text. */
 const TILE_WIDTH = 124;
 const MOST_COLUMNS = 5;
+const ROWS_IN_VIEW = 3;
 
 export function VideosScreen(): ReactNode {
   const filter = useClipFilter();
@@ -51,13 +51,14 @@ export function VideosScreen(): ReactNode {
       {data?.hasAny && (
         <>
           <ClipFilters />
-          <FlashList
+          <FlatList
             key={JSON.stringify([columns, data.filter])}
             data={data.clips}
             numColumns={columns}
             keyExtractor={(clip) => clip.id}
-            renderItem={({ item }) => <ClipTile clip={item} />}
-            maintainVisibleContentPosition={{ disabled: true }}
+            renderItem={({ item }) => <ClipTile clip={item} columns={columns} />}
+            initialNumToRender={ROWS_IN_VIEW}
+            windowSize={5}
             onEndReached={() =>
               data.clips.length === limit && setPaging({ filter, limit: limit + CLIPS_A_PAGE })
             }

@@ -30,11 +30,13 @@ export function Pager({ index, count, onStep, onTap, renderPage }: PagerProps): 
     .withTestId('swipe')
     .activeOffsetX([-DRAG_START, DRAG_START])
     .onUpdate(({ translationX }) => {
+      'worklet';
       const moved = -translationX / width;
       const isPastEnd = index + moved < 0 || index + moved > count - 1;
       position.set(index + moved * (isPastEnd ? RESISTANCE_AT_ENDS : 1));
     })
     .onEnd(({ translationX, velocityX }) => {
+      'worklet';
       const moved = -(translationX + velocityX * COAST_SECONDS) / width;
       const wanted = index + (Math.abs(moved) > TURNING_POINT ? Math.sign(moved) : 0);
       const target = Math.min(count - 1, Math.max(0, wanted));

@@ -1,7 +1,8 @@
 import { dateText } from '@powerlog/shared/progress';
+import { Stack } from 'expo-router';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { FailedState, goBack, Icon, IconButton, Inline, Text } from '@/components/ui';
 import { onArrowKey } from '@/platform/player-input';
@@ -18,6 +19,8 @@ import { Transport } from './Transport';
 import { useClipSource, usePlayback } from './use-playback';
 
 type PlayerProps = { clip: Clip; near: Clip[]; ids: string[]; onShow(id: string): void };
+
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
 
 /** One player serves the clip in view. Its neighbours are thumbnails until they are swiped to. */
 export function Player({ clip, near, ids, onShow }: PlayerProps): ReactNode {
@@ -42,8 +45,7 @@ export function Player({ clip, near, ids, onShow }: PlayerProps): ReactNode {
   const page = (position: number): ReactNode => {
     const shown = near.find(({ id }) => id === ids[position]);
     const isCurrent = position === index;
-    if (isCurrent && error)
-      return <FailedState title="This video cannot play" error={error} onRetry={source.reload} />;
+    if (isCurrent && error) return null;
     return (
       <>
         {shown && !(isCurrent && playback.isReady) && <Thumbnail clip={shown} fit="contain" />}
@@ -64,6 +66,8 @@ export function Player({ clip, near, ids, onShow }: PlayerProps): ReactNode {
 
   return (
     <>
+      {/* On iOS a swipe right anywhere would otherwise go back. */}
+      <Stack.Screen options={EDGE_SWIPE_ONLY} />
       <Cinema
         top={
           <>
@@ -123,6 +127,12 @@ export function Player({ clip, near, ids, onShow }: PlayerProps): ReactNode {
           onTap={() => setAreControlsShown(!areControlsShown)}
           renderPage={page}
         />
+        {error && (
+          // Outside the pager, whose gestures would take the button's tap.
+          <View style={styles.failure}>
+            <FailedState title="This video cannot play" error={error} onRetry={source.reload} />
+          </View>
+        )}
       </Cinema>
       {isSharing && <ShareSheet clip={clip} onClose={() => setIsSharing(false)} />}
     </>
@@ -131,6 +141,7 @@ export function Player({ clip, near, ids, onShow }: PlayerProps): ReactNode {
 
 const styles = StyleSheet.create({
   video: { position: 'absolute', width: '100%', height: '100%', pointerEvents: 'none' },
+  failure: { position: 'absolute', alignSelf: 'center' },
   grows: { flex: 1 },
   shrinks: { flexShrink: 1 },
   upload: { justifyContent: 'center', paddingHorizontal: space.md },
