@@ -1,12 +1,15 @@
 import { button, expect, field, openTab, shown, signUp, test, untilKeptOffline } from './support';
 import { choose, startWithSampleMeets } from './support/meets';
 
-test('a saved meet comes first and syncs, and what was seen stays when the server is gone', async ({ page, ownServer }) => {
+test('a saved meet comes first and syncs, and what was seen stays when the server is gone', async ({
+  page,
+  ownServer,
+}) => {
   await startWithSampleMeets(ownServer);
   const account = await signUp(page, ownServer.url);
   await openTab(page, 'Meets');
-  const upcoming = button(page, /^Sample upcoming/);
-  await button(page, /^Sample upcoming Cup 3,/).click();
+  const upcoming = button(page, /, Sample upcoming/);
+  await button(page, /, Sample upcoming Cup 3,/).click();
   await expect(shown(page, 'Sample town 4, Sample country')).toBeVisible();
   await button(page, 'Save').click();
   await button(page, 'Back').click();
@@ -16,15 +19,15 @@ test('a saved meet comes first and syncs, and what was seen stays when the serve
 
   await page.getByRole('radio', { name: 'Results' }).click();
   await choose(page, 'Federation', 'SAMPLE-B');
-  await expect(button(page, /^Sample/)).toHaveCount(2);
-  await button(page, /^Sample Open 1,/).click();
-  await expect(button(page, /^1\. Sample lifter/)).toBeVisible();
+  await expect(button(page, /, Sample/)).toHaveCount(2);
+  await button(page, /, Sample Open 1,/).click();
+  await expect(button(page, /^1, Sample lifter/)).toBeVisible();
 
   await untilKeptOffline(page);
   await ownServer.stop();
   await page.reload();
   await expect(shown(page, /^Offline — last updated \d/)).toBeVisible();
-  await expect(button(page, /^1\. Sample lifter/)).toBeVisible();
+  await expect(button(page, /^1, Sample lifter/)).toBeVisible();
   await page.goto(`${ownServer.url}/meets`);
   await field(page, 'Search meets').fill('nationals');
   await expect(upcoming).toHaveCount(1);

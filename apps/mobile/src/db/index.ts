@@ -10,7 +10,12 @@ export {
 export { isAmong } from './rows';
 export * from './schema';
 export type { LocalStore } from './store';
-export { createSyncLedger, readSyncState, type SyncLedger } from './sync-ledger';
+export {
+  createSyncLedger,
+  readSyncState,
+  SERVER_RESTORED_KEY,
+  type SyncLedger,
+} from './sync-ledger';
 export { countUnsentRows } from './sync-unsent';
 export {
   completeRow,

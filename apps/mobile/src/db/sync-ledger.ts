@@ -5,6 +5,9 @@ import { acknowledge, applyPulled, markAllUnsent } from './sync-apply';
 import { keepCurrent, readUnsent } from './sync-unsent';
 import { readLocal, type Orm } from './transaction';
 
+/** Set once the server has gone back to a backup, until the clips it may lack are queued again. */
+export const SERVER_RESTORED_KEY = 'serverRestored';
+
 export type SyncState = {
   cursor: string | null;
   /** The server's clock minus this device's. */
@@ -49,7 +52,10 @@ export function createSyncLedger(store: LocalStore): SyncLedger {
     keepCurrent: (changes) => store.read((orm) => keepCurrent(orm, changes)),
     settle: (accepted, reply, receivedAt) =>
       store.write(async (tx) => {
-        if (reply.restored) await markAllUnsent(tx);
+        if (reply.restored) {
+          await markAllUnsent(tx);
+          await tx.setLocal(SERVER_RESTORED_KEY, true);
+        }
         await acknowledge(tx, accepted);
         await applyPulled(tx, withoutEchoes(reply.rows, accepted));
         await tx.setLocal(SYNC_STATE_KEY, {

@@ -50,7 +50,7 @@ function MeetRow({ meet, isSaved }: { meet: Meet; isSaved: boolean }): ReactNode
   return (
     <Touchable
       feedback="fill"
-      aria-label={`${meet.name}, ${dateText(meet.date)}, ${detail}${isSaved ? ', saved' : ''}`}
+      aria-label={`${dateText(meet.date)}, ${meet.name}, ${detail}${isSaved ? ', saved' : ''}`}
       onPress={() => router.push(`/meet/${encodeURIComponent(meet.id)}`)}
       style={styles.row}
     >

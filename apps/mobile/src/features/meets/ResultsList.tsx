@@ -120,7 +120,9 @@ function LifterRow({ performance: { entry }, rank, sort, detail }: LifterRowProp
   return (
     <Touchable
       feedback="fill"
-      aria-label={`${isRanked ? `${rank}. ` : ''}${entry.lifterName}, ${SORT_NAMES[sort]} ${isRanked ? figure : 'none'}, ${detail}`}
+      aria-label={[isRanked && rank, entry.lifterName, detail, figure, aside]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() =>
         router.push(`/meet/${encodeURIComponent(entry.meetId)}/${encodeURIComponent(entry.id)}`)
       }

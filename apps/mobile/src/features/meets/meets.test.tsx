@@ -101,7 +101,7 @@ test('offline after a relaunch, seen meets can be searched and saved, and the ma
   serverAnswers(() => undefined);
   await relaunchApp('/meets');
   await screen.findByText(/^Offline — last updated \d/);
-  await tap(/^Sample meet B/);
+  await tap(/Sample meet B/);
   await screen.findByText('Friday 1 February 2999');
   await tap('Save');
   await screen.findByRole('button', { name: 'Remove from saved' });

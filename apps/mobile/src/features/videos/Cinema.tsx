@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,11 +9,12 @@ type CinemaProps = { top: ReactNode; bottom?: ReactNode; children?: ReactNode };
 
 /** A picture that fills a black screen in both schemes, with a shaded bar over each edge. */
 export function Cinema({ top, bottom, children }: CinemaProps): ReactNode {
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
   return (
     <SchemeContext value="dark">
-      <StatusBar style="light" />
+      {isFocused && <StatusBar style="light" />}
       <View style={styles.screen}>
         <View style={[styles.bar, styles.topBar, sides, { paddingTop: insets.top }]}>
           <View style={styles.top}>{top}</View>

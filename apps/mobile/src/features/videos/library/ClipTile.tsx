@@ -1,5 +1,5 @@
 import { dateText } from '@powerlog/shared/progress';
-import { describeFigures, describeLoad } from '@powerlog/shared/videos';
+import { describeLoad } from '@powerlog/shared/videos';
 import { clockText } from '@powerlog/shared/workout';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -17,12 +17,12 @@ export function ClipTile({ clip, columns }: { clip: Clip; columns: number }): Re
   const styles = useStyles();
   const { unit } = usePreferences();
   const upload = useUploadMark(clip);
+  const tag = upload?.percent ?? clockText(Math.ceil(clip.durationSec));
+  const load = describeLoad(clip, unit);
   const date = dateText(clip.date);
   return (
     <Touchable
-      aria-label={[clip.exercise, describeFigures(clip, unit), date, upload?.text]
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={[tag, load, clip.exercise, date, upload?.text].filter(Boolean).join(', ')}
       onPress={() => router.push(`/video/${encodeURIComponent(clip.id)}`)}
       style={[styles.tile, { width: `${100 / columns}%` }]}
     >
@@ -32,14 +32,12 @@ export function ClipTile({ clip, columns }: { clip: Clip; columns: number }): Re
         <SchemeContext value="dark">
           <View style={styles.tag}>
             {upload && <Icon name={upload.icon} size={13} tone={upload.tone} />}
-            <Text variant="caption">
-              {upload?.percent ?? clockText(Math.ceil(clip.durationSec))}
-            </Text>
+            <Text variant="caption">{tag}</Text>
           </View>
         </SchemeContext>
       </View>
       <Text variant="labelStrong" numberOfLines={1}>
-        {describeLoad(clip, unit) || '–'}
+        {load || '–'}
       </Text>
       <Text variant="label" tone="muted" numberOfLines={1}>
         {clip.exercise}

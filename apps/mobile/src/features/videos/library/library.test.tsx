@@ -32,7 +32,7 @@ beforeEach(eraseFiles);
 
 test('filters narrow together, newest first, and clear at once', async () => {
   await renderApp({ url: '/videos', fill: SETS });
-  await untilShown('Bench press, 120', 'Squat, 180 kg × 3 · RPE 8', 'Squat, 100');
+  await untilShown('120 kg × 3, Bench press', '180 kg × 3, Squat', '100 kg × 5, Squat');
   await filterRange('Reps', '3', '1');
   await untilShown('120', '180');
   fireEvent.changeText(screen.getByLabelText('Search by exercise'), 'SQU');
@@ -54,9 +54,9 @@ test('a weight range is in the lifter’s unit, and holds the figure that a tile
 
 test('a clip follows its set’s edits, and outlives a set that another device deleted', async () => {
   await renderApp({ url: '/videos', fill: SETS });
-  await act(() => write((tx) => tx.patch('LoggedSet', 'set-1', { reps: 2, rpe: 9.5 })));
+  await act(() => write((tx) => tx.patch('LoggedSet', 'set-1', { reps: 2 })));
   await act(() => write((tx) => tx.removeUnmarked('LoggedSet', ['set-0'])));
-  await untilShown('120', '180 kg × 2 · RPE 9.5', 'No set');
+  await untilShown('120', '180 kg × 2', 'No set');
 });
 
 test('deleting sets asks only when they have clips, and then erases those clips’ files alone', async () => {

@@ -29,7 +29,7 @@ test('through 50 clips one player exists and plays, and none after leaving', asy
     url: '/videos',
     fill: withSets(...Array.from({ length: 50 }, (_, n) => ({ weight: 100 + n }))),
   });
-  await tap(/^Squat, 149 kg/);
+  await tap(/, 149 kg/);
   for (let n = 49; n >= 0; n--) {
     await untilPlaying(`/clip-${n}/`);
     await swipe(-200);
@@ -46,7 +46,7 @@ test('swipes keep to the filtered list, and a short drag turns no page', async (
     fill: withSets({ reps: 3 }, { reps: 8 }, { reps: 3, weight: 180, rpe: 8 }),
   });
   act(() => setClipFilter({ reps: { from: 3, to: 3 } }));
-  await tap(/^Squat, 180 kg/);
+  await tap(/, 180 kg/);
   await screen.findByText('180 kg × 3 · RPE 8');
   await swipe(-30);
   await untilPlaying('/clip-2/');
@@ -56,7 +56,7 @@ test('swipes keep to the filtered list, and a short drag turns no page', async (
 
 test('deleting moves on to the next clip, and deleting the last one leaves', async () => {
   await renderApp({ url: '/videos', fill: withSets({}, { weight: 180 }) });
-  await tap(/^Squat, 180 kg/);
+  await tap(/, 180 kg/);
   await tap('Delete');
   await tap('Delete video');
   await screen.findByText(/^1 of 1/);

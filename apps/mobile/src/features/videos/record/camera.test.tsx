@@ -88,7 +88,7 @@ test('clip and thumbnail open after the documents folder has moved', async () =>
       JSON.stringify(screen.UNSAFE_getAllByProps({ contentFit: 'cover' })[0].props.source),
     ).toMatch(/updated\/.*thumbnail/),
   );
-  await tap(/^Squat, 100 kg/);
+  await tap(/, 100 kg/);
   await waitFor(() =>
     expect([...players]).toMatchObject([
       { playing: true, source: expect.stringContaining('/updated/') },

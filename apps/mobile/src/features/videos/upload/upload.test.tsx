@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { relaunchApp, renderApp } from '~testing';
+import { createSyncLedger, currentStore } from '@/db';
 import { signOut } from '@/features/auth';
 import { eraseFiles, serveUploads, storedClips, wait, withSets } from '../testing/clips';
 
@@ -39,6 +40,7 @@ test('a clip waits for Wi-Fi, pauses when that is lost, and goes on where it sto
   expect(server.chunks).toHaveLength(1);
   await stateIs('local');
 
+  join('CELLULAR');
   server.refuse = () => undefined;
   join('WIFI');
   await stateIs('uploaded');
@@ -80,6 +82,17 @@ test('a clip filmed on another device is left to that device', async () => {
   await renderApp({ fill: withSets({ clip: { bytes: null, uploadState: 'local' } }) });
   await wait(5000);
   expect(storedClips()).toMatchObject([{ uploadState: 'local' }]);
+});
+
+test('a clip that a restored server has lost is uploaded again', async () => {
+  await renderApp({ fill: withSets({ clip: { bytes: BYTES } }) });
+  await wait(5000);
+  expect(server.chunks).toHaveLength(0);
+  const reply = { restored: true, rows: [], cursor: 'new', more: false, serverTime: Date.now() };
+  await act(() => createSyncLedger(currentStore()).settle([], reply, Date.now()));
+  await relaunchApp();
+  await waitFor(() => expect(arrived()).toBe(true));
+  await stateIs('uploaded');
 });
 
 test('signing out stops an upload', async () => {

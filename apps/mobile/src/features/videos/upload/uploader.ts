@@ -8,6 +8,7 @@ import { readConnection } from '@/platform/connection';
 import { reportError } from '@/platform/crash-reports';
 import { localClipUri, thumbnailPath } from '../clip-files';
 import { isMobileDataAllowed } from './mobile-data';
+import { requeueAfterRestore } from './requeue';
 import { sendClip } from './send-clip';
 
 export type UploadStatus = { fraction?: number; failure?: string };
@@ -85,6 +86,7 @@ export class Uploader {
   }
 
   private async drain(): Promise<void> {
+    await requeueAfterRestore(this.accountId, this.store);
     const waiting = await this.store.read((orm) =>
       orm
         .select()
