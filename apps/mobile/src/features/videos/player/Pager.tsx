@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -22,7 +22,7 @@ const SLIDE = { duration: duration.content };
 
 /** Swipes sideways through pages, of which only the present one and its two neighbours exist. */
 export function Pager({ index, count, onStep, onTap, renderPage }: PagerProps): ReactNode {
-  const [width, setWidth] = useState(0);
+  const [width, setWidth] = useState(useWindowDimensions().width);
   const position = useSharedValue(index);
   useEffect(() => position.set(withTiming(index, SLIDE)), [index, position]);
 
@@ -75,5 +75,12 @@ export function Pager({ index, count, onStep, onTap, renderPage }: PagerProps): 
 
 const styles = StyleSheet.create({
   fills: { flex: 1 },
-  page: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center' },
+  // A browser would drag a thumbnail, or lose the swipe when the video replaces it.
+  page: {
+    pointerEvents: 'none',
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    justifyContent: 'center',
+  },
 });

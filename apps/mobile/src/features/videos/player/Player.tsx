@@ -140,7 +140,7 @@ export function Player({ clip, near, ids, onShow }: PlayerProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  video: { position: 'absolute', width: '100%', height: '100%', pointerEvents: 'none' },
+  video: { position: 'absolute', width: '100%', height: '100%' },
   failure: { position: 'absolute', alignSelf: 'center' },
   grows: { flex: 1 },
   shrinks: { flexShrink: 1 },
