@@ -1,6 +1,7 @@
 // The entry of the process that reads uploads, so that no file can stall or crash the server.
 import { Worker } from 'node:worker_threads';
 import { failure, readText } from '@powerlog/shared/import';
+import { getResolvedPDFJS } from 'unpdf';
 import { logFault } from '../log';
 import { readFile } from './read-file';
 import { MEMORY_CAP_MB, type Upload } from './task';
@@ -20,5 +21,6 @@ process.on('message', async ({ bytes, ...job }: Upload) => {
 });
 process.on('disconnect', () => process.exit());
 
-// Compiles the reader's patterns before the first file needs them.
+// Loads PDF.js and compiles the reader's patterns before the first file needs them.
+void getResolvedPDFJS();
 readText('Week 1\nDay 1\nExercise,Sets,Reps\nSquat 5x5 @75%');

@@ -6,7 +6,7 @@ export const IMPORT_LIMITS = {
   columns: 1000,
   /** Sheets past these two are logs or data. The largest are passed over, and the rest is read. */
   rows: 20_000,
-  cells: 200_000,
+  cells: 120_000,
   pages: 300,
   weeks: 260,
   sets: 30_000,

@@ -11,7 +11,8 @@ export type CellFacts = {
   added?: number;
 };
 
-export type Merge = { row: number; column: number; rows: number; columns: number };
+/** A cell that is merged down several rows. */
+export type Merge = { row: number; column: number; rows: number };
 
 /** Every format becomes sheets: a line of text or of a PDF page is a row. */
 export type Sheet = {

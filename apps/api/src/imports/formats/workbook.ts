@@ -83,7 +83,7 @@ function toSheet(workbook: WorkBook, name: string, formulas: LoadFormulas): Shee
     facts,
     merges: merges
       .filter(({ s, e }) => e.r > s.r)
-      .map(({ s, e }) => ({ row: s.r, column: s.c, rows: e.r - s.r + 1, columns: e.c - s.c + 1 })),
+      .map(({ s, e }) => ({ row: s.r, column: s.c, rows: e.r - s.r + 1 })),
     hiddenColumns: columns.flatMap((column, index) =>
       column?.hidden && index < IMPORT_LIMITS.columns ? [index] : [],
     ),

@@ -201,6 +201,10 @@ describe('text', () => {
     ]);
   });
 
+  it('keeps a variation that a title names', () => {
+    expect(text('Heavy front squat day', '3x5 @80%')).toEqual(['1.1 front squat 3x5 80%']);
+  });
+
   it('gathers targets from a line each, and keeps the rest time as a note', () => {
     const draft = draftOf(
       readText('### Squat\n- **Sets:** 4\n- **Reps:** 6-8\n- **RPE:** 8\n- **Rest:** 3 min'),

@@ -12,29 +12,38 @@ type Source = {
   isLift: boolean;
   label?: Label;
   entry?: Entry;
-  isUsed?: boolean;
 };
 
 const UNNAMED = 'Main lift';
 
+/** "Front squat day" names the front squat, and "Russian squat program" the squat. */
+function liftInTitle(text: string): string {
+  if (mentions(text, 'program', 'block', 'max') || /: | for /.test(text))
+    return mentionsIn(text, 'mainLift')[0] ?? text;
+  if (!mentions(text, 'day', 'session')) return text;
+  return (
+    trimJoints(
+      mentionsIn(text, 'day', 'session', 'setLabel').reduce(
+        (rest, word) => rest.replace(new RegExp(`(^| )${word}( |$)`), ' '),
+        text,
+      ),
+    ) || text
+  );
+}
+
 function sourceOf(label: Label): Source | undefined {
   const text = trimJoints(label.text);
-  const isLift = looksLikeLift(text);
-  if (
-    isSetLabel(text) ||
-    (!isLift &&
-      (label.isOfHeading ||
-        /: /.test(text) ||
-        parseColumnTitle(text) ||
-        mentions(text, 'section') ||
-        looksLikeDayTitle(text)))
-  )
-    return undefined;
-  // "Squat day" and "Russian squat program" name the squat.
-  const isTitle =
-    mentions(text, 'program', 'day', 'session', 'block', 'max') || /: | for /.test(text);
-  const name = (isTitle && mentionsIn(text, 'mainLift')[0]) || text;
-  return { row: label.row, column: label.column, name, isLift, label };
+  const { row, column, isOfHeading } = label;
+  if (isSetLabel(text)) return undefined;
+  if (looksLikeLift(text)) return { row, column, name: liftInTitle(text), isLift: true, label };
+  const isOther =
+    isOfHeading ||
+    /: /.test(text) ||
+    parseColumnTitle(text) ||
+    mentions(text, 'section') ||
+    saysOnly(text, 'restDay') ||
+    looksLikeDayTitle(text);
+  return isOther ? undefined : { row, column, name: text, isLift: false, label };
 }
 
 function pickSource(sources: Source[], entry: Entry): Source | undefined {
@@ -101,7 +110,7 @@ export function nameEntries(
       if (lastLift && sources.length === 0) sources = [lastLift];
     } else if ('label' in event) {
       const source = sourceOf(event.label);
-      if (source && !saysOnly(source.name, 'restDay')) put(source);
+      if (source) put(source);
       if (source?.isLift) lastLift = source;
     } else if (event.entry.name) {
       const { row, column, name } = event.entry;

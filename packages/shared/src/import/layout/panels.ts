@@ -2,7 +2,7 @@ import type { Role } from '../language/column-titles';
 import { parseHeading } from '../language/headings';
 import { couldBeName, looksLikeLift } from '../language/names';
 import { isPlaceholder } from '../notation/cells';
-import { remembering, textAt, type Grid } from './grid';
+import { textAt, type Grid } from './grid';
 import type { Column, HeaderRow } from './header-rows';
 
 /** One week's, day's or set's worth of columns. A table has one panel or several side by side. */
@@ -32,6 +32,10 @@ const TARGET_ROLES: Role[] = [
   'setNumber',
 ];
 const SAMPLE_ROWS = 60;
+const HEADERS_SEARCHED = 50;
+/** A known lift counts for this many other names, and a column titled Exercise for this many untitled. */
+const LIFT_SCORE = 4;
+const TITLED_FACTOR = 3;
 
 export function isTarget({ role }: Column): boolean {
   return TARGET_ROLES.includes(role);
@@ -56,101 +60,96 @@ export function splitAtRepeats(columns: Column[]): Column[][] {
   return runs.filter((run) => run.some(isTarget));
 }
 
-function sample(grid: Grid, column: number, from: number, to: number): string[] {
-  const cells: string[] = [];
-  for (let row = from + 1; row < to && cells.length < SAMPLE_ROWS; row += 1) {
-    const text = textAt(grid, row, column);
-    if (text !== '' && !isPlaceholder(text)) cells.push(text);
+/** A row of titles, with what its panels need to know of the rows under it. */
+type Table = HeaderRow & {
+  /** Where the rows under some of its columns end. */
+  endOf: (columns: Column[]) => number;
+  /** The first few filled cells of a column. */
+  sample: (column: number, endRow: number) => string[];
+};
+
+function tableAt(grid: Grid, headers: HeaderRow[], header: HeaderRow, position: number): Table {
+  function endOf(columns: Column[]): number {
+    const [first, last] = [columns[0]?.index ?? 0, columns.at(-1)?.index ?? 0];
+    const later = headers.slice(position + 1, position + 1 + HEADERS_SEARCHED);
+    const next = later.find(
+      (other) =>
+        other.columns.length === 0 ||
+        other.columns.some(({ index }) => index >= first && index <= last),
+    );
+    return (next ?? later[HEADERS_SEARCHED - 1])?.row ?? grid.rows.length;
   }
-  return cells;
+  function sample(column: number, endRow: number): string[] {
+    const cells: string[] = [];
+    for (let row = header.row + 1; row < endRow && cells.length < SAMPLE_ROWS; row += 1) {
+      const text = textAt(grid, row, column);
+      if (text !== '' && !isPlaceholder(text)) cells.push(text);
+    }
+    return cells;
+  }
+  return { ...header, endOf, sample };
 }
 
 function nameScore(text: string): number {
   if (!couldBeName(text) || /^\d.{0,8}$|^(amrap|max)/i.test(text) || parseHeading(text)) return 0;
-  return looksLikeLift(text) ? 4 : 1;
+  return looksLikeLift(text) ? LIFT_SCORE : 1;
 }
 
-function endOf(header: HeaderRow, later: HeaderRow[], run: Column[], rowCount: number): number {
-  const [first, last] = [run[0]?.index ?? 0, run.at(-1)?.index ?? 0];
-  const overlaps = ({ columns }: HeaderRow): boolean =>
-    columns.length === 0 || columns.some(({ index }) => index >= first && index <= last);
-  return later.find((next) => next.row > header.row && overlaps(next))?.row ?? rowCount;
+/** "Day 1" or "Week 1" may as well stand over the names as over figures. */
+function holdsItsTitle(table: Table, column: Column): boolean {
+  if (column.role !== 'series' || column.isOfOneSet) return true;
+  const cells = table.sample(column.index, table.endOf([column]));
+  if (cells.length === 0)
+    return table.columns.some(({ role, index }) => role === 'series' && index < column.index);
+  const figures = cells.filter(
+    (text) => /^[\d@x]|^\W*(amrap|max|bw)/i.test(text) && nameScore(text) < LIFT_SCORE,
+  );
+  return figures.length * 2 > cells.length;
+}
+
+/** The column that reads most like names. After a first panel, only known lifts make a new one. */
+function nameColumnOf(table: Table, panel: Panel, left?: Panel): number | undefined {
+  const end = Math.max(panel.first, ...panel.columns.map(({ index }) => index + 1));
+  let [best, bestScore]: [number | undefined, number] = [undefined, 1];
+  for (let index = left ? left.last + 1 : 0; index < end; index += 1) {
+    const role = table.columns.find((column) => column.index === index)?.role;
+    if (role !== 'exercise' && (index >= panel.first || (role && role !== 'session'))) continue;
+    const score = [...new Set(table.sample(index, panel.endRow))].reduce(
+      (sum, text) => sum + nameScore(text),
+      0,
+    );
+    const weighted = role === 'exercise' ? score * TITLED_FACTOR : score;
+    if (weighted >= bestScore && (role === 'exercise' || !left || score >= LIFT_SCORE))
+      [best, bestScore] = [index, weighted];
+  }
+  return best;
 }
 
 /** Splits each row of titles into panels, and finds the column that names their lifts. */
 export function findPanels(grid: Grid, headers: HeaderRow[]): Panel[] {
-  const scoreOf = remembering(nameScore);
-  return headers.flatMap((header, h) => {
-    const later = headers.slice(h + 1, h + 50);
-    const score = (column: number, endRow: number): number =>
-      [...new Set(sample(grid, column, header.row, endRow))].reduce(
-        (sum, text) => sum + scoreOf(text),
-        0,
-      );
-    // "Day 1" or "Week 1" may as well stand over the names as over figures.
-    const columns = header.columns.filter((column) => {
-      if (column.role !== 'series' || column.isOfOneSet) return true;
-      const cells = sample(
-        grid,
-        column.index,
-        header.row,
-        endOf(header, later, [column], grid.rows.length),
-      );
-      const figures = cells.filter(
-        (text) => /^[\d@x]|^\W*(amrap|max|bw)/i.test(text) && scoreOf(text) < 4,
-      );
-      return (
-        figures.length * 2 > cells.length ||
-        (cells.length === 0 &&
-          header.columns.some((other) => other.role === 'series' && other.index < column.index))
-      );
-    });
-
+  return headers.flatMap((header, position) => {
+    const table = tableAt(grid, headers, header, position);
+    table.columns = header.columns.filter((column) => holdsItsTitle(table, column));
     const panels: Panel[] = [];
-    for (const run of splitAtRepeats(columns)) {
-      const targets = run.filter(isTarget);
+    for (const columns of splitAtRepeats(table.columns)) {
+      const targets = columns.filter(isTarget);
       const [first, last] = [targets[0]?.index ?? 0, targets.at(-1)?.index ?? 0];
-      const endRow = endOf(
-        header,
-        later,
-        run,
-        later.length < 49 ? grid.rows.length : (later.at(-1)?.row ?? 0),
-      );
-      const left = panels.at(-1);
-      const candidates = Array.from({ length: last }, (_, index) => index)
-        .slice(left ? left.last + 1 : 0)
-        .concat(
-          run.flatMap(({ role, index }) => (role === 'exercise' && index > last ? [index] : [])),
-        )
-        .flatMap((index) => {
-          const role = columns.find((column) => column.index === index)?.role;
-          if (role && role !== 'exercise' && role !== 'session') return [];
-          const points = score(index, endRow);
-          const isOwn = role === 'exercise' || (index < first && (!left || points >= 4));
-          return isOwn && points > 0
-            ? [{ index, points: role === 'exercise' ? points * 3 : points }]
-            : [];
-        });
-      const own = candidates.reduce<(typeof candidates)[number] | undefined>(
-        (best, next) => (best && best.points > next.points ? best : next),
-        undefined,
-      );
-      const isSetIndexed =
-        run[0]?.role === 'setNumber' ||
-        (!run[0]?.lift &&
-          left?.nameColumn === undefined &&
-          first > (left?.last ?? first) + 1 &&
-          !run[0]?.isOfOneSet);
-      const previous = own || (isSetIndexed && left?.nameColumn === undefined) ? undefined : left;
-      panels.push({
+      const panel: Panel = {
         headerRow: header.row,
-        endRow,
-        columns: run,
+        endRow: table.endOf(columns),
+        columns,
         first,
         last,
-        nameColumn: own?.index ?? previous?.nameColumn,
-        previous,
-      });
+      };
+      const left = panels.at(-1);
+      const own = nameColumnOf(table, panel, left);
+      // Small tables without names, a gap between them, each have a title of their own.
+      const { role, lift, isOfOneSet } = columns[0] ?? {};
+      const standsApart =
+        role === 'setNumber' || (!lift && !isOfOneSet && first > (left?.last ?? first) + 1);
+      const previous =
+        own !== undefined || (standsApart && left?.nameColumn === undefined) ? undefined : left;
+      panels.push({ ...panel, nameColumn: own ?? previous?.nameColumn, previous });
     }
     return panels;
   });

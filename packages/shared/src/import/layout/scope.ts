@@ -7,6 +7,8 @@ import { BOLD_LEVEL } from './grid';
 export type SectionStart = { row: number; level: number; text: string };
 
 const LOOK_AHEAD = 40;
+/** Tables side by side may start this many rows apart. */
+const STAGGER = 3;
 
 function endsScope(section: SectionStart, heading: Heading): boolean {
   if (section.row <= heading.row) return false;
@@ -15,6 +17,27 @@ function endsScope(section: SectionStart, heading: Heading): boolean {
   return (
     section.level < level || (section.level === level && !(isPartOfDay && heading.kind === 'day'))
   );
+}
+
+/** The columns that a row of headings takes over, judged by the entries below it. */
+function reachOf(row: Heading[], below: Entry[]): { from: number; to: number } {
+  const [first, last] = [row[0]?.column ?? 0, row.at(-1)?.column ?? 0];
+  const headed = below.find(({ lastColumn }) => lastColumn >= first);
+  const hasEntriesToTheLeft =
+    headed && below.some((entry) => entry.lastColumn < first && entry.row <= headed.row + STAGGER);
+  // Columns that share their names with those under the heading are under it too.
+  const nameColumn = below.find(({ lastColumn }) => lastColumn >= last)?.column;
+  const sharing = below
+    .filter(({ column }) => column === nameColumn)
+    .map(({ lastColumn }) => lastColumn);
+  return {
+    from: hasEntriesToTheLeft ? Math.min(headed.column, first) : 0,
+    to: sharing.length > 0 ? Math.max(...sharing) : Infinity,
+  };
+}
+
+function lastAtOrBefore(headings: Heading[], column: number): Heading | undefined {
+  return headings.filter((heading) => heading.column <= column).at(-1);
 }
 
 /**
@@ -27,51 +50,29 @@ export function headingsOver(
   sections: SectionStart[] = [],
 ): Map<Entry, Heading> {
   const over = new Map<Entry, Heading>();
-  let inForce: Heading[] = [];
   const usedRows = new Set<number>();
+  let inForce: Heading[] = [];
   let [nextHeading, nextSection] = [0, 0];
 
-  function putInForce(row: Heading[], from: number): void {
-    const below = entries.slice(from, from + LOOK_AHEAD);
-    const [first] = row;
-    if (!first) return;
-    const current = inForce.filter(({ column }) => column <= first.column).at(-1);
-    // "Week 1, Day 2" under the first of four weeks leaves all four standing.
-    if (
-      row.length === 1 &&
-      current?.key === first.key &&
-      (inForce.length > 1 || isRunning(current, from))
-    )
+  function putInForce(first: Heading, row: Heading[], at: number): void {
+    const [previous, below] = [entries[at - 1], entries.slice(at, at + LOOK_AHEAD)];
+    const current = lastAtOrBefore(inForce, first.column);
+    // A long table repeats its heading on every row, and "Week 1, Day 2" leaves weeks 2 to 4 standing.
+    const isOnEveryRow = previous && over.get(previous) === current && first.row === below[0]?.row;
+    if (row.length === 1 && current?.key === first.key && (inForce.length > 1 || isOnEveryRow))
       return;
-    const headed = below.find(({ lastColumn }) => lastColumn >= first.column);
-    const isLeftmost =
-      !headed ||
-      !below.some(({ lastColumn, row: at }) => lastColumn < first.column && at <= headed.row + 2);
-    const lastColumn = row.at(-1)?.column ?? 0;
-    // Columns that share their names with those under the heading are under it too.
-    const nameColumn = below.find((entry) => entry.lastColumn >= lastColumn)?.column;
-    const reach =
-      nameColumn === undefined
-        ? Infinity
-        : Math.max(
-            ...below.filter(({ column }) => column === nameColumn).map((entry) => entry.lastColumn),
-          );
-    const isBeside = ({ column, row: at }: Heading): boolean =>
-      (usedRows.has(at) || first.row - at <= 3) &&
-      (column > reach || (!isLeftmost && column < (headed?.column ?? 0) && column < first.column));
-    const placed = headed
-      ? row
-      : row.map((heading) => ({ ...heading, column: row.length === 1 ? 0 : heading.column }));
-    inForce = [...inForce.filter(isBeside), ...placed].sort((a, b) => a.column - b.column);
-  }
 
-  /** A heading repeated on every row of a long table is one heading. */
-  function isRunning(heading: Heading, from: number): boolean {
-    const [previous, next] = [entries[from - 1], entries[from]];
-    return (
-      previous !== undefined &&
-      over.get(previous) === heading &&
-      headings[nextHeading - 1]?.row === next?.row
+    const { from, to } = reachOf(row, below);
+    const isLive = (heading: Heading): boolean =>
+      usedRows.has(heading.row) || first.row - heading.row <= STAGGER;
+    const beside = inForce.filter(
+      (heading) => isLive(heading) && (heading.column < from || heading.column > to),
+    );
+    // A lone heading to the right of everything is centred over it.
+    const isCentred =
+      row.length === 1 && below.every(({ lastColumn }) => lastColumn < first.column);
+    inForce = [...beside, ...(isCentred ? [{ ...first, column: 0 }] : row)].sort(
+      (a, b) => a.column - b.column,
     );
   }
 
@@ -84,10 +85,10 @@ export function headingsOver(
       } else if (heading && heading.row <= entry.row) {
         const start = nextHeading;
         while (headings[nextHeading]?.row === heading.row) nextHeading += 1;
-        putInForce(headings.slice(start, nextHeading), i);
+        putInForce(heading, headings.slice(start, nextHeading), i);
       } else break;
     }
-    const heading = inForce.filter(({ column }) => column <= entry.lastColumn).at(-1);
+    const heading = lastAtOrBefore(inForce, entry.lastColumn);
     if (!heading) return;
     over.set(entry, heading);
     usedRows.add(heading.row);

@@ -7,6 +7,8 @@ import { readPanel } from './table-rows';
 
 export type TableReading = { entries: Entry[]; headings: Heading[] };
 
+type ReadTable = TableReading & { table: Panel[] };
+
 const has = (panel: Panel, role: string): boolean =>
   panel.columns.some((column) => column.role === role);
 
@@ -28,6 +30,38 @@ function meaningOfRepeats([first, ...others]: Panel[]): 'weeks' | 'sets' | 'log'
   return others.length > 1 ? 'weeks' : 'sets';
 }
 
+function impliedHeadings(table: Panel[], kind: 'week' | 'day'): Heading[] {
+  return table.map(({ headerRow, first }, i) => ({
+    kind,
+    row: headerRow,
+    column: first,
+    key: String(i + 1),
+    number: i + 1,
+    text: '',
+  }));
+}
+
+/** Marks the rows that were read, from the names to the next table or the last title. */
+function explainRows(
+  grid: Grid,
+  { table, entries }: ReadTable,
+  next: Panel | undefined,
+  explained: Cells,
+): void {
+  const columns = table.flatMap((panel) => panel.columns);
+  const { headerRow = -1, first = 0 } = table[0] ?? {};
+  const lastTitle = next?.headerRow === headerRow ? 0 : (grid.rows[headerRow]?.length ?? 0) - 1;
+  const right = Math.max(lastTitle, ...columns.map(({ index }) => index));
+  const asides = columns.filter(
+    ({ role, index }) => index < first && (role === 'ignore' || role === 'note'),
+  );
+  for (const { row, column, lastColumn } of entries) {
+    for (let at = Math.min(column, first); at <= Math.max(right, lastColumn); at += 1)
+      explained.add(row, at);
+    for (const { index } of asides) explained.add(row, index);
+  }
+}
+
 /** Reads every table, and makes headings for weeks or days across that have none. */
 export function readTables(
   grid: Grid,
@@ -47,51 +81,37 @@ export function readTables(
         (row <= headerRow || headerRow < 0),
     );
 
-  const tables = tablesOf(panels).map((table) => {
+  const tables = tablesOf(panels).map((table): ReadTable => {
     const meaning =
       table.length === 1 || table.some(isHeaded)
         ? undefined
         : (repeatsAre ?? meaningOfRepeats(table));
-    const read = meaning === 'log' ? table.slice(0, 1) : table;
-    const entries = read
-      .flatMap((panel) => readPanel(grid, panel))
-      .filter(({ row, lastColumn }) => !explained.has(row, lastColumn));
-    const implied = (meaning === 'weeks' || meaning === 'days' ? table : []).map(
-      ({ headerRow, first }, i): Heading => {
-        const kind = meaning === 'weeks' ? 'week' : 'day';
-        return { kind, row: headerRow, column: first, key: String(i + 1), number: i + 1, text: '' };
-      },
+    const entries = (meaning === 'log' ? table.slice(0, 1) : table).flatMap((panel) =>
+      readPanel(grid, panel),
     );
     return {
       table,
-      entries,
-      implied,
-      isCounted: entries.some(({ groups }) => groups.some(isCounted)),
+      entries: entries.filter(({ row, lastColumn }) => !explained.has(row, lastColumn)),
+      headings:
+        meaning === 'weeks' || meaning === 'days'
+          ? impliedHeadings(table, meaning === 'weeks' ? 'week' : 'day')
+          : [],
     };
   });
 
   // Maxes and percent charts have titles too, but neither sets nor reps.
-  const kept = tables.some((table) => table.isCounted)
-    ? tables.filter((table) => table.isCounted)
-    : tables.filter(({ table }) => table.some((panel) => has(panel, 'reps') || has(panel, 'sets')));
-  for (const { table, entries } of kept) {
-    const [first, last] = [table[0], table.at(-1)];
-    const right = Math.max(last?.last ?? 0, ...(last?.columns ?? []).map(({ index }) => index));
-    const headerRow = first?.headerRow ?? -1;
-    const end =
-      grid.isText ||
-      kept.filter((other) => other.table[0]?.headerRow === headerRow).at(-1)?.table === table
-        ? Math.max(right, (grid.rows[headerRow]?.length ?? 0) - 1)
-        : right;
-    for (const { row, column, lastColumn } of entries) {
-      for (let at = Math.min(column, first?.first ?? 0); at <= Math.max(end, lastColumn); at += 1)
-        explained.add(row, at);
-      for (const { index, role } of first?.columns ?? [])
-        if (role === 'ignore' || role === 'note') explained.add(row, index);
-    }
-  }
+  const counted = tables.filter(({ entries }) =>
+    entries.some(({ groups }) => groups.some(isCounted)),
+  );
+  const kept =
+    counted.length > 0
+      ? counted
+      : tables.filter(({ table }) =>
+          table.some((panel) => has(panel, 'reps') || has(panel, 'sets')),
+        );
+  kept.forEach((table, i) => explainRows(grid, table, kept[i + 1]?.table[0], explained));
   return {
     entries: kept.flatMap(({ entries }) => entries),
-    headings: kept.flatMap(({ implied }) => implied),
+    headings: kept.flatMap(({ headings: own }) => own),
   };
 }

@@ -9,11 +9,22 @@ import type { Day, Week } from './weeks';
 
 export type DraftRules = { unit?: Unit; settle: (group: SetGroup) => SetGroup };
 
-function draftDay({ heading, entries }: Day, rules: DraftRules): DraftDay {
+/** A heading's own words: not "Day 2", which the app counts itself, nor sets that share its line. */
+function dayNameOf({ heading, entries }: Day): string | undefined {
+  const text = heading?.text ?? '';
+  if (heading?.row === entries[0]?.row && /\d\D*\d/.test(text)) return undefined;
+  const parsed = parseHeading(text);
+  const name = trimJoints(
+    parsed && (parsed.week || /^\d/.test(parsed.day?.key ?? '')) ? parsed.rest : text,
+  );
+  return /^[\d.]*$/.test(name) ? undefined : name.slice(0, MAX_NAME_LENGTH);
+}
+
+function draftDay(day: Day, rules: DraftRules): DraftDay {
   const exercises: DraftExercise[] = [];
   // Tables side by side take turns row by row, so each column has its own last exercise.
   const lastIn = new Map<number, DraftExercise>();
-  for (const { name = '', nameOrigin, groups, note, origin, column, continues } of entries) {
+  for (const { name = '', nameOrigin, groups, note, origin, column, continues } of day.entries) {
     const sets = groups.flatMap((group) => expandGroup(rules.settle(group), origin, rules.unit));
     const last = [continues ? lastIn.get(column) : undefined, exercises.at(-1)].find(
       (exercise) => exercise && keyOf(exercise.name) === keyOf(name),
@@ -38,15 +49,7 @@ function draftDay({ heading, entries }: Day, rules: DraftRules): DraftDay {
     const own = last ?? exercises.at(-1);
     if (own) lastIn.set(column, own);
   }
-  const text =
-    (heading && heading.row !== entries[0]?.row) || /^[^\d]*\d?[^\d]*$/.test(heading?.text ?? '')
-      ? (heading?.text ?? '')
-      : '';
-  const parsed = parseHeading(text);
-  const name = trimJoints(
-    parsed?.week || parsed?.day?.key.match(/^\d/) ? parsed.rest : text,
-  ).replace(/^[\d.]+$/, '');
-  return withoutBlanks({ exercises, name: name.slice(0, MAX_NAME_LENGTH) || undefined });
+  return withoutBlanks({ exercises, name: dayNameOf(day) });
 }
 
 /** What names a week's block: its own heading, a title above it, a column, or its sheet. */
