@@ -57,7 +57,7 @@ test('a template becomes a started workout, and a new max changes only later loa
 
   await button(page, /^Minimise/).click();
   await button(page, /^5\/3\/1 Boring But Big/).click();
-  await button(page, /^Overhead press 74.25 kg/).click();
+  await button(page, /Overhead press 74.25 kg/).click();
   await input(page, 'Overhead press').fill('100');
   await button(page, 'Save maxes').click();
   await expect(shown(page, '85 kg')).toBeVisible();

@@ -191,3 +191,10 @@ describe('the raw grid', () => {
     });
   });
 });
+
+test('a coach’s “140 × 5 @ 8” stands as written, unless the file works its loads out from percents', () => {
+  const top = { reps: 5, targetRpe: 8, targetLoad: 140 };
+  const backoff = { reps: 5, targetPercent: 70, targetLoad: 120 };
+  expect(reviewOf(['Squat'], { sets: [top] }).loadSource).toBe('file');
+  expect(reviewOf(['Squat'], { sets: [top, backoff] }).loadSource).toBe('maxes');
+});

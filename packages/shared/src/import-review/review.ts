@@ -41,15 +41,17 @@ export function startReview(result: ImportedDraft, context: ReviewContext): Revi
   const unit = statedUnit ?? context.unit;
   const name = earlier?.program === program ? earlier.draft.name : result.name;
   const names = matchNames(result, exercises, earlier?.names);
+  const loaded = sets.filter((set) => set.targetLoad);
+  const isMeantAsWritten = loaded.length > 0 && !loaded.some((set) => set.targetPercent);
   const review: Review = {
     ...{ maxes, unread, doubts, programs, program, sheetsRead, mappings },
     draft: withNames({ name, unit, weeks }, names),
     names,
     options,
-    // A file's loads are often its last owner's, and a percent is right for anyone.
-    loadSource: earlier?.loadSource ?? 'maxes',
+    // Loads beside percents are often the file's last owner's. Loads alone were meant as written.
+    loadSource: earlier?.loadSource ?? (isMeantAsWritten ? 'file' : 'maxes'),
     takesMaxes: earlier?.takesMaxes ?? false,
-    isUnitAssumed: !statedUnit && sets.some((set) => set.targetLoad),
+    isUnitAssumed: !statedUnit && loaded.length > 0,
     isCorrected: false,
   };
   return options.unit ? withUnit(review, options.unit) : review;

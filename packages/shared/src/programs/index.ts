@@ -25,7 +25,7 @@ export {
   repeatAt,
 } from './edits';
 export {
-  hasLoadAndPercent,
+  hasLoadChoice,
   liftsNeedingMax,
   plannedLoad,
   resolveTarget,
@@ -68,7 +68,7 @@ export {
   type SetupText,
   type Setup,
 } from './setup';
-export { describeTarget, intensityText, repsText, stepOffsetText } from './targets';
+export { describeTarget, intensityText, maxesText, repsText, stepOffsetText } from './targets';
 export {
   TEMPLATE_KEYS,
   templateDraft,

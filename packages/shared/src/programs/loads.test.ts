@@ -52,6 +52,13 @@ test('with both a load and a percent, the lifter’s choice decides', () => {
   expect(liftsNeedingMax([setOf(both)], 'maxes')).toEqual(['squat']);
 });
 
+test('on my maxes a top set by RPE drops the file’s load, unless its lift has no max', () => {
+  const top = { reps: 3, targetRpe: 8, targetLoad: 112.5 };
+  expect(targetOf(top, 220, 'maxes')).toMatchObject({ targetLoad: null, targetRpe: 8, max: 220 });
+  expect(loadOf(targetOf(top, 220, 'file'))).toBe(112.5);
+  expect(loadOf(targetOf({ ...top, exerciseId: 'leg-press' }, 220, 'maxes'))).toBe(112.5);
+});
+
 test('a variation borrows only the max that it names, and a missing max gives no load', () => {
   const paused = { exerciseId: 'paused-squat', targetPercent: 60 };
   expect(loadOf(targetOf({ ...paused, maxExerciseId: 'squat' }))).toBe(105);
@@ -65,6 +72,7 @@ test.each([
   [{ isAmrap: true, repsMax: 10 }, 'AMRAP 10'],
   [{ reps: 3, backoffPercent: 10 }, '3 @ −10%'],
   [{ reps: 5, targetLoad: 100 }, '5 @ 100 kg'],
+  [{ reps: 12 }, '12 reps'],
   [{}, ''],
 ])('%o reads "%s"', (fields, text) => {
   expect(describeTarget(targetOf(fields), 'kg')).toBe(text);

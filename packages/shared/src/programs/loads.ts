@@ -15,6 +15,10 @@ function followsMax(set: PlannedSet, loadSource: LoadBasis['loadSource']): boole
   return set.targetPercent !== null && (set.targetLoad === null || loadSource === 'maxes');
 }
 
+function isByRpe({ reps, targetRpe }: Partial<PlannedSet>): boolean {
+  return reps != null && targetRpe != null;
+}
+
 /** The lifts whose max some load depends on, in order of first use. */
 export function liftsNeedingMax(
   sets: readonly PlannedSet[],
@@ -24,23 +28,26 @@ export function liftsNeedingMax(
 }
 
 /** Whether the lifter has a choice between written loads and their own maxes. */
-export function hasLoadAndPercent(set: PlannedSet): boolean {
-  return set.targetLoad !== null && set.targetPercent !== null;
+export function hasLoadChoice(set: Partial<PlannedSet>): boolean {
+  return set.targetLoad != null && (set.targetPercent != null || isByRpe(set));
 }
 
 /** What a set asks for today, given its program's maxes and choice of loads. */
 export function resolveTarget(set: PlannedSet, program: LoadBasis): SetTarget {
+  const max = program.trainingMaxes[maxLiftOf(set)] ?? null;
+  // A workbook works out the load of an RPE set from its last owner's max too.
+  const followsRpe = program.loadSource === 'maxes' && max !== null && isByRpe(set);
   return {
     reps: set.reps,
     repsMax: set.repsMax,
     isAmrap: set.isAmrap,
     targetPercent: set.targetPercent,
     targetRpe: set.targetRpe,
-    targetLoad: followsMax(set, program.loadSource) ? null : set.targetLoad,
+    targetLoad: followsMax(set, program.loadSource) || followsRpe ? null : set.targetLoad,
     stepOffset: set.stepOffset,
     backoffPercent: set.backoffPercent,
     note: set.note,
-    max: program.trainingMaxes[maxLiftOf(set)] ?? null,
+    max,
   };
 }
 

@@ -35,9 +35,25 @@ export function intensityText(target: Intensity): string {
   return [percentText(target), backoffText(target.backoffPercent), rpe].filter(Boolean).join(', ');
 }
 
-/** "5 @ 75%", "8–10 @ RPE 8", "5 @ 100 kg"; empty for a set with no target. */
+/** "5 @ 75%", "8–10 @ RPE 8", "5 @ 100 kg", "12 reps"; empty for a set with no target. */
 export function describeTarget(target: SetTarget, unit: Unit): string {
   const load = target.targetLoad === null ? null : formatWeight(target.targetLoad, unit);
   const effort = [load, intensityText(target)].filter(Boolean).join(', ');
-  return [repsText(target), effort].filter(Boolean).join(' @ ');
+  const reps = repsText(target);
+  if (!effort && target.reps !== null) return `${reps} ${reps === '1' ? 'rep' : 'reps'}`;
+  return [reps, effort].filter(Boolean).join(' @ ');
+}
+
+const MAXES_NAMED = 4;
+
+/** "Squat 200 kg · Bench press 140 kg · 3 more". A lift with no max yet is only named. */
+export function maxesText(
+  lifts: readonly { name: string; kg: number | null }[],
+  unit: Unit,
+): string {
+  const named = lifts
+    .slice(0, MAXES_NAMED)
+    .map(({ name, kg }) => (kg === null ? name : `${name} ${formatWeight(kg, unit)}`));
+  if (lifts.length > MAXES_NAMED) named.push(`${lifts.length - MAXES_NAMED} more`);
+  return named.join(' · ');
 }

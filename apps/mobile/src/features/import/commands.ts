@@ -21,8 +21,9 @@ export function saveImport({ review }: Pending, into?: Destination): Promise<str
       unit: preferences().unit,
       loadSource: review.loadSource,
       into,
+      // The file's percents are of this kind of max, whoever's figures are used.
+      maxKind: kind,
       ...(review.takesMaxes && {
-        maxKind: kind,
         maxes: Object.fromEntries(lifts.map(({ id, kg }) => [id, kg])),
       }),
     });

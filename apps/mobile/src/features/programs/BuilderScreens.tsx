@@ -1,4 +1,4 @@
-import { blankDraft, type ProgramDraft } from '@powerlog/shared/programs';
+import { blankDraft, hasLoadChoice, type ProgramDraft } from '@powerlog/shared/programs';
 import { MAX_NAME_LENGTH } from '@powerlog/shared/vocabulary';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -14,12 +14,13 @@ import { WithProgram } from './WithProgram';
 
 type BuilderProps = {
   title: string;
+  hint?: string;
   opened(): ProgramDraft;
   /** Gives the way to leave the screen. */
   save(draft: ProgramDraft): Promise<() => void>;
 };
 
-function Builder({ title, opened, save }: BuilderProps): ReactNode {
+function Builder({ title, hint, opened, save }: BuilderProps): ReactNode {
   const [initial] = useState(opened);
   const [draft, setDraft] = useState(initial);
   const [isSaving, setSaving] = useState(false);
@@ -49,6 +50,7 @@ function Builder({ title, opened, save }: BuilderProps): ReactNode {
           <TextField
             label="Program name"
             placeholder="My program"
+            hint={hint}
             maxLength={MAX_NAME_LENGTH}
             value={draft.name ?? ''}
             onChangeText={(name) => setDraft((before) => ({ ...before, name }))}
@@ -79,7 +81,11 @@ function EditProgram({ stored }: { stored: StoredProgram }): ReactNode {
     stored.sessions.length > 0
       ? draftOfProgram(stored)
       : { ...blankDraft(), name: stored.program.name };
-  return <Builder title="Edit program" opened={opened} save={save} />;
+  const hint =
+    stored.program.loadSource === 'maxes' && stored.sets.some(hasLoadChoice)
+      ? 'This program follows your maxes. To fix a load, clear the % and RPE beside it.'
+      : undefined;
+  return <Builder title="Edit program" hint={hint} opened={opened} save={save} />;
 }
 
 export function EditProgramScreen(): ReactNode {

@@ -1,5 +1,4 @@
-import { hasLoadAndPercent, nextSession, weeksOf } from '@powerlog/shared/programs';
-import { formatWeight } from '@powerlog/shared/units';
+import { hasLoadChoice, maxesText, nextSession, weeksOf } from '@powerlog/shared/programs';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import {
@@ -67,7 +66,7 @@ function ProgramPage({ stored }: { stored: StoredProgram }): ReactNode {
       footer={program.status !== 'active' && <Button large kind="primary" {...mainAction} />}
     >
       {!!program.note && <Text tone="muted">{program.note}</Text>}
-      {sets.some(hasLoadAndPercent) && (
+      {sets.some(hasLoadChoice) && (
         <Section title="Loads come from">
           <Segmented
             label="Loads come from"
@@ -82,19 +81,18 @@ function ProgramPage({ stored }: { stored: StoredProgram }): ReactNode {
         </Section>
       )}
       {lifts.length > 0 && (
-        <Section title={MAX_KIND_NAMES[program.maxKind]}>
-          <RowGroup>
-            {lifts.map(({ id, name, kg }) => (
-              <ListRow
-                key={id}
-                title={name}
-                value={kg === null ? undefined : formatWeight(kg, unit)}
-                trailing={kg === null ? <Badge label="Add max" tone="warning" /> : undefined}
-                onPress={() => setSheet('maxes')}
-              />
-            ))}
-          </RowGroup>
-        </Section>
+        <RowGroup>
+          <ListRow
+            title={MAX_KIND_NAMES[program.maxKind]}
+            detail={maxesText(lifts, unit)}
+            trailing={
+              lifts.some(({ kg }) => kg === null) ? (
+                <Badge label="Add max" tone="warning" />
+              ) : undefined
+            }
+            onPress={() => setSheet('maxes')}
+          />
+        </RowGroup>
       )}
       <Section title="Weeks">
         <ProgramWeeks

@@ -20,6 +20,7 @@ export function StoredWeekStrip({
   ...strip
 }: StoredWeekStripProps): ReactNode {
   const isDone = (week: PlannedSession[]): boolean =>
+    week.some(({ id }) => finishedIds?.has(id)) &&
     week.every(({ id, isSkipped }) => isSkipped || finishedIds?.has(id));
   const byBlock = runsOf(weeksOf(sessions), (week, first) => week[0].blockId === first[0].blockId);
   return (

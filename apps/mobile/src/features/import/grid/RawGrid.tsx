@@ -9,6 +9,8 @@ import { COLUMN_ROLE_WORDS, ROW_ROLE_WORDS } from './roles';
 
 /** Rows are drawn as they scroll in. Columns are not, so they come this many at a time. */
 const COLUMN_PAGE = 16;
+/** The columns keep their width, so larger text would only break their words. */
+const LARGEST_SCALE = 1.2;
 const GUTTER = 60;
 const SAMPLED_ROWS = 200;
 
@@ -58,7 +60,7 @@ export function RawGrid({ sheet, mapping, onColumn, onRow }: RawGridProps): Reac
             variant="labelStrong"
             tone={title && role !== 'ignore' ? 'accent' : 'muted'}
             numberOfLines={1}
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={LARGEST_SCALE}
           >
             {title ?? row + 1}
           </Text>
@@ -69,6 +71,7 @@ export function RawGrid({ sheet, mapping, onColumn, onRow }: RawGridProps): Reac
             variant="label"
             tone={role === 'ignore' || (isMapped && !role && !roleOf(index)) ? 'faint' : 'text'}
             numberOfLines={2}
+            maxFontSizeMultiplier={LARGEST_SCALE}
             style={[styles.cell, { width }, role === 'ignore' && styles.struck]}
           >
             {sheet.rows[row]?.[index]}
@@ -96,6 +99,7 @@ export function RawGrid({ sheet, mapping, onColumn, onRow }: RawGridProps): Reac
                     variant="labelStrong"
                     tone={title ? 'accent' : 'text'}
                     numberOfLines={2}
+                    maxFontSizeMultiplier={LARGEST_SCALE}
                     style={styles.shrinks}
                   >
                     {title ?? letters}

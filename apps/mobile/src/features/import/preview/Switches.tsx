@@ -1,5 +1,6 @@
 import { maxesOnOffer, setsIn, withUnit } from '@powerlog/shared/import-review';
-import { formatWeight, UNITS } from '@powerlog/shared/units';
+import { hasLoadChoice, maxesText } from '@powerlog/shared/programs';
+import { UNITS } from '@powerlog/shared/units';
 import type { ReactNode } from 'react';
 import { Chip, ChipRow, RowGroup, Section, Segmented, SwitchRow } from '@/components/ui';
 import { useExercises } from '@/features/exercises';
@@ -15,23 +16,17 @@ const LOAD_SOURCES = [
   { value: 'file', label: 'Loads from the file' },
 ] as const;
 
-const MAXES_NAMED = 4;
-
 export function Switches({ pending, onOpen }: SwitchesProps): ReactNode {
   const { source, review } = pending;
   const { unit = 'kg' } = review.draft;
   const loaded = setsIn(review.draft).filter((set) => set.targetLoad !== undefined);
   const { kind, lifts } = maxesOnOffer(review, useExercises() ?? []);
-  const maxTexts = lifts
-    .slice(0, MAXES_NAMED)
-    .map(({ name, kg }) => `${name} ${formatWeight(kg, unit)}`);
-  if (lifts.length > MAXES_NAMED) maxTexts.push(`${lifts.length - MAXES_NAMED} more`);
   const { swapSetsAndReps = false } = review.options;
   return (
     <Section title="The whole file">
-      {loaded.some((set) => set.targetPercent !== undefined) && (
+      {loaded.some(hasLoadChoice) && (
         <Segmented
-          label="Where a set has a percent and a load"
+          label="Where a set has a load and a percent or RPE"
           choices={LOAD_SOURCES}
           value={review.loadSource}
           onChange={(loadSource) => changeReview((now) => ({ ...now, loadSource }))}
@@ -41,7 +36,7 @@ export function Switches({ pending, onOpen }: SwitchesProps): ReactNode {
         <RowGroup>
           <SwitchRow
             title={`Use its ${kind === 'trainingMax' ? 'training maxes' : '1RMs'}`}
-            detail={maxTexts.join(' · ')}
+            detail={maxesText(lifts, unit)}
             isOn={review.takesMaxes}
             onChange={(takesMaxes) => changeReview((now) => ({ ...now, takesMaxes }))}
           />

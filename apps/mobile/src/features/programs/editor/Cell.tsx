@@ -60,7 +60,7 @@ export function Cell({ place, column, text, rowName, isDoubted }: CellProps): Re
         tone={text ? 'text' : 'faint'}
         centered
         adjustsFontSizeToFit
-        numberOfLines={2}
+        numberOfLines={shown.startsWith('AMRAP') ? 2 : 1}
         maxFontSizeMultiplier={1.3}
       >
         {text ? shown : columnName(column, unit)}
