@@ -1,13 +1,16 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { corner, maxWidth, space, themedStyles } from '@/theme';
 import { Overlay, type OverlayProps } from './Overlay';
+
+// With any index, even -1, the web's modal would give the scrim the first focus.
+const NEVER_FOCUSED = (Platform.OS === 'web' ? null : -1) as -1;
 
 export function Scrim({ onPress }: { onPress(): void }): ReactNode {
   return (
     <Pressable
       accessible={false}
-      tabIndex={-1}
+      tabIndex={NEVER_FOCUSED}
       onPress={onPress}
       style={[StyleSheet.absoluteFill, useStyles().scrim]}
     />

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useRef, useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,9 @@ import { Overlay, type OverlayProps } from './Overlay';
 
 const HANDLE_HEIGHT = 20;
 const SLIDE = { duration: duration.content, easing: Easing.out(Easing.cubic) };
+
+// A browser scrolls even a hidden overflow to whatever takes the focus, as it slides in.
+const NEVER_SCROLLED = Platform.select<object>({ web: { overflowX: 'clip', overflowY: 'clip' } });
 
 type SlidingPanelProps = OverlayProps & { tall?: boolean };
 
@@ -41,6 +44,7 @@ function Panel({ onClose, tall, children }: Omit<SlidingPanelProps, 'label'>): R
         enableContentPanningGesture={false}
         enableOverDrag={false}
         animationConfigs={SLIDE}
+        containerStyle={NEVER_SCROLLED}
         onClose={() => {
           onClose();
           // Still mounted a moment later means that its owner is asking about unsaved edits.

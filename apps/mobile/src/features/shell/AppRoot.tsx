@@ -15,6 +15,7 @@ import {
 import { queryClient } from '@/db';
 import { signOut, Welcome } from '@/features/auth';
 import { startCrashReports } from '@/platform/crash-reports';
+import { supportKeyboard } from '@/platform/keyboard-access';
 import { keepAppOffline } from '@/platform/offline-app';
 import { loadFonts, paperTheme, SchemeContext, themedStyles } from '@/theme';
 import { SignedInApp } from './SignedInApp';
@@ -27,6 +28,7 @@ export function AppRoot(): ReactNode {
   useEffect(() => {
     startCrashReports();
     keepAppOffline();
+    supportKeyboard();
   }, []);
   return (
     <SchemeContext value={scheme}>
