@@ -1,4 +1,5 @@
 export { countUnsent, eraseOutbox, syncNow } from './run-sync';
+export { useIsDownloading } from './status';
 export { SyncNotice } from './SyncNotice';
 export { SyncRows } from './SyncRows';
 export { SyncRunner } from './SyncRunner';

@@ -15,6 +15,11 @@ export const IDLE: Activity = { isSyncing: false, downloaded: null, problem: nul
 
 export const useSyncActivity = create<Activity>(() => IDLE);
 
+/** While it is, an empty list says nothing of what the account has. */
+export function useIsDownloading(): boolean {
+  return useSyncActivity(({ downloaded, problem }) => downloaded !== null && !problem);
+}
+
 export type Standing = { unsent: number; syncedAt: number | null };
 
 export function useSyncStanding(): Standing | undefined {

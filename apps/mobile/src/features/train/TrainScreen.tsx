@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Button, FailedState, IconButton, ListRow, RowGroup, Screen } from '@/components/ui';
-import { SyncNotice } from '@/features/sync';
+import { SyncNotice, useIsDownloading } from '@/features/sync';
 import { startWorkout, useOpenWorkout } from '@/features/workout';
 import { NextWorkout } from './NextWorkout';
 import { NoProgram } from './NoProgram';
@@ -9,6 +9,7 @@ import { useToday } from './use-today';
 
 export function TrainScreen(): ReactNode {
   const [chosenId, setChosenId] = useState<string | null>(null);
+  const isDownloading = useIsDownloading();
   const open = useOpenWorkout();
   const { data: today, error, refetch } = useToday(chosenId ?? open?.plannedSessionId ?? null);
 
@@ -47,7 +48,7 @@ export function TrainScreen(): ReactNode {
         <FailedState title="Your program could not be read" error={error} onRetry={refetch} />
       )}
       {today && <NextWorkout today={today} onChoose={setChosenId} />}
-      {today === null && <NoProgram />}
+      {today === null && !isDownloading && <NoProgram />}
       {today !== undefined && !open && (
         <RowGroup>
           <ListRow icon="add" title="Start an empty workout" onPress={() => startWorkout({})} />

@@ -1,7 +1,8 @@
 import { templateDraft } from '@powerlog/shared/programs';
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { renderApp, sqlite } from '~testing';
 import { activateProgram, saveDraft } from '@/features/programs';
+import { useSyncActivity } from '@/features/sync/status';
 
 const press = async (name, role = 'button') =>
   void fireEvent.press(await screen.findByRole(role, { name }));
@@ -23,6 +24,16 @@ test('a missing max is asked for on Train, and then gives loads', async () => {
   await press('Save maxes');
   await screen.findByText('52.5 kg');
   expect(screen.queryByText(/No max yet/)).toBeNull();
+});
+
+test('a new device does not say “No program” while the log is still downloading', async () => {
+  await renderApp();
+  await screen.findByText(/^No program/);
+  act(() => useSyncActivity.setState({ downloaded: 0.5, problem: null }));
+  expect(screen.getByText('Downloading your log: 50%')).toBeTruthy();
+  expect(screen.queryByText(/^No program/)).toBeNull();
+  act(() => useSyncActivity.setState({ downloaded: null }));
+  await screen.findByText(/^No program/);
 });
 
 test('skipping the last workout completes the program', async () => {
