@@ -42,7 +42,7 @@ export function Button({ kind = 'secondary', icon, ...props }: ButtonProps): Rea
       labelStyle={[
         styles.label,
         props.large && styles.largeLabel,
-        fill && icon && styles.afterIcon,
+        fill && (icon || props.busy) && styles.afterIcon,
       ]}
     >
       {props.label}

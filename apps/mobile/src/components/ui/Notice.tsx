@@ -17,7 +17,12 @@ export function Notice({ message, tone, icon, action }: NoticeProps): ReactNode 
         size={18}
         tone={tone}
       />
-      <Text role={tone === 'danger' ? 'alert' : 'status'} variant="label" style={styles.message}>
+      <Text
+        role={tone === 'danger' ? 'alert' : 'status'}
+        variant="label"
+        maxFontSizeMultiplier={1.5}
+        style={styles.message}
+      >
         {message}
       </Text>
       {action}

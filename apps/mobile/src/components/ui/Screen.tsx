@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { maxWidth, size, space, themedStyles } from '@/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { ToastFloor } from './ToastFloor';
 
 export type ScreenProps = {
   title: string;
@@ -75,7 +76,7 @@ export function Screen({
             {title}
           </Text>
           {!!subtitle && (
-            <Text variant="label" tone="muted" numberOfLines={1}>
+            <Text variant="label" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
               {subtitle}
             </Text>
           )}
@@ -106,6 +107,7 @@ export function Screen({
       ) : (
         <View style={[column, styles.body]}>{children}</View>
       )}
+      <ToastFloor />
       {footer && (
         <View style={[column, styles.footer, { paddingBottom: space.md + bottomInset }]}>
           {footer}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { corner, size, space, themedStyles } from '@/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -20,8 +20,14 @@ export function Segmented<Value>({
   onChange,
 }: SegmentedProps<Value>): ReactNode {
   const styles = useStyles();
+  // Words would break in two on one line.
+  const isLargeText = useWindowDimensions().fontScale > 1.2;
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isLargeText && styles.wrapped]}
+    >
       {choices.map((choice) => (
         <Touchable
           key={choice.label}
@@ -41,6 +47,7 @@ export function Segmented<Value>({
 
 const useStyles = themedStyles((colors) => ({
   track: { flexDirection: 'row', borderRadius: corner.control, backgroundColor: colors.fill },
+  wrapped: { flexWrap: 'wrap' },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

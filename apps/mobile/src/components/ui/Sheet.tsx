@@ -6,6 +6,7 @@ import { IconButton } from './IconButton';
 import { Column, Inline } from './layout';
 import { SlidingPanel } from './SlidingPanel';
 import { Text } from './Text';
+import { ToastFloor } from './ToastFloor';
 
 export type SheetProps = {
   title: string;
@@ -57,6 +58,7 @@ export function Sheet({
           {children}
         </ScrollView>
       )}
+      {!isWide && <ToastFloor />}
       {footer && <View style={styles.footer}>{footer}</View>}
     </Frame>
   );

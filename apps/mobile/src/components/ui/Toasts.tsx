@@ -1,10 +1,12 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
+import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 import { corner, maxWidth, size, space, themedStyles } from '@/theme';
 import { Icon } from './Icon';
 import { Column, Inline } from './layout';
 import { Text } from './Text';
+import { measureFloors } from './ToastFloor';
 import { TopLayer } from './TopLayer';
 import { Touchable } from './Touchable';
 
@@ -14,18 +16,33 @@ export type Toast = {
   action?: { label: string; onPress(): void };
 };
 
-export function Toasts({ latest }: { latest: Toast }): ReactNode {
+/** Often enough to follow a keypad or a sheet that opens under the toast. */
+const MEASURE_EVERY_MS = 200;
+
+export function Toasts({ latest }: { latest: Toast | null }): ReactNode {
+  const { height } = useWindowDimensions();
+  const [floor, setFloor] = useState(height);
   useEffect(() => {
+    if (!latest) return;
+    const duration = latest.action || latest.reason ? 7000 : 3500;
     const id = toast.custom(<ToastCard {...latest} onDone={() => toast.dismiss(id)} />, {
-      duration: latest.action || latest.reason ? 7000 : 3500,
+      duration,
     });
     AccessibilityInfo.announceForAccessibility(latest.message);
-    return () => void toast.dismiss(id);
+    measureFloors(setFloor);
+    const following = setInterval(() => measureFloors(setFloor), MEASURE_EVERY_MS);
+    const ending = setTimeout(() => clearInterval(following), duration);
+    return () => {
+      toast.dismiss(id);
+      clearInterval(following);
+      clearTimeout(ending);
+    };
   }, [latest]);
+  const offset = Math.max(height - floor, initialWindowMetrics?.insets.bottom ?? 0) + space.sm;
   return (
     <TopLayer>
       {/* A window of its own would hold VoiceOver for as long as the toast shows. */}
-      <Toaster position="top-center" offset={size.row} fullWindowOverlay={false} />
+      <Toaster position="bottom-center" offset={offset} fullWindowOverlay={false} />
     </TopLayer>
   );
 }

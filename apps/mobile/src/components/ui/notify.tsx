@@ -5,11 +5,16 @@ import { reportError } from '@/platform/crash-reports';
 import { reasonOf } from './reason';
 import { Toasts, type Toast } from './Toasts';
 
-const useLatest = create<{ toast: Toast | null }>(() => ({ toast: null }));
+const useLatest = create<{ toast?: Toast | null }>(() => ({}));
 
 /** A passing message, with at most one action such as Undo. */
 export function notify(message: string, action?: Toast['action']): void {
   useLatest.setState({ toast: { message, action } });
+}
+
+/** Takes away a message whose action would now do harm, such as Undo once its workout has ended. */
+export function withdrawOffer(): void {
+  if (useLatest.getState().toast?.action) useLatest.setState({ toast: null });
 }
 
 /** `what` is what did not happen: "The set was not saved". */
@@ -33,5 +38,5 @@ export async function attempt(whatFailed: string, work: () => Promise<unknown>):
 /** Loads the toast library, and the animation library under it, at the first message. */
 export function ToastHost(): ReactNode {
   const { toast } = useLatest();
-  return toast && <Toasts latest={toast} />;
+  return toast !== undefined && <Toasts latest={toast} />;
 }

@@ -1,6 +1,7 @@
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { withdrawOffer } from '@/components/ui';
 import { SyncRunner } from '@/features/sync';
 import { UploadRunner } from '@/features/videos';
 import { themedStyles, useColors, useIsWide } from '@/theme';
@@ -9,6 +10,8 @@ import { SideRail } from './SideRail';
 export function SignedInApp(): ReactNode {
   const styles = useStyles();
   const isWide = useIsWide();
+  // An Undo must not outlive its account.
+  useEffect(() => withdrawOffer, []);
   // What shows behind the corners of a screen as it slides.
   const backdrop = { ...DefaultTheme.colors, background: useColors().canvas };
   return (

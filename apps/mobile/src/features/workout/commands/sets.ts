@@ -31,7 +31,7 @@ type Outcome = 'done' | 'missed';
 
 const PROMPTS = {
   weight: 'Enter the weight, or 0 for bodyweight.',
-  reps: 'Enter the reps.',
+  reps: 'Enter the reps, or 1 for timed work.',
 };
 
 function record(log: Log, setId: string, outcome: Outcome): void {

@@ -3,6 +3,7 @@ import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useShallow } from 'zustand/react/shallow';
+import { ToastFloor } from '@/components/ui';
 import { themedStyles } from '@/theme';
 import { findSet, useLogged, type LogState } from '../log/state';
 import { Keypad } from './Keypad';
@@ -31,6 +32,7 @@ export function Dock(): ReactNode {
   if (!edited && !unrated && !rest) return null;
   return (
     <View style={[styles.dock, { paddingBottom: bottom }]}>
+      <ToastFloor />
       {edited && field ? (
         <Keypad set={edited} field={field} />
       ) : (

@@ -1,6 +1,7 @@
 import { mergeStored, refitLoads } from '@powerlog/shared/workout';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore } from 'zustand';
+import { withdrawOffer } from '@/components/ui';
 import { currentStore, onTablesChanged, type TableName } from '@/db';
 import { reportError } from '@/platform/crash-reports';
 import { readWorkout } from './queries';
@@ -69,5 +70,7 @@ export function openLog(workout: Workout, moment: Moment = NO_MOMENT): Log {
 }
 
 export function closeLog(log: Log, phase: 'closed' | 'gone' = 'closed'): void {
+  // A late Undo would put pending sets back into a finished workout.
+  if (log.getState().isLive) withdrawOffer();
   log.setState({ ...NO_MOMENT, sheet: null, phase });
 }

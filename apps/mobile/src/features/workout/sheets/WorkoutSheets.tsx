@@ -1,7 +1,8 @@
 import { MAX_NAME_LENGTH } from '@powerlog/shared/vocabulary';
 import { reorderSlots, slotsOf } from '@powerlog/shared/workout';
 import { useState, type ReactNode } from 'react';
-import { MenuSheet, ReorderSheet, TextField } from '@/components/ui';
+import { attempt, MenuSheet, ReorderSheet, TextField } from '@/components/ui';
+import { savePreferences, usePreferences } from '@/features/preferences';
 import { discardWorkout } from '../commands/end';
 import { beginRest } from '../commands/rest';
 import { saveSession } from '../commands/session';
@@ -16,6 +17,7 @@ export function WorkoutMenu({ onClose }: WorkoutSheetProps): ReactNode {
   const log = useLog();
   const title = useLogged((state) => workoutTitle(state.session));
   const gymName = useLogged((state) => state.surroundings.gym.name);
+  const otherUnit = usePreferences().unit === 'kg' ? 'lb' : 'kg';
   const hasSeveral = useLogged((state) => slotsOf(state.sets).length > 1);
   return (
     <MenuSheet
@@ -42,6 +44,12 @@ export function WorkoutMenu({ onClose }: WorkoutSheetProps): ReactNode {
           title: 'Switch gym',
           value: gymName,
           onPress: () => openSheet(log, { kind: 'gym' }),
+        },
+        {
+          icon: 'scale-outline',
+          title: `Show weights in ${otherUnit}`,
+          onPress: () =>
+            void attempt('The unit was not saved', () => savePreferences({ unit: otherUnit })),
         },
         { icon: 'timer-outline', title: 'Start rest timer', onPress: () => beginRest(log) },
         {
