@@ -5,9 +5,9 @@ import {
   type Field,
   type LoggedSet,
 } from '@powerlog/shared/workout';
-import { useEffect, type ReactNode } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
-import { Chip, IconButton, Inline, Text } from '@/components/ui';
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Chip, IconButton, Inline, Text, useBackButton } from '@/components/ui';
 import { usePreferences } from '@/features/preferences';
 import { space } from '@/theme';
 import { closeEntry, enter, openNextField, stepField } from '../commands/entry';
@@ -32,14 +32,7 @@ export function Keypad({ set, field }: KeypadProps): ReactNode {
   const [more, less] =
     field === 'weight' ? ['Heavier', 'Lighter'] : ['One more rep', 'One rep fewer'];
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      closeEntry(log);
-      return true;
-    });
-    return () => back.remove();
-  }, [log]);
+  useBackButton(() => closeEntry(log));
 
   return (
     <View role="group" aria-label="Keypad" style={styles.keypad} {...keepFocus}>
