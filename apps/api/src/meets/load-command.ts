@@ -1,3 +1,4 @@
+import { counted } from '@powerlog/shared/wording';
 import { withDatabase } from '../db/open';
 import type { DateOrder } from './file/dates';
 import { openMeetFile, type BadRow, type MeetFile } from './file/read-meet-file';
@@ -42,10 +43,6 @@ function progressPrinter(file: MeetFile): () => void {
     printedAt = Date.now();
     console.error(`${Math.floor(file.progress() * 100)}% read`);
   };
-}
-
-function counted(count: number, noun: string): string {
-  return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 function summarise(file: MeetFile, report: LoadReport): string {

@@ -1,6 +1,7 @@
 import { createWriteStream } from 'node:fs';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import { DAY_MS } from '@powerlog/shared/calendar';
 import { seededRandom } from '@powerlog/shared/samples';
 
 export type SampleOptions = {
@@ -27,7 +28,6 @@ const TITLES = ['Classic', 'Open', 'Regional Championships', 'Cup', 'Nationals']
 const FEDERATIONS = ['SAMPLE-A', 'SAMPLE-B', 'SAMPLE-C'];
 const DIVISIONS = ['Open', 'Open', 'Juniors', 'Masters 1'];
 const CLASSES = { F: ['63', '76', '84+'], M: ['83', '93', '120+'] };
-const DAY_MS = 86_400_000;
 const YEARS_OF_RESULTS = 30;
 
 /** Writes made-up meets as the two files that `powerlog meets load` takes, and gives their paths. */

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { SIGN_IN_KEY } from '@powerlog/shared/vocabulary';
+import { dotted } from '@powerlog/shared/wording';
 
 export type Caption = { exercise: string | undefined; figures: string };
 
@@ -69,7 +70,7 @@ export function sharePage(
     ? `<video src="/s/${link}/content#t=0.001" controls playsinline loop preload="metadata"></video>`
     : '<p>This video is still uploading. Try again in a few minutes.</p>';
   return page(
-    [exercise, figures].filter(Boolean).join(' · '),
+    dotted(exercise, figures),
     `${player}
 <h1>${asText(exercise)}</h1>
 <p class="figures">${asText(figures)}</p>

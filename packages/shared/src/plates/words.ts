@@ -1,5 +1,6 @@
 import type { Bar } from '../entities';
 import { formatNumber, formatWeight } from '../units';
+import { counted } from '../wording';
 import { type Equipment, everydayBar, formatBarWeight } from './bars';
 import type { ChangeOver } from './change-over';
 import { type Loading, type Stack, stackKg } from './loading';
@@ -42,7 +43,7 @@ export function describeSide(loading: Loading, { unit }: Equipment): string {
 export function describeGym(gym: Equipment & { bars: Bar[] }): string {
   const bar = everydayBar(gym);
   if (!bar) return `No bar · plates in ${gym.unit}`;
-  const bars = gym.bars.length === 1 ? '1 bar' : `${gym.bars.length} bars`;
+  const bars = counted(gym.bars.length, 'bar');
   if (!gym.plates.some(({ pairs }) => pairs > 0)) return `${bars} · no plates`;
   const top = `${formatNumber(heaviestLoad(gym, bar))} ${gym.unit}`;
   return `${bars} · up to ${top} in jumps of ${plateText(smallestStep(gym))}`;

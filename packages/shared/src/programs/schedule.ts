@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
-import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
+import { localDate } from '../calendar';
 import type { Row } from '../entities';
 import { weeksOf } from './plan';
 
@@ -43,7 +43,7 @@ function trainingDates({ startDate, trainingDays }: Calendar): () => string {
   return () => {
     do date = addDays(date, 1);
     while (trainingDays.length > 0 && !trainingDays.includes(date.getDay()));
-    return lightFormat(date, 'yyyy-MM-dd');
+    return localDate(date);
   };
 }
 

@@ -1,5 +1,6 @@
 import type { SetTarget } from '../entities';
 import { formatNumber, formatWeight, type Unit } from '../units';
+import { counted } from '../wording';
 
 type RepTarget = { reps?: number | null; repsMax?: number | null; isAmrap: boolean };
 
@@ -13,8 +14,8 @@ export function repsText({ reps, repsMax, isAmrap }: RepTarget): string {
 /** "+1 step", "−2 steps", or nothing. */
 export function stepOffsetText(steps = 0): string {
   if (steps === 0) return '';
-  const size = Math.abs(steps);
-  return `${steps > 0 ? '+' : '−'}${size} ${size === 1 ? 'step' : 'steps'}`;
+
+  return `${steps > 0 ? '+' : '−'}${counted(Math.abs(steps), 'step')}`;
 }
 
 type Intensity = Pick<SetTarget, 'targetPercent' | 'stepOffset' | 'backoffPercent' | 'targetRpe'>;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { dayNumber } from '../calendar';
 import { dateTicks, valueTicks } from './axes';
-import { dayNumber } from './calendar';
 
 describe('valueTicks', () => {
   it.each([

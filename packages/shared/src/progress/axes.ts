@@ -1,5 +1,5 @@
+import { dateOfDay, dayText, firstDayOfMonth, monthName, monthNumber } from '../calendar';
 import { roundTo } from '../units';
-import { dateOfDay, dayText, firstDayOfMonth, monthName, monthNumber } from './calendar';
 
 const MOST_SECTIONS = 4;
 const ROUND_STEPS = [1, 2, 2.5, 5, 10, 20];

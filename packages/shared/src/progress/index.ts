@@ -1,5 +1,4 @@
 export { dateTicks, valueTicks } from './axes';
-export { dateText, dayNumber, dayText, monthText, weekdayName } from './calendar';
 export { withIntensity, type LiftDay } from './lift-log';
 export {
   bestsOf,
@@ -21,9 +20,7 @@ export {
 export { blockTable, weekTable, type PeriodRow, type BlockRow } from './tables';
 export {
   changeText,
-  dotted,
   durationText,
-  groupedText,
   recordDecimals,
   recordName,
   recordText,

@@ -1,4 +1,4 @@
-import { dayNumber } from './calendar';
+import { dayNumber } from '../calendar';
 
 const CURRENT_E1RM_DAYS = 42;
 

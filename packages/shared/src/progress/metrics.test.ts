@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { dateOfDay, dayNumber } from '../calendar';
 import { toKg } from '../units';
-import { dateOfDay, dayNumber } from './calendar';
 import { figuresOf, withIntensity, type LiftTotals } from './lift-log';
 import { chartSeries, MAX_CHART_POINTS, type Metric } from './series';
 import { blockTable, weekTable } from './tables';

@@ -1,6 +1,13 @@
+import {
+  dateOfDay,
+  dateText,
+  firstDayOfMonth,
+  mondayOf,
+  monthNumber,
+  monthText,
+} from '../calendar';
 import { groupBy, type Group } from '../lists';
 import { fromKg, type Unit } from '../units';
-import { dateOfDay, dateText, firstDayOfMonth, mondayOf, monthNumber, monthText } from './calendar';
 import { figuresOf, type LiftDay } from './lift-log';
 
 export type Metric = 'e1rm' | 'topSet' | 'volume' | 'intensity';

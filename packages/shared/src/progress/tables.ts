@@ -1,7 +1,7 @@
+import { dateOfDay, dateText, dayText, mondayOf } from '../calendar';
 import { groupBy } from '../lists';
-import { dateOfDay, dateText, dayText, mondayOf } from './calendar';
+import { dotted } from '../wording';
 import { figuresOf, type Figures, type LiftDay } from './lift-log';
-import { dotted } from './wording';
 
 export interface PeriodRow extends Figures {
   key: string;

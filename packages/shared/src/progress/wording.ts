@@ -1,15 +1,6 @@
 import { formatNumber, formatWeight, fromKg, roundTo, type Unit } from '../units';
+import { groupedText } from '../wording';
 import type { RecordMark } from './records';
-
-/** "Peak · Week 3": the parts that have something to say. */
-export function dotted(...parts: (string | false | null)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
-/** "12,450": whole and grouped, since volumes are long and their decimals say nothing. */
-export function groupedText(value: number): string {
-  return String(Math.round(value)).replace(/\B(?=(\d{3})+$)/g, ',');
-}
 
 export function volumeText(kg: number, unit: Unit): string {
   return groupedText(fromKg(kg, unit));

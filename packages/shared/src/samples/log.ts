@@ -1,3 +1,4 @@
+import { DAY_MS } from '../calendar';
 import type { NewRow } from '../entities';
 import { e1rm } from '../strength';
 import { SEEDED_GYM_ID } from '../vocabulary';
@@ -14,7 +15,6 @@ import {
 export type SampleLog = { Session: NewRow<'Session'>[]; LoggedSet: NewRow<'LoggedSet'>[] };
 
 const MINUTE_MS = 60_000;
-const DAY_MS = 1440 * MINUTE_MS;
 const MINUTES_A_SET = 3;
 /** The share of today's strength that the log begins with. */
 const FIRST_STRENGTH = 0.8;

@@ -1,4 +1,5 @@
 import { formatNumber, formatWeight, type Unit } from '../units';
+import { counted, dotted } from '../wording';
 
 export type SetFigures = { weight: number | null; reps: number | null; rpe: number | null };
 
@@ -6,11 +7,11 @@ export type SetFigures = { weight: number | null; reps: number | null; rpe: numb
 export function describeLoad({ weight, reps }: SetFigures, unit: Unit): string {
   const load = weight ? formatWeight(weight, unit) : '';
   if (reps === null) return load;
-  return load ? `${load} × ${reps}` : `${reps} ${reps === 1 ? 'rep' : 'reps'}`;
+  return load ? `${load} × ${reps}` : counted(reps, 'rep');
 }
 
 /** "180 kg × 3 · RPE 8" */
 export function describeFigures(set: SetFigures, unit: Unit): string {
   const effort = set.rpe === null ? '' : `RPE ${formatNumber(set.rpe)}`;
-  return [describeLoad(set, unit), effort].filter(Boolean).join(' · ');
+  return dotted(describeLoad(set, unit), effort);
 }

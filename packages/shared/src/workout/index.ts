@@ -61,5 +61,5 @@ export {
   swapExercise,
 } from './structure';
 export { isSameWeight, suggestLoad, type Setting } from './suggestions';
-export { dayOf, endOfWorkout, moveToDay } from './times';
-export { liftedText, reasonText, RPE_MEANINGS } from './wording';
+export { dayOf, endOfWorkout, faultOfWorkoutDay, moveToDay } from './times';
+export { liftedText, reasonText, RPE_MEANINGS, workoutTitle } from './wording';

@@ -1,10 +1,9 @@
+import { DAY_MS, dayNumber } from '../calendar';
 import type { Row } from '../entities';
-import { dayNumber } from '../progress';
 import { isAttempted, latestOf, type Sets } from './sets';
 
 type Session = Row<'Session'>;
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const LEFT_OPEN_MS = 2 * 60 * 60 * 1000;
 
 /** A workout that was left open overnight ended with its last set, not when it was noticed. */
@@ -39,4 +38,12 @@ export function moveToDay(
       set.completedAt ? { ...set, completedAt: shifted(set.completedAt) } : set,
     ),
   };
+}
+
+/** A browser's date field passes through years such as 0002 while one is being typed. */
+const EARLIEST_DAY = '1970-01-01';
+
+export function faultOfWorkoutDay(day: string | null, today: string): string | undefined {
+  if (!day || day < EARLIEST_DAY) return 'Enter the whole date.';
+  return day > today ? 'A workout cannot be in the future.' : undefined;
 }

@@ -41,3 +41,7 @@ export const RPE_MEANINGS = [
   { rpe: 9.5, meaning: 'Maybe 1' },
   { rpe: 10, meaning: 'All out' },
 ] as const;
+
+export function workoutTitle({ name }: { name: string }): string {
+  return name || 'Workout';
+}

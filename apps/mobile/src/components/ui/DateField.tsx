@@ -1,5 +1,5 @@
+import { fullDateText, localDate } from '@powerlog/shared/calendar';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, Platform } from 'react-native';
@@ -23,11 +23,11 @@ export function DateField({ value, onChange, ...field }: DateFieldProps): ReactN
   const colors = useColors();
   const [isPicking, setIsPicking] = useState(false);
   const date = value ? parseISO(value) : new Date();
-  const shown = value ? format(date, 'EEE d MMM yyyy') : 'Choose a date';
+  const shown = value ? fullDateText(value) : 'Choose a date';
 
   function pick(_event: unknown, picked: Date): void {
     setIsPicking(false);
-    onChange(format(picked, 'yyyy-MM-dd'));
+    onChange(localDate(picked));
   }
 
   function open(): void {

@@ -1,4 +1,4 @@
-import { dateText } from '@powerlog/shared/progress';
+import { dateText } from '@powerlog/shared/calendar';
 import { OPEN_RANGE, orderedRange, rangeText, type Range } from '@powerlog/shared/ranges';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';

@@ -1,6 +1,7 @@
 import type { ExerciseTraits } from '@powerlog/shared/exercises';
 import { BAR_PRESETS } from '@powerlog/shared/plates';
 import type { BarKind, Category } from '@powerlog/shared/vocabulary';
+import { dotted } from '@powerlog/shared/wording';
 import type { Exercise } from './exercise-data';
 
 export const CATEGORY_NAMES: Record<Category, string> = {
@@ -21,11 +22,9 @@ export function describeTraits(
 ): string {
   const kind = CATEGORY_NAMES[category] + (category === 'accessory' ? '' : ' variation');
   const lender = exercises.find(({ id }) => id === maxExerciseId);
-  return [
+  return dotted(
     isMain ? 'Main lift' : kind,
     barKind && barKind !== 'power' && barName(barKind),
     lender && `% of ${lender.name}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }

@@ -1,10 +1,7 @@
-import {
-  dotted,
-  durationText,
-  monthText,
-  volumeText,
-  weekdayName,
-} from '@powerlog/shared/progress';
+import { monthText, weekdayName } from '@powerlog/shared/calendar';
+import { durationText, volumeText } from '@powerlog/shared/progress';
+import { dotted } from '@powerlog/shared/wording';
+import { workoutTitle } from '@powerlog/shared/workout';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -17,7 +14,7 @@ export function HistoryRow({ workout }: { workout: PastWorkout }): ReactNode {
   const styles = useStyles();
   const { unit } = usePreferences();
   const { id, date, startedAt, endedAt, newRecords } = workout;
-  const name = workout.name || 'Workout';
+  const name = workoutTitle(workout);
   const lifts = workout.exerciseNames.join(', ') || 'No working sets';
   const figures = dotted(
     endedAt && durationText(startedAt, endedAt),

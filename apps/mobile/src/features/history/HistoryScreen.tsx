@@ -1,5 +1,5 @@
+import { monthText } from '@powerlog/shared/calendar';
 import { groupBy } from '@powerlog/shared/lists';
-import { monthText } from '@powerlog/shared/progress';
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';

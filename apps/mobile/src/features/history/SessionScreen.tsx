@@ -1,5 +1,7 @@
-import { dateText, dotted, durationText, volumeText, weekdayName } from '@powerlog/shared/progress';
-import { dayOf } from '@powerlog/shared/workout';
+import { fullDateText } from '@powerlog/shared/calendar';
+import { durationText, volumeText } from '@powerlog/shared/progress';
+import { dotted } from '@powerlog/shared/wording';
+import { dayOf, workoutTitle } from '@powerlog/shared/workout';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import {
@@ -93,7 +95,7 @@ function Overview({ report }: { report: SessionReport }): ReactNode {
   const { unit } = usePreferences();
   const { session, plannedSets, plannedSetsDone } = report;
   const isOpenHere = useOpenWorkout()?.id === session.id;
-  const date = dayOf(session);
+
   const place = dotted(
     session.programName,
     session.blockName,
@@ -102,9 +104,11 @@ function Overview({ report }: { report: SessionReport }): ReactNode {
   return (
     <>
       <Column gap="xs">
-        <Text variant="overline" tone="accent">{`${weekdayName(date)} ${dateText(date)}`}</Text>
+        <Text variant="overline" tone="accent">
+          {fullDateText(dayOf(session))}
+        </Text>
         <Text role="heading" aria-level={2} variant="title">
-          {session.name || 'Workout'}
+          {workoutTitle(session)}
         </Text>
         {!!place && <Text tone="muted">{place}</Text>}
       </Column>

@@ -5,13 +5,13 @@ import {
   setRows,
   type ProgramDraft,
 } from '@powerlog/shared/programs';
+import { counted, dotted } from '@powerlog/shared/wording';
 import { preferences } from '@/features/preferences';
-import { counted } from '@/features/programs';
 
 /** "4 weeks · 12 days · 180 sets". */
 export function sizeText(draft: ProgramDraft): string {
   const { weeks, days, sets } = countDraft(draft);
-  return [counted(weeks, 'week'), counted(days, 'day'), counted(sets, 'set')].join(' · ');
+  return dotted(counted(weeks, 'week'), counted(days, 'day'), counted(sets, 'set'));
 }
 
 /** "Starts with Squat, 5 × 5, 75%": enough to see whether the columns were understood. */

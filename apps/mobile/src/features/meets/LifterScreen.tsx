@@ -1,5 +1,6 @@
+import { dateText } from '@powerlog/shared/calendar';
 import { LIFTS, mergePerformances, type MeetEntry } from '@powerlog/shared/meets';
-import { dateText } from '@powerlog/shared/progress';
+import { dotted } from '@powerlog/shared/wording';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import {
@@ -17,15 +18,7 @@ import { usePreferences } from '@/features/preferences';
 import { LiftAttempts } from './LiftAttempts';
 import { useEntries, useMeet } from './meet-queries';
 import { Awaited, Credit, OfflineNotice } from './Notices';
-import {
-  classText,
-  joined,
-  liftText,
-  placeText,
-  scoreText,
-  SORT_NAMES,
-  traitText,
-} from './wording';
+import { classText, liftText, placeText, scoreText, SORT_NAMES, traitText } from './wording';
 
 export function LifterScreen(): ReactNode {
   const { id, entryId } = useLocalSearchParams<{ id: string; entryId: string }>();
@@ -35,7 +28,7 @@ export function LifterScreen(): ReactNode {
   return (
     <Screen
       title={entry?.lifterName ?? 'Lifter'}
-      subtitle={meet && joined([meet.name, dateText(meet.date)])}
+      subtitle={meet && dotted(meet.name, dateText(meet.date))}
       width="form"
     >
       <OfflineNotice shown={shown} />
@@ -74,7 +67,7 @@ function LifterDetail({ entry, entries }: { entry: MeetEntry; entries: MeetEntry
           <Stat label={SORT_NAMES.wilks} value={scoreText(entry.wilks)} />
         </Inline>
         <Text variant="label" tone="muted">
-          {joined([...traits, classText(entry.weightClass)])}
+          {dotted(...traits, classText(entry.weightClass))}
         </Text>
       </Card>
       {LIFTS.map((lift) => (

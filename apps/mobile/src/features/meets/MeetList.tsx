@@ -1,12 +1,12 @@
+import { dateText, dayText } from '@powerlog/shared/calendar';
 import { meetPlace, type Meet } from '@powerlog/shared/meets';
-import { dateText, dayText } from '@powerlog/shared/progress';
+import { dotted } from '@powerlog/shared/wording';
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Column, Icon, Section, Text, Touchable } from '@/components/ui';
 import { corner, size, space, themedStyles } from '@/theme';
-import { joined } from './wording';
 
 type MeetListProps = { saved: Meet[]; meets: Meet[]; empty: ReactNode; onEndReached(): void };
 
@@ -46,7 +46,7 @@ export function MeetList({ saved, meets, empty, onEndReached }: MeetListProps): 
 
 function MeetRow({ meet, isSaved }: { meet: Meet; isSaved: boolean }): ReactNode {
   const styles = useStyles();
-  const detail = joined([meet.federation, meetPlace(meet)]);
+  const detail = dotted(meet.federation, meetPlace(meet));
   return (
     <Touchable
       feedback="fill"

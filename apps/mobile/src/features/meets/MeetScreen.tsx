@@ -1,5 +1,6 @@
+import { dateText } from '@powerlog/shared/calendar';
 import { meetPlace, type Meet } from '@powerlog/shared/meets';
-import { dateText } from '@powerlog/shared/progress';
+import { dotted } from '@powerlog/shared/wording';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useLocalSearchParams } from 'expo-router';
@@ -9,7 +10,6 @@ import { useMeet } from './meet-queries';
 import { Awaited, OfflineNotice } from './Notices';
 import { ResultsList } from './ResultsList';
 import { setSaved, useSavedIds } from './saved-meets';
-import { joined } from './wording';
 
 export function MeetScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -30,7 +30,7 @@ export function MeetScreen(): ReactNode {
     return (
       <Screen
         title={meet.name}
-        subtitle={joined([dateText(meet.date), meet.federation, meetPlace(meet)])}
+        subtitle={dotted(dateText(meet.date), meet.federation, meetPlace(meet))}
         scrolls={false}
         // A meet saved while upcoming stays saved once its results are in.
         actions={

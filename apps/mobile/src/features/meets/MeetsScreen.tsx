@@ -5,7 +5,6 @@ import {
   type MeetStatus,
 } from '@powerlog/shared/meets';
 import { OPEN_RANGE, type Range } from '@powerlog/shared/ranges';
-import { format } from 'date-fns/format';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import {
@@ -20,6 +19,7 @@ import {
   Segmented,
   type Choice,
 } from '@/components/ui';
+import { today } from '@/platform/today';
 import { space } from '@/theme';
 import { useFederations, useMeets, useMeetsById } from './meet-queries';
 import { MeetList } from './MeetList';
@@ -45,13 +45,12 @@ function useOncePaused(text: string): string {
 }
 
 function filterOf(status: MeetStatus, q: string, { federation, dates }: Narrowing): MeetFilter {
-  const today = format(new Date(), 'yyyy-MM-dd');
-  const startsToday = status === 'upcoming' && (dates.from ?? '') < today;
+  const startsToday = status === 'upcoming' && (dates.from ?? '') < today();
   return {
     status,
     q,
     federation: federation ?? undefined,
-    from: startsToday ? today : (dates.from ?? undefined),
+    from: startsToday ? today() : (dates.from ?? undefined),
     to: dates.to ?? undefined,
   };
 }

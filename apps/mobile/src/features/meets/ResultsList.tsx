@@ -9,6 +9,7 @@ import {
   type EntrySort,
   type Performance,
 } from '@powerlog/shared/meets';
+import { dotted } from '@powerlog/shared/wording';
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -27,15 +28,7 @@ import { usePreferences } from '@/features/preferences';
 import { size, space } from '@/theme';
 import { useEntries } from './meet-queries';
 import { Awaited, Credit, OfflineNotice } from './Notices';
-import {
-  classText,
-  joined,
-  liftText,
-  placingWords,
-  scoreText,
-  SORT_NAMES,
-  traitText,
-} from './wording';
+import { classText, liftText, placingWords, scoreText, SORT_NAMES, traitText } from './wording';
 
 const SORTS = ENTRY_SORTS.map((value) => ({ value, label: SORT_NAMES[value] }));
 
@@ -51,11 +44,11 @@ export function ResultsList({ meetId }: { meetId: string }): ReactNode {
   const divisions = divisionsOf(rankEntries(shown.data, { sort, weightClass }));
   const classes = weightClassesOf(rankEntries(shown.data, { sort, division }));
   const detailOf = (performance: Performance): string =>
-    joined([
+    dotted(
       ...traits.map((trait) => traitText(performance.entry, trait)),
       classText(performance.entry.weightClass),
       ...placingWords(performance),
-    ]);
+    );
 
   return (
     <>

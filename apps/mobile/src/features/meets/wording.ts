@@ -72,7 +72,3 @@ export function placingWords({ placings }: Performance): string[] {
     ...new Set(unplaced),
   ];
 }
-
-export function joined(parts: string[]): string {
-  return parts.filter(Boolean).join(' · ');
-}

@@ -11,13 +11,13 @@ import {
   type LoadBasis,
 } from '@powerlog/shared/programs';
 import { weightText } from '@powerlog/shared/units';
+import { counted } from '@powerlog/shared/wording';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column, Text } from '@/components/ui';
 import { usePreferences } from '@/features/preferences';
 import { space } from '@/theme';
 import { exerciseName } from './data/read-program';
-import { counted } from './words';
 
 /** All that turns a planned set into a load. */
 export type LoadContext = {

@@ -1,4 +1,5 @@
 import { hasLoadChoice, maxesText, nextSession, weeksOf } from '@powerlog/shared/programs';
+import { counted, dotted } from '@powerlog/shared/wording';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import {
@@ -22,7 +23,7 @@ import { ProgramWeeks } from './ProgramWeeks';
 import { maxLiftsOf } from './setup/max-lifts';
 import { ActivateSheet, MaxesSheet } from './setup/SetupSheets';
 import { WithProgram } from './WithProgram';
-import { counted, MAX_KIND_NAMES, STATUS_NAMES } from './words';
+import { MAX_KIND_NAMES, STATUS_NAMES } from './words';
 
 const LOAD_SOURCES = [
   { value: 'file', label: 'The written loads' },
@@ -44,11 +45,11 @@ function ProgramPage({ stored }: { stored: StoredProgram }): ReactNode {
   return (
     <Screen
       title={program.name}
-      subtitle={[
+      subtitle={dotted(
         STATUS_NAMES[program.status],
         counted(weeksOf(sessions).length, 'week'),
         counted(sessions.length, 'workout'),
-      ].join(' · ')}
+      )}
       actions={
         <>
           <IconButton

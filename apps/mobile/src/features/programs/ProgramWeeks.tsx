@@ -6,7 +6,7 @@ import { Badge, Card, Column, Divider, Inline, Text } from '@/components/ui';
 import { PlannedExercises, type LoadContext } from './PlannedExercises';
 import { useFirstThenAll } from './use-first-then-all';
 import { WeekStrip } from './WeekStrip';
-import { dateText } from './words';
+import { scheduledText } from './words';
 
 type PlannedSession = Row<'PlannedSession'>;
 type Progress = Omit<Plan, 'sets'> & { finishedIds?: ReadonlySet<string> };
@@ -46,7 +46,7 @@ export function DayStatus({
   if (!session.scheduledDate) return null;
   return (
     <Text variant="label" tone="muted">
-      {dateText(session.scheduledDate)}
+      {scheduledText(session.scheduledDate)}
     </Text>
   );
 }

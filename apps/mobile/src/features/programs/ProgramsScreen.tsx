@@ -1,3 +1,4 @@
+import { counted } from '@powerlog/shared/wording';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import {
@@ -11,7 +12,7 @@ import {
 } from '@/components/ui';
 import { useProgramsQuery, type ProgramSummary } from './data/use-programs';
 import { NewProgramButtons, NewProgramRows } from './NewProgramWays';
-import { counted, STATUS_NAMES } from './words';
+import { STATUS_NAMES } from './words';
 
 function detailOf({ weeks, workouts, finished }: ProgramSummary): string {
   const total = counted(workouts, 'workout');

@@ -16,4 +16,4 @@ export { PlannedExercises } from './PlannedExercises';
 export { DayStatus, dayTitle, StoredWeekStrip } from './ProgramWeeks';
 export { maxLiftsOf } from './setup/max-lifts';
 export { MaxesSheet } from './setup/SetupSheets';
-export { counted, dateText, STATUS_NAMES, today, weekSpan } from './words';
+export { scheduledText, STATUS_NAMES, weekSpan } from './words';

@@ -1,7 +1,7 @@
+import { dayText, weekdayName } from '@powerlog/shared/calendar';
 import type { Row } from '@powerlog/shared/entities';
 import type { BlockType } from '@powerlog/shared/vocabulary';
-import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
+import { today } from '@/platform/today';
 
 export const BLOCK_TYPE_NAMES: Record<BlockType, string> = {
   accumulation: 'Accumulation',
@@ -20,20 +20,9 @@ export const STATUS_NAMES: Record<Row<'Program'>['status'], string> = {
 
 export const MAX_KIND_NAMES = { oneRepMax: 'One-rep maxes', trainingMax: 'Training maxes' };
 
-export function counted(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
-
-export function today(): string {
-  return lightFormat(new Date(), 'yyyy-MM-dd');
-}
-
 /** "Today", or "Mon 1 Mar". */
-export function dateText(date: string): string {
-  if (date === today()) return 'Today';
-  // Cheaper at start-up than loading a locale, and its form is fixed by the language standard.
-  const [weekday, month, day] = parseISO(date).toDateString().split(' ');
-  return `${weekday} ${Number(day)} ${month}`;
+export function scheduledText(date: string): string {
+  return date === today() ? 'Today' : `${weekdayName(date)} ${dayText(date)}`;
 }
 
 /** "Weeks 5–8", from a week counted from 0. */

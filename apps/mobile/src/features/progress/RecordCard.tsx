@@ -1,5 +1,7 @@
-import { dateText, dotted, recordName, recordText, setText } from '@powerlog/shared/progress';
+import { dateText } from '@powerlog/shared/calendar';
+import { recordName, recordText, setText } from '@powerlog/shared/progress';
 import type { Unit } from '@powerlog/shared/units';
+import { dotted } from '@powerlog/shared/wording';
 import { router } from 'expo-router';
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';

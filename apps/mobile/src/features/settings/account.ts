@@ -1,3 +1,4 @@
+import { counted } from '@powerlog/shared/wording';
 import { confirm } from '@/components/ui';
 import { deleteAccount, signOut } from '@/features/auth';
 import { countUnsent, eraseOutbox } from '@/features/sync';
@@ -9,10 +10,7 @@ export async function signOutWithCare(): Promise<void> {
   const isAgreed =
     unsent === 0 ||
     (await confirm({
-      title:
-        unsent === 1
-          ? '1 change is not on the server yet'
-          : `${unsent} changes are not on the server yet`,
+      title: `${counted(unsent, 'change')} ${unsent === 1 ? 'is' : 'are'} not on the server yet`,
       message: 'Unsent changes stay on this device, and are sent when you next sign in here.',
       action: 'Sign out anyway',
       destructive: true,

@@ -1,11 +1,11 @@
 import { ENTITY_NAMES } from '@powerlog/shared/entities';
 import { rowsToJson, setsToCsv, type ExportedSet, type OwnedRows } from '@powerlog/shared/export';
-import { format } from 'date-fns/format';
 import { eq, inArray, sql } from 'drizzle-orm';
 import { entityTables, exercises, loggedSets, read, sessions, type Orm } from '@/db';
 import { preferences } from '@/features/preferences';
 import { isInKeptSession, sessionDate } from '@/features/records';
 import { shareFile } from '@/platform/share-file';
+import { today } from '@/platform/today';
 
 type SetCells = [
   string,
@@ -62,7 +62,7 @@ async function readOwnedRows(orm: Orm): Promise<OwnedRows> {
 }
 
 function fileName(extension: string): string {
-  return `powerlog-${format(new Date(), 'yyyy-MM-dd')}.${extension}`;
+  return `powerlog-${today()}.${extension}`;
 }
 
 export async function exportCsv(): Promise<void> {

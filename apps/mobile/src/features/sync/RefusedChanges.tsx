@@ -1,10 +1,10 @@
+import { counted } from '@powerlog/shared/wording';
 import type { ReactNode } from 'react';
 import { ListRow, RowGroup, Section, Text } from '@/components/ui';
 import { useLocalQuery } from '@/db';
 import { usePreferences } from '@/features/preferences';
 import { nameRow } from './name-row';
 import type { FailedChange } from './outbox';
-import { countChanges } from './wording';
 
 const MOST_LISTED = 50;
 
@@ -17,7 +17,7 @@ export function RefusedChanges({ changes }: { changes: FailedChange[] }): ReactN
     ),
   );
   return (
-    <Section title={countChanges(changes.length, 'refused')}>
+    <Section title={counted(changes.length, 'refused change')}>
       <RowGroup>
         {rows?.map(({ id, name, reason }) => (
           <ListRow key={id} title={name} detail={reason} />

@@ -1,16 +1,14 @@
-import { format } from 'date-fns/format';
+import { dateText, localDate } from '@powerlog/shared/calendar';
+import { counted } from '@powerlog/shared/wording';
 import { isToday } from 'date-fns/isToday';
-
-export function countChanges(count: number, kind: string): string {
-  return `${count.toLocaleString('en')} ${kind} ${count === 1 ? 'change' : 'changes'}`;
-}
+import { lightFormat } from 'date-fns/lightFormat';
 
 export function describeUnsent(count: number): string {
-  return count === 0 ? 'No unsent changes' : countChanges(count, 'unsent');
+  return count === 0 ? 'No unsent changes' : counted(count, 'unsent change');
 }
 
 export function describeLastSync(syncedAt: number | null): string {
   if (syncedAt === null) return 'Not synced yet';
-  const day = isToday(syncedAt) ? 'today' : format(syncedAt, 'd MMM yyyy');
-  return `Last synced ${day} at ${format(syncedAt, 'HH:mm')}`;
+  const day = isToday(syncedAt) ? 'today' : dateText(localDate(syncedAt));
+  return `Last synced ${day} at ${lightFormat(syncedAt, 'HH:mm')}`;
 }

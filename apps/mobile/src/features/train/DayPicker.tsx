@@ -3,13 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { attempt, Button, confirm, ListRow, Sheet } from '@/components/ui';
 import { write } from '@/db';
-import {
-  activateProgram,
-  DayStatus,
-  dayTitle,
-  StoredWeekStrip,
-  today as dateToday,
-} from '@/features/programs';
+import { activateProgram, DayStatus, dayTitle, StoredWeekStrip } from '@/features/programs';
+import { today as dateToday } from '@/platform/today';
 import { space } from '@/theme';
 import type { Today } from './use-today';
 

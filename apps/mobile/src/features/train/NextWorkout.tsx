@@ -1,3 +1,4 @@
+import { dotted } from '@powerlog/shared/wording';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -17,7 +18,7 @@ import {
 } from '@/components/ui';
 import { write } from '@/db';
 import {
-  dateText,
+  scheduledText,
   MaxesSheet,
   maxLiftsOf,
   PlannedExercises,
@@ -42,8 +43,8 @@ function whenText({ session, isNext, loggedIds, finishedIds }: Today): string {
   if (finishedIds.has(session.id)) return 'Already done';
   if (loggedIds.has(session.id)) return 'Under way';
   if (session.isSkipped) return 'Skipped';
-  const date = session.scheduledDate && dateText(session.scheduledDate);
-  return [isNext ? 'Up next' : 'Later', date].filter(Boolean).join(' · ');
+  const date = session.scheduledDate && scheduledText(session.scheduledDate);
+  return dotted(isNext ? 'Up next' : 'Later', date);
 }
 
 type NextWorkoutProps = { today: Today; onChoose(plannedSessionId: string | null): void };
@@ -68,7 +69,7 @@ export function NextWorkout({ today, onChoose }: NextWorkoutProps): ReactNode {
         </Text>
         <Touchable onPress={() => router.push(`/program/${program.id}`)} style={styles.program}>
           <Text tone="muted" style={styles.programName}>
-            {[program.name, today.blocks.length > 1 && block?.name].filter(Boolean).join(' · ')}
+            {dotted(program.name, today.blocks.length > 1 && block?.name)}
           </Text>
           <Icon name="chevron-forward" size={16} tone="faint" />
         </Touchable>

@@ -1,5 +1,5 @@
 import type { Row } from '@powerlog/shared/entities';
-import { nextSet } from '@powerlog/shared/workout';
+import { nextSet, workoutTitle } from '@powerlog/shared/workout';
 import { usePathname } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +13,7 @@ import { RestProgress } from './dock/RestBar';
 import { useLive } from './log/live-workout';
 import { setName } from './log/names';
 import { readLatestOpenSession } from './log/queries';
-import { workoutTitle, type Log } from './log/state';
+import { type Log } from './log/state';
 
 /** The open workout above the tabs: this device's, or else one left open on another. */
 export function MinimisedBar(): ReactNode {

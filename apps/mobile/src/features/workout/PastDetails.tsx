@@ -1,9 +1,9 @@
-import { dayOf } from '@powerlog/shared/workout';
-import { format } from 'date-fns/format';
+import { dayOf, faultOfWorkoutDay } from '@powerlog/shared/workout';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Column, DateField, Inline } from '@/components/ui';
+import { today } from '@/platform/today';
 import { space } from '@/theme';
 import { deleteWorkout } from './commands/end';
 import { backdate } from './commands/session';
@@ -11,21 +11,13 @@ import { openSheet } from './commands/sets';
 import { useLog, useLogged } from './log/state';
 import { WorkoutNote } from './table/WorkoutNote';
 
-/** A browser's date field passes through years such as 0002 while one is being typed. */
-const EARLIEST_DAY = '1970-01-01';
-
-function refusalOf(day: string | null): string | undefined {
-  if (!day || day < EARLIEST_DAY) return 'Enter the whole date.';
-  return day > format(new Date(), 'yyyy-MM-dd') ? 'A workout cannot be in the future.' : undefined;
-}
-
 export function PastDetails(): ReactNode {
   const log = useLog();
   const session = useLogged((state) => state.session);
   const [chosen, setChosen] = useState<{ day: string | null; error?: string } | null>(null);
 
   async function choose(day: string | null): Promise<void> {
-    const error = refusalOf(day);
+    const error = faultOfWorkoutDay(day, today());
     setChosen({ day, error });
     if (day && !error && !(await backdate(log, day))) setChosen(null);
   }

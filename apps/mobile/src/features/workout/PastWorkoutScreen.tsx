@@ -1,4 +1,4 @@
-import { skipPending } from '@powerlog/shared/workout';
+import { skipPending, workoutTitle } from '@powerlog/shared/workout';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Button, EmptyState, FailedState, goBack, Screen } from '@/components/ui';
@@ -8,7 +8,7 @@ import { Dock } from './dock/Dock';
 import { closeLog, openLog } from './log/open-log';
 import { readWorkout } from './log/queries';
 import { change } from './log/saving';
-import { LogContext, useLog, useLogged, workoutTitle, type Log } from './log/state';
+import { LogContext, useLog, useLogged, type Log } from './log/state';
 import { PastDetails } from './PastDetails';
 import { SheetHost } from './sheets/SheetHost';
 import { SetTables } from './table/SetTables';

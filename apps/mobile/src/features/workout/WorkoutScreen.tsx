@@ -1,4 +1,4 @@
-import { isAttempted } from '@powerlog/shared/workout';
+import { isAttempted, workoutTitle } from '@powerlog/shared/workout';
 import { useKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -22,7 +22,7 @@ import { openSheet } from './commands/sets';
 import { ElapsedTime } from './dock/clock';
 import { Dock } from './dock/Dock';
 import { useLive } from './log/live-workout';
-import { LogContext, useLog, useLogged, workoutTitle } from './log/state';
+import { LogContext, useLog, useLogged } from './log/state';
 import { SheetHost } from './sheets/SheetHost';
 import { SetTables } from './table/SetTables';
 import { WorkoutNote } from './table/WorkoutNote';

@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../calendar';
 import type { NewRow } from '../../entities';
 import { e1rmOrNull, effortFromRpe, NO_EFFORT } from '../../strength';
 
@@ -40,7 +41,7 @@ export function squatHistory(byDaysAgo: Record<number, Lifted[]>) {
   const rows = { Session: [] as NewRow<'Session'>[], LoggedSet: [] as NewRow<'LoggedSet'>[] };
   for (const [daysAgo, sets] of Object.entries(byDaysAgo)) {
     const sessionId = `past-${daysAgo}`;
-    const start = Date.now() - Number(daysAgo) * 86_400_000;
+    const start = Date.now() - Number(daysAgo) * DAY_MS;
     const at = (minutes: number) => new Date(start + minutes * 60_000).toISOString();
     rows.Session.push({
       id: sessionId,

@@ -6,9 +6,9 @@ import {
   type SheetMapping,
 } from '@powerlog/shared/import';
 import { rowsLike, withRole } from '@powerlog/shared/import-review';
+import { counted } from '@powerlog/shared/wording';
 import { useState, type ReactNode } from 'react';
 import { Chip, Divider, Inline, ListRow, Sheet as Panel, SwitchRow } from '@/components/ui';
-import { counted } from '@/features/programs';
 import { COLUMN_ROLE_WORDS, ROW_ROLE_WORDS } from './roles';
 
 type RoleSheetProps = {

@@ -1,6 +1,7 @@
+import { counted } from '@powerlog/shared/wording';
 import { useState, type ReactNode } from 'react';
 import { Button, Field, ListRow, RowGroup, Segmented, Sheet, Stepper, Text } from '@/components/ui';
-import { counted, STATUS_NAMES, weekSpan, type ProgramSummary } from '@/features/programs';
+import { STATUS_NAMES, weekSpan, type ProgramSummary } from '@/features/programs';
 import type { Destination } from '../commands';
 
 type Mode = NonNullable<Destination>['mode'];

@@ -6,9 +6,9 @@ import {
 } from '@powerlog/shared/import-review';
 import { listDoubts } from '@powerlog/shared/programs';
 import { UNITS } from '@powerlog/shared/units';
+import { counted, dotted } from '@powerlog/shared/wording';
 import type { ReactNode } from 'react';
 import { Chip, IconButton, ListRow, Notice, RowGroup, Section } from '@/components/ui';
-import { counted } from '@/features/programs';
 import { changeReview } from '../pending';
 
 export type FindingPanel = 'guesses' | 'unread' | 'names';
@@ -22,10 +22,10 @@ export function Findings({ review, onOpen }: FindingsProps): ReactNode {
   const toConfirm = names.filter(isUnconfirmedMatch).length;
   const created = names.filter(({ exerciseId }) => !exerciseId).length;
   const needsLook = isUnitAssumed || doubts.length + guesses + unread.length + toConfirm > 0;
-  const namesDetail = [
+  const namesDetail = dotted(
     toConfirm > 0 && `${toConfirm} to confirm`,
     created > 0 && `${created} new`,
-  ].filter(Boolean);
+  );
   return (
     <Section title={needsLook ? 'Needs a look' : 'Read with no guesses'}>
       {isUnitAssumed && (
@@ -81,7 +81,7 @@ export function Findings({ review, onOpen }: FindingsProps): ReactNode {
           icon="barbell-outline"
           tone={toConfirm > 0 ? 'warning' : undefined}
           title={counted(names.length, 'exercise name')}
-          detail={namesDetail.join(' · ') || 'All in your list'}
+          detail={namesDetail || 'All in your list'}
           onPress={() => onOpen('names')}
         />
       </RowGroup>

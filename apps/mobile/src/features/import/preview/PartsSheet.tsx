@@ -1,7 +1,7 @@
 import type { ReadOptions } from '@powerlog/shared/import';
+import { counted } from '@powerlog/shared/wording';
 import { useState, type ReactNode } from 'react';
 import { Button, Chip, Inline, ListRow, RowGroup, Section, Sheet } from '@/components/ui';
-import { counted } from '@/features/programs';
 import { readAgain } from '../commands';
 import type { Pending } from '../pending';
 

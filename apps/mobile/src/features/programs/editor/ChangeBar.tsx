@@ -1,9 +1,9 @@
 import { originsAt, type Origin, type ProgramDraft } from '@powerlog/shared/programs';
+import { counted } from '@powerlog/shared/wording';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Inline, Text, Touchable } from '@/components/ui';
 import { size, space, themedStyles } from '@/theme';
-import { counted } from '../words';
 import { useEditor, useEditorState } from './editor-context';
 import type { EditorState } from './editor-store';
 

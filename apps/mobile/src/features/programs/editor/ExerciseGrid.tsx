@@ -13,6 +13,7 @@ import {
   type Origin,
   type SetRow,
 } from '@powerlog/shared/programs';
+import { dotted } from '@powerlog/shared/wording';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Icon, IconButton, Inline, Notice, Text, Touchable } from '@/components/ui';
@@ -45,11 +46,11 @@ export const ExerciseGrid = memo(function ExerciseGrid({
     ({ id }) => id === content.maxExerciseId && id !== content.exerciseId,
   );
   const hasPercent = content.sets.some((set) => set.targetPercent !== undefined);
-  const aside = [
+  const aside = dotted(
     name.toLowerCase() !== content.name.toLowerCase() && `“${content.name}”`,
     hasPercent && lender && `% of ${lender.name}`,
     content.note,
-  ].filter(Boolean);
+  );
   return (
     <View ref={view} collapsable={false} role="group" aria-label={name} style={styles.exercise}>
       <Inline gap="none">
@@ -73,9 +74,9 @@ export const ExerciseGrid = memo(function ExerciseGrid({
           }
         />
       </Inline>
-      {aside.length > 0 && (
+      {!!aside && (
         <Text variant="label" tone="muted" style={styles.aside}>
-          {aside.join(' · ')}
+          {aside}
         </Text>
       )}
       {content.origin?.doubt && <Doubt place={place} origin={content.origin} />}
@@ -104,9 +105,7 @@ function SetLine({ week, day, exercise, row, sets, name }: SetLineProps): ReactN
   const fault = useEditorState((state) => (typing ? state.fault : null));
   const doubt = doubtOf(sets);
   const [{ isWarmup, stepOffset, note }] = sets;
-  const aside = [isWarmup && 'Warm-up', stepOffsetText(stepOffset), note]
-    .filter(Boolean)
-    .join(' · ');
+  const aside = dotted(isWarmup && 'Warm-up', stepOffsetText(stepOffset), note);
   const rowName = `${name} row ${row + 1}`;
   return (
     <View ref={view} collapsable={false}>

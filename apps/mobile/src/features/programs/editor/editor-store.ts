@@ -10,8 +10,8 @@ import {
   type ProgramDraft,
 } from '@powerlog/shared/programs';
 import type { Unit } from '@powerlog/shared/units';
+import { counted } from '@powerlog/shared/wording';
 import { createStore, type StoreApi } from 'zustand';
-import { counted } from '../words';
 
 export type Edit = {
   /** What happened, for the bar that offers to undo it. */

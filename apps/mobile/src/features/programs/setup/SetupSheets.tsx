@@ -11,9 +11,10 @@ import { useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { attempt, Button, confirm, Field, Section, Sheet, Stepper } from '@/components/ui';
 import { readRow, write, type Transaction } from '@/db';
+import { today } from '@/platform/today';
 import { activateProgram } from '../data/program-status';
 import type { Outline } from '../data/read-program';
-import { MAX_KIND_NAMES, today } from '../words';
+import { MAX_KIND_NAMES } from '../words';
 import { confirmActivation, useSetupForm, type SetupForm } from './setup-form';
 import { CalendarFields, MaxFields } from './SetupFields';
 

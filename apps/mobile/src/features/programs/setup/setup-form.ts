@@ -10,8 +10,8 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { confirm } from '@/components/ui';
 import { read } from '@/db';
 import { usePreferences } from '@/features/preferences';
+import { today } from '@/platform/today';
 import { readActiveProgram } from '../data/read-program';
-import { today } from '../words';
 
 export type SetupForm = UseFormReturn<SetupText, unknown, Setup>;
 

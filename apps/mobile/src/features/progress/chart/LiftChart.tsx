@@ -1,9 +1,10 @@
-import { chartSeries, dayNumber, type LiftDay, type Metric } from '@powerlog/shared/progress';
-import { format } from 'date-fns/format';
+import { dayNumber } from '@powerlog/shared/calendar';
+import { chartSeries, type LiftDay, type Metric } from '@powerlog/shared/progress';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Inline, Segmented, Text, type Choice } from '@/components/ui';
 import { usePreferences } from '@/features/preferences';
+import { today } from '@/platform/today';
 import { space } from '@/theme';
 import type { Lift } from '../queries';
 import type { ChartType } from './Marks';
@@ -39,7 +40,7 @@ export function LiftChart({ lift, days }: { lift: Lift; days: LiftDay[] }): Reac
   const series = chartSeries(inRange, metric, unit);
 
   function chooseRange(length: number): void {
-    setRange({ days: length, firstDay: dayNumber(format(new Date(), 'yyyy-MM-dd')) - length });
+    setRange({ days: length, firstDay: dayNumber(today()) - length });
   }
 
   return (

@@ -1,4 +1,5 @@
-import { dateTicks, groupedText, valueTicks, type ChartPoint } from '@powerlog/shared/progress';
+import { dateTicks, valueTicks, type ChartPoint } from '@powerlog/shared/progress';
+import { groupedText } from '@powerlog/shared/wording';
 import { useState, type ReactNode } from 'react';
 import {
   Platform,

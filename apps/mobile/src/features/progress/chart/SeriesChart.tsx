@@ -1,5 +1,6 @@
-import { groupedText, type ChartPoint, type Metric, type Series } from '@powerlog/shared/progress';
+import { type ChartPoint, type Metric, type Series } from '@powerlog/shared/progress';
 import { formatNumber, type Unit } from '@powerlog/shared/units';
+import { groupedText } from '@powerlog/shared/wording';
 import { useState, type ReactNode } from 'react';
 import { Column, IconButton, Inline, Text } from '@/components/ui';
 import { usePreferences } from '@/features/preferences';

@@ -1,4 +1,4 @@
-import { dateText } from '@powerlog/shared/progress';
+import { dateText } from '@powerlog/shared/calendar';
 import { describeLoad } from '@powerlog/shared/videos';
 import { clockText } from '@powerlog/shared/workout';
 import { router } from 'expo-router';

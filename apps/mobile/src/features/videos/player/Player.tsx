@@ -1,4 +1,4 @@
-import { dateText } from '@powerlog/shared/progress';
+import { dateText } from '@powerlog/shared/calendar';
 import { Stack } from 'expo-router';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useState, type ReactNode } from 'react';

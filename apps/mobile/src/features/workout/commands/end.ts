@@ -1,3 +1,4 @@
+import { counted } from '@powerlog/shared/wording';
 import { endOfWorkout, isAttempted, skipPending, slotsOf } from '@powerlog/shared/workout';
 import { router } from 'expo-router';
 import { attempt, confirm, goBack } from '@/components/ui';
@@ -10,18 +11,14 @@ import { OPEN_WORKOUT_KEY, removeSetRows, writeOwn, writeSets } from '../log/sav
 import { exerciseName, type Log, type LogState } from '../log/state';
 import { closeEntry, commitEntry } from './entry';
 
-function countOf(sets: number): string {
-  return sets === 1 ? '1 set' : `${sets} sets`;
-}
-
 async function agreeToSkipPending({ sets, surroundings }: LogState): Promise<boolean> {
   const pending = sets.filter((set) => set.status === 'pending');
   if (pending.length === 0) return true;
   const lines = slotsOf(pending).map(
-    (slot) => `${exerciseName(surroundings, slot.exerciseId)}: ${countOf(slot.sets.length)}`,
+    (slot) => `${exerciseName(surroundings, slot.exerciseId)}: ${counted(slot.sets.length, 'set')}`,
   );
   return confirm({
-    title: `${countOf(pending.length)} still pending`,
+    title: `${counted(pending.length, 'set')} still pending`,
     message: `${lines.join('\n')}\n\nFinishing marks what is pending as skipped.`,
     action: 'Finish anyway',
     cancel: 'Keep training',
@@ -77,7 +74,7 @@ export async function discardWorkout(log: Log): Promise<void> {
   const isAgreed = await confirm({
     title: 'Discard this workout?',
     message: logged
-      ? `This deletes the ${countOf(logged)} that you logged. It cannot be undone.`
+      ? `This deletes the ${counted(logged, 'set')} that you logged. It cannot be undone.`
       : 'No set has been logged yet, so there is nothing to keep.',
     action: 'Discard workout',
     cancel: 'Keep training',

@@ -1,3 +1,4 @@
+import { localDate } from '@powerlog/shared/calendar';
 import type { NewRow, Row } from '@powerlog/shared/entities';
 import {
   followLoads,
@@ -6,7 +7,6 @@ import {
   repeatSets,
   type Sets,
 } from '@powerlog/shared/workout';
-import { format } from 'date-fns/format';
 import { router } from 'expo-router';
 import { attempt, notify } from '@/components/ui';
 import { completeRow, read, readRow, write, type Orm, type Transaction } from '@/db';
@@ -47,7 +47,7 @@ async function createWorkout(tx: Transaction, source: WorkoutSource): Promise<Wo
     ...plan.fields,
     id,
     startedAt: now.toISOString(),
-    localDate: format(now, 'yyyy-MM-dd'),
+    localDate: localDate(now),
     state: 'active',
     gymId: gym.id,
   });

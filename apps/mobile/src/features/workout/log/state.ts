@@ -117,10 +117,6 @@ export function settingOf(surroundings: Surroundings): Setting {
   };
 }
 
-export function workoutTitle(session: Row<'Session'>): string {
-  return session.name || 'Workout';
-}
-
 export function isOpen(session: Row<'Session'> | null): session is Row<'Session'> {
   return session?.state === 'active' || session?.state === 'minimised';
 }

@@ -1,5 +1,5 @@
 import { MAX_NAME_LENGTH } from '@powerlog/shared/vocabulary';
-import { reorderSlots, slotsOf } from '@powerlog/shared/workout';
+import { reorderSlots, slotsOf, workoutTitle } from '@powerlog/shared/workout';
 import { useState, type ReactNode } from 'react';
 import { attempt, MenuSheet, ReorderSheet, TextField } from '@/components/ui';
 import { savePreferences, usePreferences } from '@/features/preferences';
@@ -8,7 +8,7 @@ import { beginRest } from '../commands/rest';
 import { saveSession } from '../commands/session';
 import { openSheet } from '../commands/sets';
 import { change } from '../log/saving';
-import { exerciseName, useLog, useLogged, workoutTitle } from '../log/state';
+import { exerciseName, useLog, useLogged } from '../log/state';
 import { NoteSheet } from './NoteSheet';
 
 type WorkoutSheetProps = { onClose(): void };

@@ -2,6 +2,7 @@ import { describeTarget } from '@powerlog/shared/programs';
 import { changeText, recordName } from '@powerlog/shared/progress';
 import { e1rmOrNull } from '@powerlog/shared/strength';
 import { weightText } from '@powerlog/shared/units';
+import { counted, dotted } from '@powerlog/shared/wording';
 import { lastTimeFor, liftedText, recordsBroken, type LoggedSet } from '@powerlog/shared/workout';
 import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -73,11 +74,11 @@ export function SetFacts({
           tone={records ? 'record' : isCurrent ? 'text' : 'faint'}
           style={[styles.context, isLargeText && styles.ownLine]}
         >
-          {records ? `New ${records} PR` : context.filter(Boolean).join(' · ')}
+          {records ? `New ${records} PR` : dotted(...context)}
         </Text>
         {clips > 0 && (
           <Text variant="label" tone="muted">
-            <Icon name="videocam" size={13} /> {clips === 1 ? '1 clip' : `${clips} clips`}
+            <Icon name="videocam" size={13} /> {counted(clips, 'clip')}
           </Text>
         )}
         {estimate !== null && (

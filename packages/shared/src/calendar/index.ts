@@ -1,9 +1,16 @@
-// Calendar dates carry no zone, so they are counted in UTC days and never meet the device's clock.
+import { lightFormat } from 'date-fns/lightFormat';
 
-const DAY_MS = 86_400_000;
+// Calendar dates carry no zone, so they are counted in UTC days.
+
+export const DAY_MS = 86_400_000;
 const DAYS_FROM_MONDAY_TO_EPOCH = 3;
 const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+
+/** The date that the device's own clock and zone show at an instant. */
+export function localDate(instant: Date | number): string {
+  return lightFormat(instant, 'yyyy-MM-dd');
+}
 
 export function dayNumber(date: string): number {
   return Date.parse(date) / DAY_MS;
@@ -49,4 +56,9 @@ export function dayText(date: string): string {
 /** "9 Mar 2026" */
 export function dateText(date: string): string {
   return `${dayText(date)} ${date.slice(0, 4)}`;
+}
+
+/** "Mon 9 Mar 2026" */
+export function fullDateText(date: string): string {
+  return `${weekdayName(date)} ${dateText(date)}`;
 }
