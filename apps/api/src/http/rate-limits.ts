@@ -24,7 +24,7 @@ function digest(key: string): string {
   return createHash('sha256').update(key).digest('base64url');
 }
 
-export class RateLimit {
+class RateLimit {
   private readonly counts: RateLimiterAbstract;
 
   constructor(

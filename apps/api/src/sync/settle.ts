@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { compareText } from '@powerlog/shared/lists';
 import { compareVersions, keyOf, type RowKey } from '@powerlog/shared/sync';
 
 /** One version of a row. Its payload is JSON, or null for a delete. */
@@ -22,13 +23,12 @@ export function fingerprint(write: Write): string {
 
 /** Content breaks a tie, so the outcome does not depend on which write arrives first. */
 function compareWrites(a: Write, b: Write): number {
-  const [first, second] = [a.payload ?? '', b.payload ?? ''];
   return (
     compareVersions(
       a.table,
       { updatedAt: a.updatedAt, deleted: a.payload === null },
       { updatedAt: b.updatedAt, deleted: b.payload === null },
-    ) || Number(first > second) - Number(first < second)
+    ) || compareText(a.payload ?? '', b.payload ?? '')
   );
 }
 

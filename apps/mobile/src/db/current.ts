@@ -1,5 +1,6 @@
 import { deleteDatabaseAsync } from 'expo-sqlite';
 import { claimDatabaseFile } from '@/platform/database-slots';
+import { pathName } from '@/platform/path-name';
 import { openExpoConnection } from './expo-connection';
 import { migrate } from './migrate';
 import bundled from './migrations/migrations';
@@ -69,7 +70,6 @@ async function isAllOnServer(fileName: string): Promise<boolean> {
   }
 }
 
-/** An account's id comes from a server, so it is made safe to stand in a path. */
 function databaseFileOf(accountId: string): string {
-  return `log-${accountId.replace(/[^\w-]/g, '_')}.db`;
+  return `log-${pathName(accountId)}.db`;
 }

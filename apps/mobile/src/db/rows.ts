@@ -1,4 +1,5 @@
 import type { EntityName, Row } from '@powerlog/shared/entities';
+import { chunksOf } from '@powerlog/shared/lists';
 import { getTableColumns, sql, type Column, type SQL } from 'drizzle-orm';
 import type { SqlConnection, SqlValue } from './connection';
 import { entityTables } from './schema';
@@ -20,8 +21,7 @@ export async function upsertRows<Name extends EntityName>(
   const names = columns.map((column) => `"${column.name}"`);
   const updates = names.slice(1).map((name) => `${name} = excluded.${name}`);
   const placeholders = `(${names.map(() => '?').join()})`;
-  for (let start = 0; start < rows.length; start += ROWS_A_STATEMENT) {
-    const batch: Record<string, unknown>[] = rows.slice(start, start + ROWS_A_STATEMENT);
+  for (const batch of chunksOf<Record<string, unknown>>(rows, ROWS_A_STATEMENT)) {
     await connection.run(
       `insert into "${entity}" (${names.join()}) values ${batch.map(() => placeholders).join()}
        on conflict (id) do update set ${updates.join()}`,

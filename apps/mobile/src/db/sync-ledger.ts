@@ -1,3 +1,4 @@
+import { compareText } from '@powerlog/shared/lists';
 import { keyOf, type Change, type SyncedRow, type SyncReply } from '@powerlog/shared/sync';
 import { SYNC_STATE_KEY } from './stamps';
 import type { LocalStore } from './store';
@@ -41,7 +42,7 @@ function withoutEchoes(rows: SyncedRow[], accepted: Change[]): SyncedRow[] {
 
 function isSameJson(a: object | null, b: object | null): boolean {
   const fields = (payload: object | null): string =>
-    JSON.stringify(payload && Object.entries(payload).sort(([x], [y]) => (x < y ? -1 : 1)));
+    JSON.stringify(payload && Object.entries(payload).sort(([x], [y]) => compareText(x, y)));
   return fields(a) === fields(b);
 }
 

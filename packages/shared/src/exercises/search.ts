@@ -1,3 +1,4 @@
+import { compareText } from '../lists';
 import { CATEGORIES } from '../vocabulary';
 import { BUILT_IN_EXERCISES } from './catalogue';
 import { catalogueNames, perList, type NamedExercise } from './names';
@@ -25,8 +26,7 @@ function standing(exercise: NamedExercise): number {
 function compareForList(a: NamedExercise, b: NamedExercise): number {
   const groupOf = ({ isMain, category = 'accessory' }: NamedExercise): number =>
     CATEGORIES.indexOf(category) - (isMain ? CATEGORIES.length : 0);
-  const [first, second] = [a.name.toLowerCase(), b.name.toLowerCase()];
-  return groupOf(a) - groupOf(b) || (first < second ? -1 : Number(first > second));
+  return groupOf(a) - groupOf(b) || compareText(a.name.toLowerCase(), b.name.toLowerCase());
 }
 
 const entriesOf = perList((exercises): Entry[] =>

@@ -1,3 +1,4 @@
+export { placeWeeks } from './destination';
 export { filledPart, NO_MAPPING, repeatsAcross, rowsLike, withMapping, withRole } from './grid';
 export { maxesOnOffer } from './maxes';
 export { isUnconfirmedMatch, namesInUse, type FileName } from './names';

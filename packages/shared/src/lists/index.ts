@@ -28,3 +28,17 @@ export function runsOf<Item>(
   }
   return runs;
 }
+
+/** The last chunk may be shorter. */
+export function chunksOf<Item>(items: readonly Item[], length: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / length) }, (_, chunk) =>
+    items.slice(chunk * length, (chunk + 1) * length),
+  );
+}
+
+/** By code unit, so that every device and the server agree whatever their locale. */
+export function compareText(a: string, b: string): number {
+  return Number(a > b) - Number(a < b);
+}
+
+export { diffRows, isSameRow } from './diff';

@@ -52,3 +52,8 @@ export function confirmAt(draft: ProgramDraft, place: DraftPlace): ProgramDraft 
   if (place.row === undefined) return editExercise(draft, place, confirmed);
   return editRow(draft, place, (row) => row.map(confirmed) as SetRow);
 }
+
+/** "Week 1!C7: “5x5”" */
+export function originText({ place, text }: Origin): string {
+  return `${place}: “${text}”`;
+}

@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { diffRows } from '../lists';
 import { blocksOf, continueDraft, markBlock, reorderBlocks } from './blocks';
 import { cellText, readCell } from './cells';
 import { confirmAt, listDoubts, originsAt } from './doubts';
 import { addDay, addRow, editRow, reorderAt, removeAt, repeatAt } from './edits';
 import { rowAt, twinsOf } from './places';
-import { diffRows, draftOfPlan, EMPTY_PLAN, planOfDraft } from './plan';
+import { draftOfPlan, EMPTY_PLAN, planOfDraft } from './plan';
 import { templateDraft, TEMPLATE_KEYS } from './templates';
 
 const sets = (count, fields = {}) =>

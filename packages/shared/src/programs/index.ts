@@ -7,7 +7,7 @@ export {
   reorderBlocks,
 } from './blocks';
 export { cellText, COLUMNS, describeRow, readCell, type Column } from './cells';
-export { confirmAt, doubtOf, listDoubts, originsAt, weekHasDoubt } from './doubts';
+export { confirmAt, doubtOf, listDoubts, originsAt, originText, weekHasDoubt } from './doubts';
 export type * from './draft';
 export {
   addDay,
@@ -41,15 +41,7 @@ export {
   twinsOf,
   type Level,
 } from './places';
-export {
-  diffRows,
-  draftOfPlan,
-  EMPTY_PLAN,
-  planOfDraft,
-  slotsOf,
-  weeksOf,
-  type Plan,
-} from './plan';
+export { draftOfPlan, EMPTY_PLAN, planOfDraft, slotsOf, weeksOf, type Plan } from './plan';
 export {
   nextSession,
   startFromWeek,

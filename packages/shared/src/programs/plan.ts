@@ -150,17 +150,3 @@ export function draftOfPlan(plan: Plan, nameOf: (exerciseId: string) => string):
   }));
   return { weeks: weeksOfBlocks(blocks) };
 }
-
-/** What to write and what to delete so that `before` becomes `after`. Rows must be flat. */
-export function diffRows<T extends { id: string }>(
-  before: readonly T[],
-  after: readonly T[],
-): { changed: T[]; removedIds: string[] } {
-  const stored = new Map(before.map((row) => [row.id, row]));
-  const changed = after.filter((row) => {
-    const old = stored.get(row.id);
-    stored.delete(row.id);
-    return !old || (Object.keys(row) as (keyof T)[]).some((key) => row[key] !== old[key]);
-  });
-  return { changed, removedIds: [...stored.keys()] };
-}

@@ -2,14 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 import * as z from 'zod/mini';
 import type { Payload } from '../entities';
-import {
-  MAX_WEIGHT_KG,
-  formatWeight,
-  parseTypedNumber,
-  toKg,
-  weightText,
-  type Unit,
-} from '../units';
+import { formatWeight, MAX_WEIGHT_KG, parseTypedWeight, weightText, type Unit } from '../units';
 import type { Calendar } from './schedule';
 
 export type Maxes = Pick<Payload<'Program'>, 'trainingMaxes' | 'maxKind'>;
@@ -35,8 +28,7 @@ export function maxText(lift: MaxLift, unit: Unit): string {
 /** Kilograms, or null when the text is no max. An untouched field keeps its exact stored value. */
 function readMax(text: string, lift: MaxLift, unit: Unit): number | null {
   if (text === maxText(lift, unit)) return lift.kg;
-  const kg = toKg(parseTypedNumber(text) ?? 0, unit);
-  return kg > 0 && kg <= MAX_WEIGHT_KG ? kg : null;
+  return parseTypedWeight(text, unit) || null;
 }
 
 /** The fields that hold a usable max so far, by exercise id. */

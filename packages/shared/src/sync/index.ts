@@ -8,4 +8,5 @@ export {
   type SyncReply,
   type SyncRequest,
 } from './protocol';
+export { doublingDelay } from './retry';
 export { compareVersions } from './versions';

@@ -1,4 +1,4 @@
-export { parseTypedNumber } from './typed-number';
+export { parseTypedNumber, parseTypedWeight, weightLimitText } from './typed-number';
 export {
   convertWeight,
   formatNumber,

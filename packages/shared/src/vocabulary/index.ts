@@ -1,6 +1,11 @@
 export const CATEGORIES = ['squat', 'bench', 'deadlift', 'accessory'] as const;
 export type Category = (typeof CATEGORIES)[number];
 
+/** Sorts main lifts into the order of a meet, and all others after them. */
+export function meetOrder(lift?: { isMain: boolean; category: Category }): number {
+  return lift?.isMain ? CATEGORIES.indexOf(lift.category) : CATEGORIES.length;
+}
+
 export const BLOCK_TYPES = ['accumulation', 'intensification', 'peak', 'deload', 'custom'] as const;
 export type BlockType = (typeof BLOCK_TYPES)[number];
 

@@ -1,10 +1,10 @@
 import { effortFromRir, effortFromRpe, MAX_RIR, MAX_RPE, NO_EFFORT } from '../strength';
 import {
   formatNumber,
-  fromKg,
   MAX_WEIGHT_KG,
   parseTypedNumber,
   toKg,
+  weightLimitText,
   weightText,
   type Unit,
 } from '../units';
@@ -27,8 +27,8 @@ function readWeight(value: number, unit: Unit): Reading {
   if (value < 0) return { error: 'A weight cannot be negative.' };
   const weight = toKg(Math.abs(value), unit);
   if (weight <= MAX_WEIGHT_KG) return { values: { weight, isWeightTyped: true } };
-  const limit = Math.floor(fromKg(MAX_WEIGHT_KG, unit));
-  return { error: `Really ${value} ${unit}? Weights go up to ${limit} ${unit}.` };
+
+  return { error: `Really ${value} ${unit}? Weights go up to ${weightLimitText(unit)}.` };
 }
 
 function isStepWithin(value: number, step: number, min: number, max: number): boolean {

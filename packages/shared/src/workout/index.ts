@@ -21,7 +21,7 @@ export {
 export { followLoads, refitLoads, trueWeight } from './loads';
 export { enterValues, logSet, reopenSet, skipPending, skipSet } from './logging';
 export { acceptOffer, offerFor, type Offer } from './offers';
-export { mergeStored, rollBack, unsavedSets } from './reconcile';
+export { mergeStored, rollBack } from './reconcile';
 export { recordsBroken } from './records';
 export {
   clockText,

@@ -1,34 +1,13 @@
+import { diffRows, isSameRow } from '../lists';
 import { inOrder, isAttempted, withValues, type LoggedSet, type Sets } from './sets';
 
 function byId(sets: Sets): Map<string, LoggedSet> {
   return new Map(sets.map((set) => [set.id, set]));
 }
 
-/** The fields in which `next` differs from `base`. */
-function changedFields<T extends object>(base: T, next: T): Partial<T> {
-  if (base === next) return {};
-  const changed = (Object.keys(next) as (keyof T)[]).filter(
-    (key) => base[key] !== next[key] && JSON.stringify(base[key]) !== JSON.stringify(next[key]),
-  );
-  return Object.fromEntries(changed.map((key) => [key, next[key]])) as Partial<T>;
-}
-
-function isSameRow<T extends object>(a: T, b: T): boolean {
-  return Object.keys(changedFields(a, b)).length === 0;
-}
-
-/** What must be written to turn the saved sets into those on screen. */
-export function unsavedSets(saved: Sets, shown: Sets): { changed: Sets; removedIds: string[] } {
-  const [before, after] = [byId(saved), byId(shown)];
-  return {
-    changed: shown.filter((set) => !isSameRow(before.get(set.id) ?? {}, set)),
-    removedIds: saved.filter((set) => !after.has(set.id)).map((set) => set.id),
-  };
-}
-
 /** Takes in what sync has stored, except where the screen holds a change not yet saved. */
 export function mergeStored(saved: Sets, shown: Sets, stored: Sets): Sets {
-  const { changed, removedIds } = unsavedSets(saved, shown);
+  const { changed, removedIds } = diffRows(saved, shown);
   const ownIds = new Set([...changed.map((set) => set.id), ...removedIds]);
   const onScreen = byId(shown);
   const theirs = stored

@@ -1,4 +1,5 @@
 import type { Row, SetTarget } from '../entities';
+import { compareText, runsOf } from '../lists';
 import { e1rmOrNull } from '../strength';
 import { MAX_REPS } from '../vocabulary';
 
@@ -29,24 +30,21 @@ export function slotKey(set: LoggedSet): string {
 }
 
 export function inOrder(sets: Sets): LoggedSet[] {
-  const byText = (a: string, b: string): number => Number(a > b) - Number(a < b);
   return [...sets].sort(
     (a, b) =>
       a.slot - b.slot ||
-      byText(a.exerciseId, b.exerciseId) ||
+      compareText(a.exerciseId, b.exerciseId) ||
       a.order - b.order ||
-      byText(a.id, b.id),
+      compareText(a.id, b.id),
   );
 }
 
 export function slotsOf(sets: Sets): Slot[] {
-  const slots: Slot[] = [];
-  for (const set of sets) {
-    const last = slots.at(-1);
-    if (last?.key === slotKey(set)) last.sets.push(set);
-    else slots.push({ key: slotKey(set), exerciseId: set.exerciseId, sets: [set] });
-  }
-  return slots;
+  return runsOf(sets, (set, first) => slotKey(set) === slotKey(first)).map((run) => ({
+    key: slotKey(run[0]),
+    exerciseId: run[0].exerciseId,
+    sets: run,
+  }));
 }
 
 export function slotMates(sets: Sets, set: LoggedSet): LoggedSet[] {

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { diffRows } from '../lists';
 import {
   addExercise,
   addSetAfter,
@@ -24,7 +25,6 @@ import {
   slotsOf,
   startRest,
   swapExercise,
-  unsavedSets,
   updateSet,
 } from '.';
 import { enter, lift, planned, settingWith, weights } from './testing/sets';
@@ -78,7 +78,7 @@ describe('structure', () => {
     const before = withBench(lift(fives(), 0, 9));
     const after = addSetAfter(before, before[0], 'extra');
     expect(ids(after)).toEqual(['set-0', 'extra', 'set-1', 'set-2', 'bench']);
-    expect(unsavedSets(before, after).changed).toMatchObject([
+    expect(diffRows(before, after).changed).toMatchObject([
       { weight: 150, reps: 5, rpe: null, status: 'pending', plannedSetId: null },
     ]);
   });

@@ -1,3 +1,4 @@
+import { chunksOf } from '@powerlog/shared/lists';
 import {
   filterMeets,
   MAX_MEETS_PER_PAGE,
@@ -73,8 +74,7 @@ export function useMeetsById(ids: string[]): Meet[] {
   const key = ['meets by id', ids];
   const query = useServerQuery(key, async () => {
     const meets: Meet[] = [];
-    for (let start = 0; start < ids.length; start += MAX_MEETS_PER_PAGE) {
-      const some = ids.slice(start, start + MAX_MEETS_PER_PAGE);
+    for (const some of chunksOf(ids, MAX_MEETS_PER_PAGE)) {
       meets.push(...(await fetchPage({ ids: some.join(), limit: some.length })).meets);
     }
     return meets;

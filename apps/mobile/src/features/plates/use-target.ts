@@ -1,11 +1,10 @@
 import {
-  fromKg,
   MAX_WEIGHT_KG,
   otherUnit,
-  parseTypedNumber,
-  toKg,
-  type Unit,
+  parseTypedWeight,
+  weightLimitText,
   weightText,
+  type Unit,
 } from '@powerlog/shared/units';
 import { useState } from 'react';
 
@@ -23,12 +22,6 @@ export type Target = {
 /** `typed` is kept beside the weight, so that "65," stays in the field and nothing is rounded. */
 type Entry = { kg: number | null; typed?: { text: string; unit: Unit } };
 
-function readKg(text: string, unit: Unit): number | null {
-  const value = parseTypedNumber(text);
-  if (value === null || value < 0) return null;
-  return toKg(value, unit) <= MAX_WEIGHT_KG ? toKg(value, unit) : null;
-}
-
 /** The weight that is asked for. It is in the gym's unit until the lifter switches. */
 export function useTarget(startKg: number | null, gymUnit: Unit): Target {
   const [{ kg, typed }, setEntry] = useState<Entry>({ kg: startKg });
@@ -37,13 +30,13 @@ export function useTarget(startKg: number | null, gymUnit: Unit): Target {
   const untouched = kg === null ? '' : weightText(kg, unit);
   const text = typed?.unit === unit ? typed.text : untouched;
   const isRefused = kg === null && !['', '.', ','].includes(text.trim());
-  const limit = Math.floor(fromKg(MAX_WEIGHT_KG, unit));
+
   return {
     kg,
     text,
     unit,
-    error: isRefused ? `Enter a weight from 0 to ${limit} ${unit}.` : null,
-    type: (next) => setEntry({ kg: readKg(next, unit), typed: { text: next, unit } }),
+    error: isRefused ? `Enter a weight from 0 to ${weightLimitText(unit)}.` : null,
+    type: (next) => setEntry({ kg: parseTypedWeight(next, unit), typed: { text: next, unit } }),
     set: (next) => setEntry({ kg: Math.min(next, MAX_WEIGHT_KG) }),
     switchUnit: () => {
       setEntry({ kg });

@@ -1,6 +1,6 @@
 import { groupBy } from '@powerlog/shared/lists';
 import { withIntensity, type LiftDay, type RecordMark } from '@powerlog/shared/progress';
-import { CATEGORIES } from '@powerlog/shared/vocabulary';
+import { meetOrder } from '@powerlog/shared/vocabulary';
 import { and, eq, exists, sql } from 'drizzle-orm';
 import { exercises, loggedSets, personalRecords, sessions, type Orm } from '@/db';
 import { isInKeptSession, isWorkingSetRow, refreshRecords, sessionDate } from '@/features/records';
@@ -29,9 +29,7 @@ async function readTrainedLifts(orm: Orm): Promise<Lift[]> {
     .from(exercises)
     .where(exists(workingSets))
     .orderBy(sql`${name} collate nocase`);
-  const rank = (lift: (typeof lifts)[number]): number =>
-    lift.isMain ? CATEGORIES.indexOf(lift.category) : CATEGORIES.length;
-  return lifts.sort((a, b) => rank(a) - rank(b));
+  return lifts.sort((a, b) => meetOrder(a) - meetOrder(b));
 }
 
 async function readLiftDays(orm: Orm, exerciseId: string): Promise<LiftDay[]> {

@@ -1,3 +1,5 @@
+import { doublingDelay } from '@powerlog/shared/sync';
+
 const AFTER_WRITE_MS = 1_500;
 const FIRST_RETRY_MS = 2_000;
 const LONGEST_RETRY_MS = 120_000;
@@ -10,9 +12,9 @@ export type Scheduler = {
   stop(): void;
 };
 
-/** Doubles each time. The random part spreads out the devices that lost one server together. */
+/** The random part spreads out the devices that lost one server together. */
 function retryDelay(failures: number): number {
-  return Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS) * (1 - Math.random() / 4);
+  return doublingDelay(failures, FIRST_RETRY_MS, LONGEST_RETRY_MS) * (1 - Math.random() / 4);
 }
 
 /** Runs cycles one at a time. A cycle gives whether it succeeded. */

@@ -1,9 +1,5 @@
 import { mediaFiles } from '@/platform/media-files';
-
-/** Ids come from a server, so they are made safe to stand in a path. */
-function pathName(id: string): string {
-  return id.replace(/[^\w-]/g, '_');
-}
+import { pathName } from '@/platform/path-name';
 
 function accountFolder(accountId: string): string {
   return `videos/${pathName(accountId)}`;

@@ -42,7 +42,7 @@ function impliedHeadings(table: Panel[], kind: 'week' | 'day'): Heading[] {
 }
 
 /** Marks the rows that were read, from the names to the next table or the last title. */
-function explainRows(
+function explachunksOf(
   grid: Grid,
   { table, entries }: ReadTable,
   next: Panel | undefined,
@@ -109,7 +109,7 @@ export function readTables(
       : tables.filter(({ table }) =>
           table.some((panel) => has(panel, 'reps') || has(panel, 'sets')),
         );
-  kept.forEach((table, i) => explainRows(grid, table, kept[i + 1]?.table[0], explained));
+  kept.forEach((table, i) => explachunksOf(grid, table, kept[i + 1]?.table[0], explained));
   return {
     entries: kept.flatMap(({ entries }) => entries),
     headings: kept.flatMap(({ headings: own }) => own),

@@ -1,3 +1,4 @@
+import { placeWeeks } from '@powerlog/shared/import-review';
 import { counted } from '@powerlog/shared/wording';
 import { useState, type ReactNode } from 'react';
 import { Button, Field, ListRow, RowGroup, Segmented, Sheet, Stepper, Text } from '@/components/ui';
@@ -32,12 +33,7 @@ export function DestinationSheet({
   const program = programs.find(({ id }) => id === programId);
   if (!program) return null;
 
-  const kept = mode === 'append' ? program.weeks : program.trainedWeeks;
-  // A revision as long as the program starts with the weeks that are already trained.
-  const isWholeRevision = mode === 'replaceUntrained' && weeks >= program.weeks && weeks > kept;
-  const firstWeek = chosenWeek ?? (isWholeRevision ? kept : 0);
-  const taken = weeks - firstWeek;
-  const dropped = program.weeks - kept;
+  const { kept, dropped, firstWeek, taken } = placeWeeks(program, mode, weeks, chosenWeek);
   const effect = [
     `${weekSpan(firstWeek, taken)} of the import ${taken === 1 ? 'becomes' : 'become'} ${weekSpan(kept, taken).toLowerCase()} of ${program.name}.`,
     dropped > 0 && `Its ${counted(dropped, 'untrained week')} will be removed.`,

@@ -1,6 +1,8 @@
+import { groupBy } from '@powerlog/shared/lists';
 import {
   confirmAt,
   listDoubts,
+  originText,
   placeLabel,
   type DraftPlace,
   type Origin,
@@ -20,14 +22,8 @@ type Kind = { doubt: string; guesses: Guess[] };
 const PLACES_SHOWN = 3;
 
 function kindsOfGuess(draft: ProgramDraft): Kind[] {
-  const kinds = new Map<string, Kind>();
-  for (const guess of listDoubts(draft)) {
-    const doubt = guess.origin.doubt ?? '';
-    const kind = kinds.get(doubt) ?? { doubt, guesses: [] };
-    kind.guesses.push(guess);
-    kinds.set(doubt, kind);
-  }
-  return [...kinds.values()];
+  const kinds = groupBy(listDoubts(draft), ({ origin }) => origin.doubt ?? '');
+  return Array.from(kinds, ([doubt, guesses]) => ({ doubt, guesses }));
 }
 
 type GuessesSheetProps = { draft: ProgramDraft; onJump(place: DraftPlace): void; onClose(): void };
@@ -50,7 +46,7 @@ export function GuessesSheet({ draft, onJump, onClose }: GuessesSheetProps): Rea
         <ListRow
           key={index}
           title={placeLabel(draft, place)}
-          detail={`${origin.place}: “${origin.text}”`}
+          detail={originText(origin)}
           onPress={() => {
             onClose();
             onJump({ ...place });

@@ -1,5 +1,6 @@
 import type { Row } from '@powerlog/shared/entities';
-import { diffRows, nextSession, startFromWeek, type Calendar } from '@powerlog/shared/programs';
+import { diffRows } from '@powerlog/shared/lists';
+import { nextSession, startFromWeek, type Calendar } from '@powerlog/shared/programs';
 import { and, eq, ne } from 'drizzle-orm';
 import { programs, type Transaction } from '@/db';
 import { readLineage } from './read-planned-workout';

@@ -31,7 +31,7 @@ export async function readLineage(
   return lineage;
 }
 
-export function workoutName({ name, week, day }: Row<'PlannedSession'>): string {
+function workoutName({ name, week, day }: Row<'PlannedSession'>): string {
   return name || `Week ${week}, day ${day}`;
 }
 

@@ -1,8 +1,8 @@
 import type { EntityName, NewRow, Row } from '@powerlog/shared/entities';
+import { diffRows } from '@powerlog/shared/lists';
 import {
   continueDraft,
   copyOfDraft,
-  diffRows,
   EMPTY_PLAN,
   planOfDraft,
   trainedWeeks,

@@ -1,4 +1,4 @@
-import { originsAt, type Origin, type ProgramDraft } from '@powerlog/shared/programs';
+import { originsAt, originText, type Origin, type ProgramDraft } from '@powerlog/shared/programs';
 import { counted } from '@powerlog/shared/wording';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -8,7 +8,7 @@ import { useEditor, useEditorState } from './editor-context';
 import type { EditorState } from './editor-store';
 
 export function sourceText(origins: Origin[]): string {
-  return origins.map(({ place, text }) => `${place}: “${text}”`).join(' · ');
+  return origins.map(originText).join(' · ');
 }
 
 function offerText({ last }: EditorState): string | null {

@@ -5,6 +5,7 @@ import {
   confirmAt,
   doubtOf,
   exerciseAt,
+  originText,
   rowAt,
   setRows,
   stepOffsetText,
@@ -159,7 +160,7 @@ function Doubt({ place, origin }: { place: DraftPlace; origin: Origin }): ReactN
     <View style={styles.doubt}>
       <Notice
         tone="warning"
-        message={`${origin.doubt}\n${origin.place}: “${origin.text}”`}
+        message={`${origin.doubt}\n${originText(origin)}`}
         action={<IconButton icon="checkmark" label="Looks right" onPress={accept} />}
       />
     </View>

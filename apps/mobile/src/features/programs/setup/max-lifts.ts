@@ -1,6 +1,6 @@
 import type { Row } from '@powerlog/shared/entities';
 import { liftsNeedingMax, type LoadBasis, type MaxLift } from '@powerlog/shared/programs';
-import { CATEGORIES } from '@powerlog/shared/vocabulary';
+import { meetOrder } from '@powerlog/shared/vocabulary';
 import { exerciseName } from '../data/read-program';
 
 /** The maxes that these sets depend on: main lifts first, in the order of a meet. */
@@ -9,17 +9,14 @@ export function maxLiftsOf(
   program: LoadBasis,
   exercises: readonly Row<'Exercise'>[],
 ): MaxLift[] {
-  const lifts = liftsNeedingMax(sets, program.loadSource).map((id) => {
-    const { isMain = false, category = 'accessory' } =
-      exercises.find((known) => known.id === id) ?? {};
-    const rank = isMain ? CATEGORIES.indexOf(category) : CATEGORIES.length;
-    return {
+  const exerciseOf = (id: string): Row<'Exercise'> | undefined =>
+    exercises.find((known) => known.id === id);
+  return liftsNeedingMax(sets, program.loadSource)
+    .sort((a, b) => meetOrder(exerciseOf(a)) - meetOrder(exerciseOf(b)))
+    .map((id) => ({
       id,
       name: exerciseName(exercises, id),
-      isMain,
+      isMain: exerciseOf(id)?.isMain ?? false,
       kg: program.trainingMaxes[id] ?? null,
-      rank,
-    };
-  });
-  return lifts.sort((a, b) => a.rank - b.rank);
+    }));
 }

@@ -1,4 +1,5 @@
 import type { Row } from '@powerlog/shared/entities';
+import { doublingDelay } from '@powerlog/shared/sync';
 import { inArray } from 'drizzle-orm';
 import { create } from 'zustand';
 import { reasonOf } from '@/components/ui';
@@ -26,7 +27,7 @@ export class Uploader {
   private readonly urgent = new Set<string>();
   private readonly retries = new Map<
     string,
-    { waitMs: number; timer?: ReturnType<typeof setTimeout> }
+    { failures: number; timer?: ReturnType<typeof setTimeout> }
   >();
   private isDraining = false;
   private isWoken = false;
@@ -149,11 +150,12 @@ export class Uploader {
     if (this.isStopped) return;
     const before = this.retries.get(id);
     clearTimeout(before?.timer);
-    const waitMs = before ? Math.min(before.waitMs * 2, LONGEST_RETRY_MS) : FIRST_RETRY_MS;
+    const failures = (before?.failures ?? 0) + 1;
+    const waitMs = doublingDelay(failures, FIRST_RETRY_MS, LONGEST_RETRY_MS);
     const timer = setTimeout(() => {
-      this.retries.set(id, { waitMs });
+      this.retries.set(id, { failures });
       this.wake();
     }, waitMs);
-    this.retries.set(id, { waitMs, timer });
+    this.retries.set(id, { failures, timer });
   }
 }

@@ -62,12 +62,6 @@ export function KeyRow(props: ViewProps): ReactNode {
   return <View {...props} style={useStyles().row} />;
 }
 
-export function inRows<Item>(items: readonly Item[], length: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / length) }, (_, row) =>
-    items.slice(row * length, (row + 1) * length),
-  );
-}
-
 const useStyles = themedStyles((colors) => ({
   row: { flexGrow: 1, flexDirection: 'row', gap: space.xs },
   key: {

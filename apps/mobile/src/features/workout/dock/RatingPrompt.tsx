@@ -1,3 +1,4 @@
+import { chunksOf } from '@powerlog/shared/lists';
 import { RPE_MEANINGS, type LoggedSet } from '@powerlog/shared/workout';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +8,7 @@ import { rateLastSet } from '../commands/sets';
 import { setName } from '../log/names';
 import { remember } from '../log/saving';
 import { useLog, useLogged } from '../log/state';
-import { inRows, Key, KeyRow, LARGEST_KEY_SCALE } from './Key';
+import { Key, KeyRow, LARGEST_KEY_SCALE } from './Key';
 import { RpeKey } from './ValueKeys';
 
 /** Asks for the RPE of the set just logged. Ignoring it costs no tap. */
@@ -25,7 +26,7 @@ export function RatingPrompt({ set }: { set: LoggedSet }): ReactNode {
       >
         {`How hard was ${name}?`}
       </Text>
-      {inRows(RPE_MEANINGS, 5).map((row, index) => (
+      {chunksOf(RPE_MEANINGS, 5).map((row, index) => (
         <KeyRow key={index}>
           {row.map(({ rpe, meaning }) => (
             <RpeKey key={rpe} rpe={rpe} meaning={meaning} onPress={() => rateLastSet(log, rpe)} />

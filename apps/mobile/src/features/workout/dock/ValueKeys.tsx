@@ -1,9 +1,10 @@
+import { chunksOf } from '@powerlog/shared/lists';
 import { effortFromRir, effortFromRpe, NO_EFFORT } from '@powerlog/shared/strength';
 import { RPE_MEANINGS, type Key as KeyName, type LoggedSet } from '@powerlog/shared/workout';
 import type { ReactNode } from 'react';
 import { enter, pressKeypad } from '../commands/entry';
 import { useLog } from '../log/state';
-import { inRows, Key, KeyRow } from './Key';
+import { Key, KeyRow } from './Key';
 
 const DIGITS: KeyName[] = ['1', '2', '3', '4', '5', '6', '7', '8', '9'];
 const RESERVES = [0, 1, 2, 3, 4, 5];
@@ -16,7 +17,7 @@ export function DigitKeys({ hasPoint }: { hasPoint: boolean }): ReactNode {
   );
   return (
     <>
-      {inRows(DIGITS, 3).map((row) => (
+      {chunksOf(DIGITS, 3).map((row) => (
         <KeyRow key={row[0]}>{row.map(digit)}</KeyRow>
       ))}
       <KeyRow>
@@ -61,7 +62,7 @@ export function RpeKeys({ set }: { set: LoggedSet }): ReactNode {
   );
   return (
     <>
-      {inRows(RPE_MEANINGS, 3).map((row, index) => (
+      {chunksOf(RPE_MEANINGS, 3).map((row, index) => (
         <KeyRow key={index}>{row.map(key)}</KeyRow>
       ))}
       <KeyRow>
@@ -76,7 +77,7 @@ export function RirKeys({ set }: { set: LoggedSet }): ReactNode {
   const log = useLog();
   return (
     <>
-      {inRows(RESERVES, 3).map((row) => (
+      {chunksOf(RESERVES, 3).map((row) => (
         <KeyRow key={row[0]}>
           {row.map((rir) => (
             <Key

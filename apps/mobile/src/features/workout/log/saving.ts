@@ -1,4 +1,5 @@
-import { followLoads, rollBack, unsavedSets, type Sets } from '@powerlog/shared/workout';
+import { diffRows } from '@powerlog/shared/lists';
+import { followLoads, rollBack, type Sets } from '@powerlog/shared/workout';
 import { notifyFailure } from '@/components/ui';
 import { readRow, type TableName, type Transaction } from '@/db';
 import { removeClipsOfSets } from '@/features/videos';
@@ -32,7 +33,7 @@ export async function removeSetRows(tx: Transaction, setIds: string[]): Promise<
 }
 
 export async function writeSets(tx: Transaction, saved: Sets, sets: Sets): Promise<void> {
-  const { changed, removedIds } = unsavedSets(saved, sets);
+  const { changed, removedIds } = diffRows(saved, sets);
   await tx.put('LoggedSet', [...changed]);
   await removeSetRows(tx, removedIds);
 }
