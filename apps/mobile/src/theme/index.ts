@@ -3,5 +3,12 @@ export { loadFonts } from './font-files';
 export { paperTheme } from './paper-theme';
 export { useReducedMotion } from './reduced-motion';
 export { corner, duration, maxWidth, size, space } from './scales';
-export { SchemeContext, themedStyles, useColors, useIsWide, useScheme } from './scheme';
+export {
+  SchemeContext,
+  themedStyles,
+  useColors,
+  useDeviceScheme,
+  useIsWide,
+  useScheme,
+} from './scheme';
 export { fonts, typography, type TextVariant } from './typography';

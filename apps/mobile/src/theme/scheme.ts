@@ -1,10 +1,15 @@
 import { createContext, use } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { palettes, type Colors, type Scheme } from './colors';
 import { WIDE_WINDOW } from './scales';
 
 /** Provide "dark" around anything that is dark in both schemes, such as the camera. */
 export const SchemeContext = createContext<Scheme>('dark');
+
+/** What the device asks for. Dark when it does not say. */
+export function useDeviceScheme(): Scheme {
+  return useColorScheme() === 'light' ? 'light' : 'dark';
+}
 
 export function useScheme(): Scheme {
   return use(SchemeContext);

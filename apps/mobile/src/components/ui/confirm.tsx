@@ -32,6 +32,11 @@ export function confirm(question: Question): Promise<boolean> {
   });
 }
 
+/** Before unsaved input is dropped. */
+export function confirmDiscard(title: string, cancel = 'Keep editing'): Promise<boolean> {
+  return confirm({ title, action: 'Discard', cancel, destructive: true });
+}
+
 export function ConfirmHost(): ReactNode {
   const { asked } = useAsked();
   if (!asked) return null;

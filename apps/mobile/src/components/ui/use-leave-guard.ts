@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
 import { askBeforePageCloses } from '@/platform/page-close';
-import { confirm } from './confirm';
+import { confirmDiscard } from './confirm';
 
 /** Asks before Back drops unsaved edits. Call what it returns just before leaving after a save. */
 export function useLeaveGuard(hasEdits: boolean): () => void {
@@ -10,14 +10,7 @@ export function useLeaveGuard(hasEdits: boolean): () => void {
   const isSaved = useRef(false);
   useEffect(() => (hasEdits ? askBeforePageCloses() : undefined), [hasEdits]);
   usePreventRemove(hasEdits, async ({ data }) => {
-    const mayLeave =
-      isSaved.current ||
-      (await confirm({
-        title: 'Discard your changes?',
-        action: 'Discard',
-        cancel: 'Keep editing',
-        destructive: true,
-      }));
+    const mayLeave = isSaved.current || (await confirmDiscard('Discard your changes?'));
     if (mayLeave) navigation.dispatch(data.action);
   });
   return () => {

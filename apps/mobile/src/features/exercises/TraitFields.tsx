@@ -1,31 +1,14 @@
 import { searchExercises, type ExerciseTraits } from '@powerlog/shared/exercises';
 import { BAR_KINDS, CATEGORIES } from '@powerlog/shared/vocabulary';
 import type { ReactNode } from 'react';
-import { Chip, Field, Inline, type Choice } from '@/components/ui';
+import { Field, RadioChips, type RadioChipsProps } from '@/components/ui';
 import type { Exercise } from './exercise-data';
 import { barName, CATEGORY_NAMES } from './words';
 
-type ChipChoiceProps<Value> = {
-  label: string;
-  choices: Choice<Value>[];
-  value: Value;
-  onChange(value: Value): void;
-};
-
-function ChipChoice<Value>({ label, choices, value, onChange }: ChipChoiceProps<Value>): ReactNode {
+function ChipChoice<Value>(props: RadioChipsProps<Value>): ReactNode {
   return (
-    <Field label={label}>
-      <Inline role="radiogroup" aria-label={label} wrap style={{ rowGap: 0 }}>
-        {choices.map((choice) => (
-          <Chip
-            key={String(choice.value)}
-            role="radio"
-            label={choice.label}
-            selected={choice.value === value}
-            onPress={() => onChange(choice.value)}
-          />
-        ))}
-      </Inline>
+    <Field label={props.label}>
+      <RadioChips {...props} />
     </Field>
   );
 }

@@ -15,7 +15,7 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import * as z from 'zod/mini';
-import { Chip, Field, FormField, Inline, NumberField, Segmented } from '@/components/ui';
+import { Field, FormField, Inline, NumberField, RadioChips, Segmented } from '@/components/ui';
 import { UNIT_CHOICES } from './choices';
 import { editGym, editGymWithUndo } from './commands';
 import { ItemSheet } from './ItemSheet';
@@ -81,17 +81,15 @@ export function BarSheet({ gym, bar, onClose }: BarSheetProps): ReactNode {
       onSave={() => void save()}
       onRemove={bar ? () => remove(bar) : undefined}
     >
-      <Inline wrap role="radiogroup" aria-label="Kind of bar" style={styles.kinds}>
-        {BAR_KINDS.map((each) => (
-          <Chip
-            key={each}
-            role="radio"
-            label={BAR_PRESETS[each].name.replace(/ bar$/, '')}
-            selected={each === kind}
-            onPress={() => choose(each, unit)}
-          />
-        ))}
-      </Inline>
+      <RadioChips
+        label="Kind of bar"
+        choices={BAR_KINDS.map((value) => ({
+          value,
+          label: BAR_PRESETS[value].name.replace(/ bar$/, ''),
+        }))}
+        value={kind}
+        onChange={(next) => choose(next, unit)}
+      />
       <FormField control={control} name="name" label="Bar name" />
       <Inline gap="md" style={styles.pair}>
         <FormField
@@ -126,6 +124,6 @@ export function BarSheet({ gym, bar, onClose }: BarSheetProps): ReactNode {
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },
-  kinds: { rowGap: 0 },
+
   pair: { alignItems: 'flex-start' },
 });

@@ -1,6 +1,6 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, confirm, Inline, Sheet } from '@/components/ui';
+import { Button, confirmDiscard, Inline, Sheet } from '@/components/ui';
 
 type ItemSheetProps = {
   title: string;
@@ -22,21 +22,9 @@ export function ItemSheet({
   onClose,
   ...sheet
 }: ItemSheetProps): ReactNode {
-  // A sheet that was dragged away is already gone, so it stays away while the question is up.
-  const [isAsking, setIsAsking] = useState(false);
   const close = async (): Promise<void> => {
-    if (!hasTyping) return onClose();
-    setIsAsking(true);
-    const discards = await confirm({
-      title: 'Discard what you typed?',
-      action: 'Discard',
-      cancel: 'Keep editing',
-      destructive: true,
-    });
-    if (discards) onClose();
-    else setIsAsking(false);
+    if (!hasTyping || (await confirmDiscard('Discard what you typed?'))) onClose();
   };
-  if (isAsking) return null;
   return (
     <Sheet
       {...sheet}

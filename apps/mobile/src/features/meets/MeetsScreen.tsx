@@ -5,7 +5,7 @@ import {
   type MeetStatus,
 } from '@powerlog/shared/meets';
 import { OPEN_RANGE, type Range } from '@powerlog/shared/ranges';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Button,
@@ -17,6 +17,7 @@ import {
   Screen,
   SearchField,
   Segmented,
+  useOncePaused,
   type Choice,
 } from '@/components/ui';
 import { today } from '@/platform/today';
@@ -34,15 +35,6 @@ const LISTS: Choice<MeetStatus>[] = [
 ];
 const NOT_NARROWED: Narrowing = { federation: null, dates: OPEN_RANGE };
 const TYPING_PAUSE_MS = 200;
-
-function useOncePaused(text: string): string {
-  const [paused, setPaused] = useState(text);
-  useEffect(() => {
-    const waiting = setTimeout(() => setPaused(text), TYPING_PAUSE_MS);
-    return () => clearTimeout(waiting);
-  }, [text]);
-  return paused;
-}
 
 function filterOf(status: MeetStatus, q: string, { federation, dates }: Narrowing): MeetFilter {
   const startsToday = status === 'upcoming' && (dates.from ?? '') < today();
@@ -64,7 +56,7 @@ export function MeetsScreen(): ReactNode {
   const narrow = (changes: Partial<Narrowing>): void =>
     setNarrowings({ ...narrowings, [status]: { ...narrowing, ...changes } });
 
-  const filter = filterOf(status, useOncePaused(search.trim()), narrowing);
+  const filter = filterOf(status, useOncePaused(search.trim(), TYPING_PAUSE_MS), narrowing);
   const meets = useMeets(filter);
   const saved = filterMeets(useMeetsById(useSavedIds() ?? []), filter);
   const federations = useFederations(status);

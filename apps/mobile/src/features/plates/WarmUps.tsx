@@ -6,8 +6,8 @@ import {
   warmUpRamp,
 } from '@powerlog/shared/plates';
 import { formatWeight, type Unit } from '@powerlog/shared/units';
-import { memo, type ReactNode, useEffect, useState } from 'react';
-import { Button, goBack, ListRow, RowGroup, Section } from '@/components/ui';
+import { memo, type ReactNode } from 'react';
+import { Button, goBack, ListRow, RowGroup, Section, useOncePaused } from '@/components/ui';
 import { SmallDiagram } from '@/features/diagram';
 import type { PlateRequest } from './request';
 
@@ -24,11 +24,7 @@ const TYPING_PAUSE_MS = 250;
 
 /** The ramp is a search, so it waits for a pause in typing and never delays the plates. */
 export function WarmUps({ workKg, ...rest }: RampProps): ReactNode {
-  const [settledKg, setSettledKg] = useState(0);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettledKg(workKg), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [workKg]);
+  const settledKg = useOncePaused(workKg, TYPING_PAUSE_MS, 0);
   return <Ramp workKg={settledKg} {...rest} />;
 }
 

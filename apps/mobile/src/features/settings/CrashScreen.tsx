@@ -1,14 +1,14 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useColorScheme } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { Button, EmptyState } from '@/components/ui';
 import { reportError } from '@/platform/crash-reports';
-import { palettes, paperTheme, SchemeContext } from '@/theme';
+import { palettes, paperTheme, SchemeContext, useDeviceScheme } from '@/theme';
 
 /** Stands in for the whole app, so it brings its own theme. Starting again restores the workout. */
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
-  const scheme = useColorScheme() === 'light' ? 'light' : 'dark';
+  const scheme = useDeviceScheme();
   useEffect(() => reportError(error), [error]);
   return (
     <SchemeContext value={scheme}>

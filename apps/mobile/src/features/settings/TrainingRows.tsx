@@ -1,17 +1,15 @@
 import type { Payload } from '@powerlog/shared/entities';
-import { UNITS } from '@powerlog/shared/units';
 import { MAX_REST_SECONDS } from '@powerlog/shared/vocabulary';
 import { clockText, REST_STEP_SECONDS } from '@powerlog/shared/workout';
 import { router } from 'expo-router';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { attempt, ListRow, RowGroup, Segmented, Stepper, Text } from '@/components/ui';
-import { GymPicker, useDefaultGym } from '@/features/gyms';
+import { GymPicker, UNIT_CHOICES, useDefaultGym } from '@/features/gyms';
 import { savePreferences, usePreferences } from '@/features/preferences';
 import { space } from '@/theme';
 
 const LARGE_TEXT = 1.3;
-const UNIT_CHOICES = UNITS.map((unit) => ({ value: unit, label: unit }));
 
 function save(changes: Partial<Payload<'User'>>): void {
   void attempt('The setting was not saved', () => savePreferences(changes));

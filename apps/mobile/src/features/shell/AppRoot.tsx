@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Platform, useColorScheme, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import {
   Button,
@@ -17,14 +17,14 @@ import { signOut, Welcome } from '@/features/auth';
 import { startCrashReports } from '@/platform/crash-reports';
 import { supportKeyboard } from '@/platform/keyboard-access';
 import { keepAppOffline } from '@/platform/offline-app';
-import { loadFonts, paperTheme, SchemeContext, themedStyles } from '@/theme';
+import { loadFonts, paperTheme, SchemeContext, themedStyles, useDeviceScheme } from '@/theme';
 import { SignedInApp } from './SignedInApp';
 import { openAccount, useStage } from './stage';
 
 void preventAutoHideAsync();
 
 export function AppRoot(): ReactNode {
-  const scheme = useColorScheme() === 'light' ? 'light' : 'dark';
+  const scheme = useDeviceScheme();
   useEffect(() => {
     startCrashReports();
     keepAppOffline();

@@ -8,7 +8,7 @@ import { NO_MAPPING, withMapping, type Review } from '@powerlog/shared/import-re
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import {
   Button,
-  confirm,
+  confirmDiscard,
   IconButton,
   Notice,
   Screen,
@@ -51,13 +51,7 @@ export function GridScreen({
   const allowLeaving = useLeaveGuard(hasMarks);
 
   async function close(): Promise<void> {
-    const question = {
-      title: 'Discard your marks?',
-      action: 'Discard',
-      cancel: 'Keep marking',
-      destructive: true,
-    };
-    if (!hasMarks || (await confirm(question))) onClose();
+    if (!hasMarks || (await confirmDiscard('Discard your marks?', 'Keep marking'))) onClose();
   }
   // The grid is no route, so Back would leave the whole import.
   useBackButton(close);

@@ -8,7 +8,7 @@ import {
 import { rowsLike, withRole } from '@powerlog/shared/import-review';
 import { counted } from '@powerlog/shared/wording';
 import { useState, type ReactNode } from 'react';
-import { Chip, Divider, Inline, ListRow, Sheet as Panel, SwitchRow } from '@/components/ui';
+import { Divider, ListRow, RadioChips, Sheet as Panel, SwitchRow } from '@/components/ui';
 import { COLUMN_ROLE_WORDS, ROW_ROLE_WORDS } from './roles';
 
 type RoleSheetProps = {
@@ -36,20 +36,15 @@ export function ColumnRoleSheet({
       subtitle={sampleOf(sheet.rows.map((cells) => cells[index]))}
       onClose={onClose}
     >
-      <Inline wrap role="radiogroup" aria-label="Meaning of the column">
-        {COLUMN_ROLES.map((role) => (
-          <Chip
-            key={role}
-            role="radio"
-            label={COLUMN_ROLE_WORDS[role]}
-            selected={mapping.columns[index] === role}
-            onPress={() => {
-              onClose();
-              onChange({ ...mapping, columns: withRole(mapping.columns, [index], role) });
-            }}
-          />
-        ))}
-      </Inline>
+      <RadioChips
+        label="Meaning of the column"
+        choices={COLUMN_ROLES.map((value) => ({ value, label: COLUMN_ROLE_WORDS[value] }))}
+        value={mapping.columns[index]}
+        onChange={(role) => {
+          onClose();
+          onChange({ ...mapping, columns: withRole(mapping.columns, [index], role) });
+        }}
+      />
     </Panel>
   );
 }

@@ -15,7 +15,16 @@ import {
 } from '@powerlog/shared/programs';
 import { BLOCK_TYPES, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@powerlog/shared/vocabulary';
 import { useState, type ReactNode } from 'react';
-import { Button, Chip, Field, Inline, Sheet, Stepper, TextField } from '@/components/ui';
+import {
+  Button,
+  Chip,
+  Field,
+  Inline,
+  RadioChips,
+  Sheet,
+  Stepper,
+  TextField,
+} from '@/components/ui';
 import { BLOCK_TYPE_NAMES } from '../words';
 import { everywhere, type Editor } from './editor-store';
 import type { PanelProps } from './Panels';
@@ -150,17 +159,12 @@ export function BlockDetails({ draft, place, editor }: PanelProps): ReactNode {
             onChangeText={(text) => set({ name: text })}
           />
           <Field label="Type">
-            <Inline wrap role="radiogroup" aria-label="Type">
-              {BLOCK_TYPES.map((choice) => (
-                <Chip
-                  key={choice}
-                  role="radio"
-                  label={BLOCK_TYPE_NAMES[choice]}
-                  selected={choice === type}
-                  onPress={() => set({ type: choice })}
-                />
-              ))}
-            </Inline>
+            <RadioChips
+              label="Type"
+              choices={BLOCK_TYPES.map((value) => ({ value, label: BLOCK_TYPE_NAMES[value] }))}
+              value={type}
+              onChange={(choice) => set({ type: choice })}
+            />
           </Field>
         </>
       )}

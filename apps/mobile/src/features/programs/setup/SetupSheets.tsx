@@ -9,7 +9,7 @@ import {
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
-import { attempt, Button, confirm, Field, Section, Sheet, Stepper } from '@/components/ui';
+import { attempt, Button, confirmDiscard, Field, Section, Sheet, Stepper } from '@/components/ui';
 import { readRow, write, type Transaction } from '@/db';
 import { today } from '@/platform/today';
 import { activateProgram } from '../data/program-status';
@@ -38,13 +38,8 @@ function FormSheet({
   const { dirtyFields, isSubmitting } = useFormState({ control: form.control });
   async function leave(): Promise<void> {
     const hasTyped = dirtyFields.maxes?.some(Boolean);
-    const question = {
-      title: 'Discard these maxes?',
-      action: 'Discard',
-      cancel: 'Keep editing',
-      destructive: true,
-    };
-    if (!hasTyped || (await confirm(question))) onClose();
+
+    if (!hasTyped || (await confirmDiscard('Discard these maxes?'))) onClose();
   }
   return (
     <Sheet
