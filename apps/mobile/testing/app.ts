@@ -66,3 +66,5 @@ export function serverAnswers(answer) {
 }
 
 beforeEach(() => serverAnswers(() => undefined));
+
+export { press, type } from './touch';

@@ -1,4 +1,5 @@
 import type { EntityName } from '@powerlog/shared/entities';
+import { groupBy } from '@powerlog/shared/lists';
 import { keyOf, type Change, type RowKey } from '@powerlog/shared/sync';
 import { sql } from 'drizzle-orm';
 import { isAmong } from './rows';
@@ -12,13 +13,8 @@ const isUnsent = sql`unsent = 1`;
 const changeId = sql<string>`entity || '/' || rowId || '/' || updatedAt`;
 
 export function idsByTable(rows: RowKey[]): Map<EntityName, string[]> {
-  const groups = new Map<EntityName, string[]>();
-  for (const { table, rowId } of rows) {
-    const ids = groups.get(table) ?? [];
-    groups.set(table, ids);
-    ids.push(rowId);
-  }
-  return groups;
+  const groups = [...groupBy(rows, (row) => row.table)];
+  return new Map(groups.map(([table, keys]) => [table, keys.map((key) => key.rowId)]));
 }
 
 export async function countUnsentRows(orm: Orm): Promise<number> {

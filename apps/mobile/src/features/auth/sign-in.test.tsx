@@ -1,9 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { ACCOUNT, launchApp, relaunchApp, renderApp, serverAnswers, sqlite } from '~testing';
+import { ACCOUNT, launchApp, press, relaunchApp, renderApp, serverAnswers, sqlite } from '~testing';
 import { api, serverAccess, signOut } from '.';
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function submit(action, { server = 'log.example.com', password = 'long enough' } = {}) {
   fireEvent.changeText(await screen.findByLabelText('Server address'), server);

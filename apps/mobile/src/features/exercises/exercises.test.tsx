@@ -1,15 +1,5 @@
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
-import { renderApp, sqlite } from '~testing';
-
-async function press(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => void fireEvent.press(button));
-}
-
-async function type(label, text) {
-  const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(field, text));
-}
+import { screen, waitFor } from 'expo-router/testing-library';
+import { press, renderApp, sqlite, type } from '~testing';
 
 const stored = (where) => sqlite().prepare(`select * from Exercise where ${where}`).get();
 

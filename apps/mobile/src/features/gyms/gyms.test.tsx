@@ -1,15 +1,12 @@
 import { presetGym } from '@powerlog/shared/plates';
 import { SEEDED_GYM_ID } from '@powerlog/shared/vocabulary';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
-import { renderApp, sqlite } from '~testing';
+import { press, renderApp, sqlite, type } from '~testing';
 import { read } from '@/db';
 import { readDefaultGym, readGyms } from '.';
 
 const EDITOR = `/gyms/${SEEDED_GYM_ID}`;
 
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const stored = () => read(readDefaultGym);
 const storedPairs = async () => (await stored()).plates[0].pairs;
 

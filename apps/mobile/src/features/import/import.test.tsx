@@ -2,14 +2,9 @@ import { readSheets, readText } from '@powerlog/shared/import';
 import { getDocumentAsync } from 'expo-document-picker';
 import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
-import { relaunchApp, renderApp, serverAnswers, sqlite } from '~testing';
+import { press, relaunchApp, renderApp, serverAnswers, sqlite } from '~testing';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-
-async function press(name, role = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => void fireEvent.press(control));
-}
 
 const rows = (sql) =>
   sqlite()

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { filterMeets } from '@powerlog/shared/meets';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
-import { openLog, relaunchApp, renderApp, serverAnswers } from '~testing';
+import { openLog, press, relaunchApp, renderApp, serverAnswers } from '~testing';
 import {
   keepMeets,
   keepResults,
@@ -71,8 +71,6 @@ function serveMeets(meets = MEETS) {
   });
 }
 
-const tap = async (name, role = 'button') =>
-  void fireEvent.press(await screen.findByRole(role, { name }));
 const untilListed = (pattern, ...names) =>
   waitFor(() =>
     expect(
@@ -90,7 +88,7 @@ test('offline with nothing seen yet says so, and Try again recovers', async () =
   await renderApp({ url: '/meets' });
   await screen.findByText(/server cannot be reached/);
   serveMeets();
-  await tap('Try again');
+  await press('Try again');
   await untilListed(/^Sample meet/, 'A', 'B');
 });
 
@@ -101,11 +99,11 @@ test('offline after a relaunch, seen meets can be searched and saved, and the ma
   serverAnswers(() => undefined);
   await relaunchApp('/meets');
   await screen.findByText(/^Offline — last updated \d/);
-  await tap(/Sample meet B/);
+  await press(/Sample meet B/);
   await screen.findByText('Friday 1 February 2999');
-  await tap('Save');
+  await press('Save');
   await screen.findByRole('button', { name: 'Remove from saved' });
-  await tap('Back');
+  await press('Back');
   await untilListed(/^Sample meet/, 'B', 'A');
   fireEvent.changeText(screen.getByLabelText('Search meets'), 'bangor a');
   await untilListed(/^Sample meet/, 'A');
@@ -120,10 +118,10 @@ test('a ranking shows a performance once, names what tells entries apart, and pu
   await renderApp({ url: '/meet/R' });
   await untilListed(/^Sample lifter/, '1', '3', '4');
   expect(screen.getByText('Men · 93 kg · Open, Juniors')).toBeOnTheScreen();
-  await tap('DOTS', 'radio');
+  await press('DOTS', 'radio');
   await untilListed(/^Sample lifter/, '3', '1', '4');
-  await tap('Weight class');
-  await tap('93 kg', 'radio');
+  await press('Weight class');
+  await press('93 kg', 'radio');
   await untilListed(/^Sample lifter/, '1', '4');
   expect(screen.getByText('93 kg · Open · Disqualified')).toBeOnTheScreen();
 });

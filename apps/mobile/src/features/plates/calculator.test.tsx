@@ -2,12 +2,10 @@ import { presetGym } from '@powerlog/shared/plates';
 import { toKg } from '@powerlog/shared/units';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
-import { renderApp, sqlite } from '~testing';
+import { press, renderApp, sqlite } from '~testing';
 import { PlateEdge } from '@/features/diagram/pieces';
 import { openPlateCalculator } from '.';
 
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 const type = async (text) =>
   fireEvent.changeText(await screen.findByLabelText(/^Target weight in/), text);
 const target = () => screen.getByLabelText(/^Target weight in/);

@@ -1,7 +1,7 @@
 import { putWorkouts, SMALL_LOG } from '@powerlog/shared/progress/testing';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { renderApp } from '~testing';
+import { press, renderApp } from '~testing';
 import { startWorkout } from '@/features/workout';
 import { reportError } from '@/platform/crash-reports';
 
@@ -11,8 +11,6 @@ jest.mock('@/features/history/HistoryScreen', () => ({
     throw new Error('Broken screen');
   },
 }));
-
-const press = async (name) => void fireEvent.press(await screen.findByRole('button', { name }));
 
 test('a screen that always crashes is reported and left behind, and the workout survives', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => undefined);

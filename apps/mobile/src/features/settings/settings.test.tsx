@@ -4,14 +4,13 @@ import { File } from 'expo-file-system';
 import { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
 import { files } from 'expo-sqlite';
-import { ACCOUNT, renderApp, serverAnswers, sqlite } from '~testing';
+import { ACCOUNT, press, renderApp, serverAnswers, sqlite } from '~testing';
 import { currentAccount } from '@/features/auth';
 import { syncNow } from '@/features/sync';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
 
 const open = (...workouts) => renderApp({ url: '/settings', fill: putWorkouts(...workouts) });
-const press = async (name) => void fireEvent.press(await screen.findByRole('button', { name }));
 
 async function exported(format) {
   shareAsync.mockClear();

@@ -1,12 +1,9 @@
 import { templateDraft } from '@powerlog/shared/programs';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
-import { renderApp, sqlite } from '~testing';
+import { press, renderApp, sqlite, type } from '~testing';
 import { activateProgram, saveDraft } from '@/features/programs';
 import { useSyncActivity } from '@/features/sync/status';
 
-const press = async (name, role = 'button') =>
-  void fireEvent.press(await screen.findByRole(role, { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const statuses = () => sqlite().prepare('select status from Program order by rowid').pluck().all();
 
 const running =

@@ -3,12 +3,9 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { useState } from 'react';
 import { PaperProvider } from 'react-native-paper';
-import { openLog } from '~testing';
+import { openLog, press } from '~testing';
 import { queryClient } from '@/db';
 import { ProgramEditor } from './ProgramEditor';
-
-const press = async (name, role = 'button') =>
-  void fireEvent.press(await screen.findByRole(role, { name }));
 
 function weekOf(reps, origin?) {
   const sets = [1, 2, 3].map(() => ({ reps, isAmrap: false, targetPercent: 70, origin }));

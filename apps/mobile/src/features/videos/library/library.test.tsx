@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
-import { renderApp } from '~testing';
+import { press, renderApp } from '~testing';
 import { write } from '@/db';
 import { confirmClipLoss, removeClipsOfSets } from '..';
 import { setClipFilter } from '../clip-filter';
-import { eraseFiles, fileAt, pathOf, storedClips, tap, withSets } from '../testing/clips';
+import { eraseFiles, fileAt, pathOf, storedClips, withSets } from '../testing/clips';
 
 const SETS = withSets(
   { weight: 100, reps: 5 },
@@ -22,10 +22,10 @@ const untilShown = (...starts) =>
   });
 
 async function filterRange(chip, from, to) {
-  await tap(chip);
+  await press(chip);
   fireEvent.changeText(await screen.findByLabelText('From'), from);
   fireEvent.changeText(screen.getByLabelText('To'), to);
-  await tap('Apply');
+  await press('Apply');
 }
 
 beforeEach(eraseFiles);
@@ -38,7 +38,7 @@ test('filters narrow together, newest first, and clear at once', async () => {
   fireEvent.changeText(screen.getByLabelText('Search by exercise'), 'SQU');
   await untilShown('180');
   act(() => setClipFilter({ dates: { from: '2026-01-03', to: null } }));
-  await tap('Clear filters');
+  await press('Clear filters');
   await untilShown('120', '180', '100');
 });
 
@@ -48,7 +48,7 @@ test('a weight range is in the lifterâ€™s unit, and holds the figure that a tile
   await screen.findByText('Enter a number, or leave it empty.');
   fireEvent.changeText(screen.getByLabelText('From'), '200');
   fireEvent.changeText(screen.getByLabelText('To'), '220,46');
-  await tap('Apply');
+  await press('Apply');
   await untilShown('220.46 lb');
 });
 
@@ -64,7 +64,7 @@ test('deleting sets asks only when they have clips, and then erases those clipsâ
   expect(await confirmClipLoss(['a set without clips'])).toBe(true);
   const answer = confirmClipLoss(['set-0', 'set-1']);
   await screen.findByText('Delete 2 videos too?');
-  await tap('Cancel');
+  await press('Cancel');
   expect(await answer).toBe(false);
 
   await act(() => write((tx) => removeClipsOfSets(tx, ['set-0', 'set-1'])));

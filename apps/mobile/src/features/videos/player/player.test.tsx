@@ -3,9 +3,9 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { players } from 'expo-video';
 import { Share } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { renderApp, serverAnswers } from '~testing';
+import { press, renderApp, serverAnswers } from '~testing';
 import { setClipFilter } from '../clip-filter';
-import { eraseFiles, serveUploads, storedClips, tap, wait, withSets } from '../testing/clips';
+import { eraseFiles, serveUploads, storedClips, wait, withSets } from '../testing/clips';
 
 const untilPlaying = (source) =>
   waitFor(() =>
@@ -29,13 +29,13 @@ test('through 50 clips one player exists and plays, and none after leaving', asy
     url: '/videos',
     fill: withSets(...Array.from({ length: 50 }, (_, n) => ({ weight: 100 + n }))),
   });
-  await tap(/, 149 kg/);
+  await press(/, 149 kg/);
   for (let n = 49; n >= 0; n--) {
     await untilPlaying(`/clip-${n}/`);
     await swipe(-200);
   }
   expect(screen.getByText(/^50 of 50/)).toBeOnTheScreen();
-  await tap('Go to session');
+  await press('Go to session');
   await waitFor(() => expect(screen).toHavePathname('/session/session-0'));
   expect(players.size).toBe(0);
 });
@@ -46,7 +46,7 @@ test('swipes keep to the filtered list, and a short drag turns no page', async (
     fill: withSets({ reps: 3 }, { reps: 8 }, { reps: 3, weight: 180, rpe: 8 }),
   });
   act(() => setClipFilter({ reps: { from: 3, to: 3 } }));
-  await tap(/, 180 kg/);
+  await press(/, 180 kg/);
   await screen.findByText('180 kg × 3 · RPE 8');
   await swipe(-30);
   await untilPlaying('/clip-2/');
@@ -56,13 +56,13 @@ test('swipes keep to the filtered list, and a short drag turns no page', async (
 
 test('deleting moves on to the next clip, and deleting the last one leaves', async () => {
   await renderApp({ url: '/videos', fill: withSets({}, { weight: 180 }) });
-  await tap(/, 180 kg/);
-  await tap('Delete');
-  await tap('Delete video');
+  await press(/, 180 kg/);
+  await press('Delete');
+  await press('Delete video');
   await screen.findByText(/^1 of 1/);
   await untilPlaying('/clip-0/');
-  await tap('Delete');
-  await tap('Delete video');
+  await press('Delete');
+  await press('Delete video');
   await screen.findByText('No videos yet');
   expect(storedClips()).toEqual([]);
 });
@@ -74,9 +74,9 @@ test('another device’s clip streams from the server, and says why when it cann
   });
   await screen.findByText(/server cannot be reached/);
   serveUploads();
-  await tap('Try again');
+  await press('Try again');
   await untilPlaying('/s/ticket/content');
-  await tap('Next video');
+  await press('Next video');
   expect(await screen.findByText(/has not uploaded it yet/)).toBeOnTheScreen();
 });
 
@@ -84,7 +84,7 @@ test('Save a copy adds to the photos, and is disabled when access is denied', as
   await renderApp({ url: '/video/clip-0', fill: withSets({}) });
   await untilPlaying('/clip-0/');
   getPermissionsAsync.mockResolvedValueOnce({ status: 'denied' });
-  await tap('Save a copy');
+  await press('Save a copy');
   await waitFor(() =>
     expect(Asset.create).toHaveBeenCalledWith(expect.stringMatching(/form-video-2026-01-01\.mp4$/)),
   );
@@ -99,9 +99,9 @@ test('Share on mobile data asks, finishes the upload and hands the link to the s
     .mockResolvedValue({ type: 'CELLULAR' });
   const server = serveUploads();
   await renderApp({ url: '/video/clip-0', fill: withSets({ clip: { uploadState: 'local' } }) });
-  await tap('Share');
-  await tap('Upload now');
-  await tap('Send link');
+  await press('Share');
+  await press('Upload now');
+  await press('Send link');
   await waitFor(() =>
     expect(Object.values(share.mock.calls[0][0])).toEqual(['https://log.example.com/s/token']),
   );

@@ -4,9 +4,9 @@ import { router } from 'expo-router';
 import { act, screen, waitFor } from 'expo-router/testing-library';
 import { players } from 'expo-video';
 import { Linking } from 'react-native';
-import { relaunchApp, renderApp, sqlite } from '~testing';
+import { press, relaunchApp, renderApp, sqlite } from '~testing';
 import { recordClip } from '..';
-import { eraseFiles, fileAt, storedClips, tap, wait, withSets } from '../testing/clips';
+import { eraseFiles, fileAt, storedClips, wait, withSets } from '../testing/clips';
 
 async function openCamera() {
   await renderApp({ url: '/videos', fill: withSets({ clip: null, status: 'pending' }) });
@@ -18,7 +18,7 @@ async function startRecording() {
   await waitFor(() =>
     expect(screen.getByRole('button', { name: 'Start recording' })).toBeEnabled(),
   );
-  await tap('Start recording');
+  await press('Start recording');
 }
 
 const untilBack = () => waitFor(() => expect(screen).toHavePathname('/videos'));
@@ -30,7 +30,7 @@ test('Stop attaches an H.264 clip to its pending set, under a relative path, and
   await startRecording();
   await wait(12_000);
   expect(screen.getByText('0:12 / 3:00')).toBeOnTheScreen();
-  await tap('Stop');
+  await press('Stop');
   await untilBack();
   const [clip] = storedClips();
   expect(clip).toMatchObject({
@@ -65,17 +65,17 @@ test('a clip whose row cannot be written is kept for another try', async () => {
   sqlite().exec(
     "create trigger full before insert on Video begin select raise(abort, 'disk is full'); end",
   );
-  await tap('Stop');
+  await press('Stop');
   await screen.findByText('The video is not saved yet');
   sqlite().exec('drop trigger full');
-  await tap('Try again');
+  await press('Try again');
   await untilBack();
   expect(fileAt(storedClips()[0].localUri).exists).toBe(true);
 });
 
 test('clip and thumbnail open after the documents folder has moved', async () => {
   await startRecording();
-  await tap('Stop');
+  await press('Stop');
   await untilBack();
   const moved = new Directory('file:///mock/updated/');
   moved.create({ intermediates: true, idempotent: true });
@@ -88,7 +88,7 @@ test('clip and thumbnail open after the documents folder has moved', async () =>
       JSON.stringify(screen.UNSAFE_getAllByProps({ contentFit: 'cover' })[0].props.source),
     ).toMatch(/updated\/.*thumbnail/),
   );
-  await tap(/, 100 kg/);
+  await press(/, 100 kg/);
   await waitFor(() =>
     expect([...players]).toMatchObject([
       { playing: true, source: expect.stringContaining('/updated/') },
@@ -104,7 +104,7 @@ test.each(['requestCameraPermissionsAsync', 'requestMicrophonePermissionsAsync']
     await screen.findByText(/needs the camera and the microphone/);
     expect(screen.queryByRole('button', { name: 'Start recording' })).toBeNull();
     Linking.openSettings.mockClear();
-    await tap('Open settings');
+    await press('Open settings');
     expect(Linking.openSettings).toHaveBeenCalled();
   },
 );

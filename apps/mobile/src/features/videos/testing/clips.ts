@@ -1,11 +1,9 @@
 import { AxiosError } from 'axios';
 import { Directory, File, Paths } from 'expo-file-system';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act } from 'expo-router/testing-library';
 import { ACCOUNT, sqlite } from '~testing';
 import { api } from '@/features/auth';
 
-export const tap = async (name, role = 'button') =>
-  void fireEvent.press(await screen.findByRole(role, { name }));
 export const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 export const storedClips = () => sqlite().prepare('select * from Video order by createdAt').all();
 export const pathOf = (id) => `videos/${ACCOUNT.id}/${id}/clip.mp4`;
