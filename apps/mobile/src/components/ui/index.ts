@@ -34,5 +34,6 @@ export { ToastFloor } from './ToastFloor';
 export { TopLayerHost } from './TopLayer';
 export { Touchable } from './Touchable';
 export { useBackButton } from './use-back-button';
+export { useKeepInView, type KeepInView } from './use-keep-in-view';
 export { useLeaveGuard } from './use-leave-guard';
 export { useOncePaused } from './use-once-paused';

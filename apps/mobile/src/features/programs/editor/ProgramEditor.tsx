@@ -9,16 +9,15 @@ import {
 import { useEffect, useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { IconButton } from '@/components/ui';
+import { IconButton, useKeepInView } from '@/components/ui';
 import { useExercises } from '@/features/exercises';
 import { usePreferences } from '@/features/preferences';
 import { space } from '@/theme';
 import { WeekStrip } from '../WeekStrip';
 import { ChangeBar } from './ChangeBar';
-import { EditorContext, ExercisesContext } from './editor-context';
+import { EditorContext, ExercisesContext, ROW_MARGIN } from './editor-context';
 import { createEditor } from './editor-store';
 import { Panels } from './Panels';
-import { useReveal } from './use-reveal';
 import { WeekGrid, WeekHeading } from './WeekGrid';
 
 type ProgramEditorProps = {
@@ -36,10 +35,17 @@ export function ProgramEditor({ draft, onChange, header, focus }: ProgramEditorP
   const preferences = usePreferences();
   const exercises = useExercises();
   const unit = draft.unit ?? preferences.unit;
-  const { scroller, content, scrollProps, reveal } = useReveal();
+  const { scrollRef, contentRef, scrollProps, keepInView, jumpTo } = useKeepInView({
+    above: 0,
+    below: ROW_MARGIN,
+    animated: false,
+  });
   const [editor] = useState(() => createEditor({ draft, unit, onChange }));
   // Every cell reads this, so it must keep its identity from one keystroke to the next.
-  const shared = useMemo(() => ({ editor, unit, reveal }), [editor, unit, reveal]);
+  const shared = useMemo(
+    () => ({ editor, unit, keepInView, jumpTo }),
+    [editor, unit, keepInView, jumpTo],
+  );
   useLayoutEffect(() => editor.receive({ draft, unit, onChange }));
   useEffect(() => {
     if (focus) editor.jumpTo(focus);
@@ -61,8 +67,8 @@ export function ProgramEditor({ draft, onChange, header, focus }: ProgramEditorP
   return (
     <EditorContext value={shared}>
       <ExercisesContext value={exercises}>
-        <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" {...scrollProps}>
-          <View ref={content} collapsable={false} style={styles.content}>
+        <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" {...scrollProps}>
+          <View ref={contentRef} collapsable={false} style={styles.content}>
             {header}
             <WeekStrip
               blocks={blocks.map(({ mark, weeks }) => ({

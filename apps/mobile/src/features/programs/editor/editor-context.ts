@@ -4,10 +4,19 @@ import type { Unit } from '@powerlog/shared/units';
 import { createContext, use, useEffect, useRef, type RefObject } from 'react';
 import type { View } from 'react-native';
 import { useStore } from 'zustand';
+import { type KeepInView } from '@/components/ui';
+import { space } from '@/theme';
 import type { Editor, EditorState } from './editor-store';
-import type { Reveal } from './use-reveal';
 
-type Shared = { editor: Editor; unit: Unit; reveal: Reveal };
+type Shared = {
+  editor: Editor;
+  unit: Unit;
+  keepInView: KeepInView;
+  jumpTo(row: View | null, gap: number): void;
+};
+
+/** Room for the exercise's name above a row, and for an error below it. */
+export const ROW_MARGIN = space.huge + space.lg;
 
 export const EditorContext = createContext<Shared | null>(null);
 
@@ -38,12 +47,13 @@ export function useSelection(place: DraftPlace): EditorState['selection'] {
 
 /** For the view of a place: scrolls to it when it is jumped to or typed in. */
 export function useRevealWhenSelected(place: DraftPlace): RefObject<View | null> {
-  const { reveal } = useEditor();
+  const { keepInView, jumpTo } = useEditor();
   const selection = useSelection(place);
   const view = useRef<View>(null);
   useEffect(() => {
-    if (selection && view.current) return reveal(view.current, selection.column ? 'keep' : 'jump');
-  }, [selection, reveal]);
+    if (selection?.column) return keepInView(view.current);
+    if (selection) jumpTo(view.current, ROW_MARGIN);
+  }, [selection, keepInView, jumpTo]);
   return view;
 }
 

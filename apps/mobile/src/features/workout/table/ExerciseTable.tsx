@@ -2,14 +2,13 @@ import { clockText, FIELDS, slotKey, type LoggedSet } from '@powerlog/shared/wor
 import { memo, use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { Chip, Icon, IconButton, Inline, Text, Touchable } from '@/components/ui';
+import { Chip, Icon, IconButton, Inline, Text, Touchable, type KeepInView } from '@/components/ui';
 import { usePreferences } from '@/features/preferences';
 import { corner, size, space, themedStyles } from '@/theme';
 import { addSet, openSheet } from '../commands/sets';
 import { currentSet, exerciseName, useLog, useLogged } from '../log/state';
 import { columnName, ColumnsContext } from './columns';
 import { SetRow } from './SetRow';
-import type { KeepInView } from './use-keep-in-view';
 
 type ExerciseTableProps = {
   slot: string;

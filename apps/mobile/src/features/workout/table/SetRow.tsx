@@ -8,7 +8,7 @@ import {
 } from '@powerlog/shared/workout';
 import { use, useDeferredValue, useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Text, Touchable } from '@/components/ui';
+import { Text, Touchable, type KeepInView } from '@/components/ui';
 import { usePreferences } from '@/features/preferences';
 import { size, space, themedStyles } from '@/theme';
 import { readEntry, withEntry } from '../commands/entry';
@@ -20,7 +20,6 @@ import { SetCell } from './SetCell';
 import { SetFacts } from './SetFacts';
 import { SetTick } from './SetTick';
 import { SetTools } from './SetTools';
-import type { KeepInView } from './use-keep-in-view';
 
 type SetRowProps = { set: LoggedSet; clips: number; keepInView: KeepInView };
 

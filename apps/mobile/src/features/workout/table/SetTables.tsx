@@ -3,14 +3,13 @@ import { useDeferredValue, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useShallow } from 'zustand/react/shallow';
-import { Button, EmptyState } from '@/components/ui';
+import { Button, EmptyState, useKeepInView } from '@/components/ui';
 import { useClipCounts } from '@/features/videos';
-import { space } from '@/theme';
+import { space, useReducedMotion } from '@/theme';
 import { openSheet } from '../commands/sets';
 import { currentSet, useLog, useLogged, type LogState } from '../log/state';
 import { ColumnsContext, LARGEST_SCALE_ON_ONE_LINE, oneLine, twoLines } from './columns';
 import { ExerciseTable } from './ExerciseTable';
-import { useKeepInView } from './use-keep-in-view';
 
 /** The exercises down to the one after the current, which is as far as a phone shows at first. */
 function firstSlotCount(state: LogState): number {
@@ -27,7 +26,11 @@ export function SetTables({ header }: { header: ReactNode }): ReactNode {
   const clipCounts = useClipCounts(useLogged((state) => state.session.id));
   const { fontScale } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
-  const { scrollRef, contentRef, keepInView, scrollProps } = useKeepInView();
+  const { scrollRef, contentRef, keepInView, scrollProps } = useKeepInView({
+    above: space.sm,
+    below: space.sm,
+    animated: !useReducedMotion(),
+  });
   const addExercise = (): void => openSheet(log, { kind: 'addExercise' });
   return (
     <ColumnsContext value={fontScale > LARGEST_SCALE_ON_ONE_LINE ? twoLines : oneLine}>
