@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
 
-export const POWERLOG = join(import.meta.dirname, '../../bin/powerlog.js');
+const POWERLOG = join(import.meta.dirname, '../../bin/powerlog.js');
 
 /** The built server, as its own process on a scratch folder. */
 export class ScratchServer {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { SignedIn } from '@powerlog/shared/accounts';
+import type { Credentials, SignedIn } from '@powerlog/shared/accounts';
 
 export const TEST_PASSWORD = 'three white lights';
 
@@ -36,15 +36,20 @@ export function clientOf(url: string, token?: string): Client {
   };
 }
 
+export async function enterAt(
+  url: string,
+  entry: 'signup' | 'login',
+  credentials: Credentials,
+): Promise<SignedIn> {
+  const reply = await clientOf(url).send('POST', `/auth/${entry}`, credentials);
+  if (!reply.ok) throw new Error(`The ${entry} gave ${reply.status}: ${await reply.text()}`);
+  return (await reply.json()) as SignedIn;
+}
+
 export async function signUpAt(
   url: string,
   email = `${randomUUID()}@example.com`,
 ): Promise<TestAccount> {
-  const reply = await clientOf(url).send('POST', '/auth/signup', {
-    email,
-    password: TEST_PASSWORD,
-  });
-  if (!reply.ok) throw new Error(`Sign-up gave ${reply.status}: ${await reply.text()}`);
-  const { token, user } = (await reply.json()) as SignedIn;
+  const { token, user } = await enterAt(url, 'signup', { email, password: TEST_PASSWORD });
   return { ...user, token, ...clientOf(url, token) };
 }

@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import type { Change, SyncedRow, SyncReply } from '@powerlog/shared/sync';
+import { chunksOf } from '@powerlog/shared/lists';
+import {
+  MAX_CHANGES_PER_REQUEST,
+  type Change,
+  type SyncedRow,
+  type SyncReply,
+} from '@powerlog/shared/sync';
 import type { Client } from './client';
 
 /** A done set with only the specification's fields. */
@@ -42,4 +48,14 @@ export async function pullAll(
     rows.push(...reply.rows);
   }
   return { rows, cursor: reply.cursor };
+}
+
+/** As a device sends a backlog: one request after another, each reply read. */
+export async function pushAll(client: Client, changes: Change[]): Promise<void> {
+  let cursor = null;
+  for (const batch of chunksOf(changes, MAX_CHANGES_PER_REQUEST)) {
+    const reply = await sync(client, batch, cursor);
+    if (reply.refused[0]) throw new Error(reply.refused[0].reason);
+    cursor = reply.cursor;
+  }
 }
