@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { chromium, type BrowserContext, type Page } from '@playwright/test';
-import { seededRandom } from '@powerlog/shared/samples';
+import { repeatableRandom } from '@powerlog/shared/samples';
 import { programOf, squatHistory } from '@powerlog/shared/workout/testing';
 import { button, expect, field, shown, test } from './support';
 import { launchOptions, PHONE } from './support/browser';
@@ -99,7 +99,7 @@ async function kill(context: BrowserContext): Promise<void> {
 test('a browser killed at 20 moments of a workout loses no completed set', async ({ server }) => {
   test.setTimeout(600_000);
   const KILLS = 20;
-  const random = seededRandom(3);
+  const random = repeatableRandom(3);
   const profile = await mkdtemp(join(tmpdir(), 'powerlog-browser-'));
   const launch = () => chromium.launchPersistentContext(profile, { ...launchOptions(), ...PHONE });
   const doneSets = (page: Page) => button(page, /^Undo Squat set \d+, done$/);

@@ -1,11 +1,11 @@
-import { seededRandom } from '@powerlog/shared/samples';
+import { repeatableRandom } from '@powerlog/shared/samples';
 
 /** Repeatable choices, so that a failing seed can be run again. */
 export class Random {
   readonly fraction: () => number;
 
   constructor(seed: number) {
-    this.fraction = seededRandom(seed);
+    this.fraction = repeatableRandom(seed);
   }
 
   below(limit: number): number {

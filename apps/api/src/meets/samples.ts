@@ -2,7 +2,7 @@ import { createWriteStream } from 'node:fs';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { DAY_MS } from '@powerlog/shared/calendar';
-import { seededRandom } from '@powerlog/shared/samples';
+import { repeatableRandom } from '@powerlog/shared/samples';
 
 export type SampleOptions = {
   /** Results lie in the weeks before this day, and upcoming meets in the weeks after. */
@@ -51,7 +51,7 @@ function* upcomingLines({ today, upcomingMeets = 6 }: SampleOptions): Generator<
 
 function* resultLines(options: SampleOptions): Generator<string> {
   const { today, completedMeets = 6, entriesPerMeet = 60, seed = 1 } = options;
-  const random = seededRandom(seed);
+  const random = repeatableRandom(seed);
   const daysApart = Math.min(23, (YEARS_OF_RESULTS * 365) / completedMeets);
   yield `${RESULT_COLUMNS}\n`;
   for (let number = 1; number <= completedMeets; number++) {

@@ -16,7 +16,7 @@ export function groupBy<Item, Key>(
 }
 
 /** Splits a list wherever an item does not continue the run that `first` began. */
-export function runsOf<Item>(
+export function splitRuns<Item>(
   items: readonly Item[],
   continues: (item: Item, first: Item) => boolean,
 ): Group<Item>[] {

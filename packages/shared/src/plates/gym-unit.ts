@@ -2,7 +2,7 @@ import type { Bar, Payload, Plate } from '../entities';
 import { convertWeight, otherUnit, roundTo, type Unit } from '../units';
 import { BAR_PRESETS, barUnit } from './bars';
 import { MAX_PAIRS } from './gym-form';
-import { nearestByRatio, USUAL_PLATE_WEIGHTS } from './plate-specs';
+import { nearestByRatio, USUAL_PLATE_WEIGHTS } from './plate-shapes';
 
 type Inventory = Pick<Payload<'GymProfile'>, 'unit' | 'bars' | 'plates' | 'collarWeight'>;
 

@@ -15,7 +15,7 @@ export { freeName, gymFields, MAX_GYM_ITEMS, MAX_PAIRS } from './gym-form';
 export { blankGym, GYM_PRESET_KEYS, presetGym, starterGym } from './gym-presets';
 export { changeGymUnit, type UnitChange } from './gym-unit';
 export { loadBar, type Loading, type Stack, stackKg } from './loading';
-export { FULL_DIAMETER_MM, PLATE_COLORS, plateSpec, USUAL_PLATE_WEIGHTS } from './plate-specs';
+export { FULL_DIAMETER_MM, PLATE_COLORS, plateShape, USUAL_PLATE_WEIGHTS } from './plate-shapes';
 export { heaviestLoad, nextLoadable, roundDownToLoadable, smallestStep } from './rounding';
 export { layOutSleeve, type SleeveLayout } from './sleeve';
 export { solveLoading } from './solve';

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { presetGym } from './gym-presets';
 import { loadBar } from './loading';
-import { PLATE_COLORS, plateSpec } from './plate-specs';
+import { PLATE_COLORS, plateShape } from './plate-shapes';
 import { layOutSleeve } from './sleeve';
 import { describeStack, listPlates } from './words';
 
@@ -27,7 +27,7 @@ test('500 kg fits the sleeve in steel and not in bumpers', () => {
 });
 
 test('an unlisted weight keeps its neighbour’s density but not its colour', () => {
-  const spec = (weight: number) => plateSpec({ weight, kind: 'calibrated', color: null }, 'kg');
+  const spec = (weight: number) => plateShape({ weight, kind: 'calibrated', color: null }, 'kg');
   const density = (weight: number) =>
     weight / (spec(weight).diameterMm ** 2 * spec(weight).thicknessMm);
   expect(density(7) / density(5)).toBeCloseTo(1);

@@ -2,10 +2,10 @@ import type { Bar } from '../entities';
 import { toKg } from '../units';
 import { type Equipment, sleeveLength } from './bars';
 import type { Stack } from './loading';
-import { type PlateSpec, plateSpec } from './plate-specs';
+import { type PlateShape, plateShape } from './plate-shapes';
 
 /** `offsetMm` runs from the sleeve's shoulder to the piece's inner face. */
-type SeatedPlate = PlateSpec & { weight: number; offsetMm: number };
+type SeatedPlate = PlateShape & { weight: number; offsetMm: number };
 type SeatedCollar = { offsetMm: number; thicknessMm: number; diameterMm: number };
 
 export type SleeveLayout = {
@@ -31,14 +31,14 @@ export function layOutSleeve(stack: Stack, gym: Equipment, bar: Bar): SleeveLayo
     return { ...piece, offsetMm };
   };
 
-  const plates = stack.perSide.map((weight) => seat({ ...specInGym(weight, gym), weight }));
+  const plates = stack.perSide.map((weight) => seat({ ...shapeInGym(weight, gym), weight }));
   const isClamp = toKg(gym.collarWeight, gym.unit) <= HEAVIEST_CLAMP_KG;
   const collar = stack.hasCollars ? seat(isClamp ? CLAMP : COMPETITION_COLLAR) : null;
   const sleeveMm = sleeveLength(bar);
   return { plates, collar, sleeveMm, overhangMm: Math.max(0, usedMm - sleeveMm) };
 }
 
-function specInGym(weight: number, gym: Equipment): PlateSpec {
+function shapeInGym(weight: number, gym: Equipment): PlateShape {
   const plate = gym.plates.find((owned) => owned.weight === weight);
-  return plateSpec(plate ?? { weight, kind: 'calibrated', color: null }, gym.unit);
+  return plateShape(plate ?? { weight, kind: 'calibrated', color: null }, gym.unit);
 }

@@ -4,7 +4,7 @@ import { type Unit, UNITS } from '../units';
 import { BAR_KINDS, PLATE_KINDS } from '../vocabulary';
 import { presetBar } from './bars';
 import { blankGym } from './gym-presets';
-import { USUAL_PLATE_WEIGHTS } from './plate-specs';
+import { USUAL_PLATE_WEIGHTS } from './plate-shapes';
 
 type Setup = { gym: Payload<'GymProfile'>; bar: Bar };
 

@@ -1,4 +1,4 @@
-import { runsOf } from '../lists';
+import { splitRuns } from '../lists';
 import type { DraftWeek, ProgramDraft } from './draft';
 import { editWeek, inOrder } from './edits';
 
@@ -12,7 +12,7 @@ export function numberedBlock(number: number): BlockMark {
 /** Weeks before the first mark form a block too. */
 export function blocksOf(draft: ProgramDraft): DraftBlock[] {
   let weeksSoFar = 0;
-  return runsOf(draft.weeks, (week) => !week.block).map((weeks) => {
+  return splitRuns(draft.weeks, (week) => !week.block).map((weeks) => {
     const firstWeek = weeksSoFar;
     weeksSoFar += weeks.length;
     return { mark: weeks[0].block ?? numberedBlock(1), firstWeek, weeks };

@@ -60,7 +60,7 @@ export {
   type SetupText,
   type Setup,
 } from './setup';
-export { describeTarget, intensityText, maxesText, repsText, stepOffsetText } from './targets';
+export { targetText, intensityText, maxesText, repsText, stepOffsetText } from './targets';
 export {
   TEMPLATE_KEYS,
   templateDraft,

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { entitySchemas } from '../entities';
 import { fromKg, toKg } from '../units';
 import { liftsNeedingMax, plannedLoad, resolveTarget } from './loads';
-import { describeTarget } from './targets';
+import { targetText } from './targets';
 
 function gymOf(unit, barWeight, weights) {
   const plates = weights.map((weight) => ({ weight, pairs: 4 }));
@@ -75,5 +75,5 @@ test.each([
   [{ reps: 12 }, '12 reps'],
   [{}, ''],
 ])('%o reads "%s"', (fields, text) => {
-  expect(describeTarget(targetOf(fields), 'kg')).toBe(text);
+  expect(targetText(targetOf(fields), 'kg')).toBe(text);
 });

@@ -1,5 +1,5 @@
 import type { Row } from '../entities';
-import { groupBy, runsOf, type Group } from '../lists';
+import { groupBy, splitRuns, type Group } from '../lists';
 import { MAX_WEIGHT_KG, toKg, type Unit } from '../units';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../vocabulary';
 import { blocksOf, weeksOfBlocks, type DraftBlock } from './blocks';
@@ -120,14 +120,14 @@ function draftSetOf(set: Row<'PlannedSet'>): DraftSet {
 export function slotsOf<T extends { slot: number; exerciseId: string }>(
   sets: readonly T[],
 ): Group<T>[] {
-  return runsOf(
+  return splitRuns(
     sets,
     (set, first) => set.slot === first.slot && set.exerciseId === first.exerciseId,
   );
 }
 
 export function weeksOf<T extends { week: number }>(sessions: readonly T[]): Group<T>[] {
-  return runsOf(sessions, (session, first) => session.week === first.week);
+  return splitRuns(sessions, (session, first) => session.week === first.week);
 }
 
 export function draftOfPlan(plan: Plan, nameOf: (exerciseId: string) => string): ProgramDraft {

@@ -1,4 +1,4 @@
-import { runsOf, type Group } from '../lists';
+import { splitRuns, type Group } from '../lists';
 import type { DraftSet } from './draft';
 
 /** A run of like sets, which the grid shows as one line: 5 × 5 @ 75%. */
@@ -29,7 +29,7 @@ export function repeatsSet(set: Targets, first: Targets): boolean {
 }
 
 export function setRows(sets: readonly DraftSet[]): SetRow[] {
-  return runsOf(
+  return splitRuns(
     sets,
     (set, first) => !set.startsRow && set.unit === first.unit && repeatsSet(set, first),
   );

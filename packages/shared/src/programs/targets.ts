@@ -37,7 +37,7 @@ export function intensityText(target: Intensity): string {
 }
 
 /** "5 @ 75%", "8–10 @ RPE 8", "5 @ 100 kg", "12 reps"; empty for a set with no target. */
-export function describeTarget(target: SetTarget, unit: Unit): string {
+export function targetText(target: SetTarget, unit: Unit): string {
   const load = target.targetLoad === null ? null : formatWeight(target.targetLoad, unit);
   const effort = [load, intensityText(target)].filter(Boolean).join(', ');
   const reps = repsText(target);

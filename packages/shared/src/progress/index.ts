@@ -12,7 +12,7 @@ export {
 } from './records';
 export { chartSeries, type Metric, type ChartPoint, type Series } from './series';
 export {
-  isWorkingSet,
+  countsAsWork,
   summariseSession,
   type ExerciseSummary,
   type SessionSummary,

@@ -24,12 +24,12 @@ export interface SessionSummary {
 }
 
 /** Only these count towards volume, intensity, fatigue and records. */
-export function isWorkingSet(set: LoggedSet): set is WorkingSet {
+export function countsAsWork(set: LoggedSet): set is WorkingSet {
   return set.status === 'done' && !set.isWarmup && set.weight !== null && set.reps !== null;
 }
 
 function summariseExercise(exerciseId: string, sets: LoggedSet[]): ExerciseSummary {
-  const working = sets.filter(isWorkingSet);
+  const working = sets.filter(countsAsWork);
   const planned = sets.filter((set) => set.plannedSetId !== null && !set.isWarmup);
   const [topSet = null] = [...working].sort((a, b) => b.weight - a.weight || b.reps - a.reps);
   return {
@@ -38,13 +38,13 @@ function summariseExercise(exerciseId: string, sets: LoggedSet[]): ExerciseSumma
     topSet,
     topE1rm: Math.max(0, ...working.map((set) => set.e1rm ?? 0)) || null,
     plannedSets: planned.length,
-    plannedSetsDone: planned.filter(isWorkingSet).length,
+    plannedSetsDone: planned.filter(countsAsWork).length,
   };
 }
 
 /** Sets come in the workout's order. A lift that stands twice in the day is summed up once. */
 export function summariseSession(sets: readonly LoggedSet[]): SessionSummary {
-  const working = sets.filter(isWorkingSet);
+  const working = sets.filter(countsAsWork);
   const exercises = Array.from(
     groupBy(sets, (set) => set.exerciseId),
     ([exerciseId, group]) => summariseExercise(exerciseId, group),

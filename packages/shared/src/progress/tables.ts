@@ -37,7 +37,7 @@ function isInProgram(day: LiftDay): boolean {
   return day.blockId !== null && day.programWeek !== null;
 }
 
-function weekKey(day: LiftDay): string {
+function weekOfWorkout(day: LiftDay): string {
   return isInProgram(day) ? `${day.blockId}/${day.programWeek}` : String(mondayOf(day.day));
 }
 
@@ -54,7 +54,7 @@ function weekHeading(first: LiftDay): Pick<PeriodRow, 'title' | 'detail'> {
 
 /** One row a week, newest first: the program's week where there is one, else Monday to Sunday. */
 export function weekTable(days: readonly LiftDay[]): PeriodRow[] {
-  return Array.from(groupBy(days, weekKey), ([key, group]) => {
+  return Array.from(groupBy(days, weekOfWorkout), ([key, group]) => {
     return { key, ...weekHeading(group[0]), ...figuresOf(group) };
   }).reverse();
 }

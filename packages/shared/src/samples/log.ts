@@ -2,7 +2,7 @@ import { DAY_MS } from '../calendar';
 import type { NewRow } from '../entities';
 import { e1rm } from '../strength';
 import { SEEDED_GYM_ID } from '../vocabulary';
-import { seededRandom } from './random';
+import { repeatableRandom } from './random';
 import {
   percentIn,
   SAMPLE_BLOCKS,
@@ -21,7 +21,7 @@ const FIRST_STRENGTH = 0.8;
 
 /** Finished workouts of 25 sets, four a week, that end the day before `now`. */
 export function sampleLog(workouts: number, now: Date, seed = 1): SampleLog {
-  const random = seededRandom(seed);
+  const random = repeatableRandom(seed);
   const log: SampleLog = { Session: [], LoggedSet: [] };
   const todayAtFive = Math.floor(now.getTime() / DAY_MS) * DAY_MS + 17 * 60 * MINUTE_MS;
 

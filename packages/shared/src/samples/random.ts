@@ -2,7 +2,7 @@
 export type Random = () => number;
 
 /** The same numbers for the same seed: a linear congruential generator. */
-export function seededRandom(seed: number): Random {
+export function repeatableRandom(seed: number): Random {
   let state = seed >>> 0;
   return () => {
     state = (Math.imul(state, 1664525) + 1013904223) >>> 0;

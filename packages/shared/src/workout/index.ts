@@ -26,7 +26,7 @@ export { recordsBroken } from './records';
 export {
   clockText,
   extendRest,
-  readRest,
+  restAt,
   REST_STEP_SECONDS,
   startRest,
   type Rest,

@@ -28,7 +28,7 @@ export type RestReading = {
   shareLeft: number;
 };
 
-export function readRest(rest: Rest, now: number): RestReading {
+export function restAt(rest: Rest, now: number): RestReading {
   const left = rest.endsAt - Math.max(now, rest.startedAt);
   if (left <= 0) {
     const seconds = Math.floor(Math.abs(left) / 1000);

@@ -1,5 +1,5 @@
 import type { Row, SetTarget } from '../entities';
-import { compareText, runsOf } from '../lists';
+import { compareText, splitRuns } from '../lists';
 import { e1rmOrNull } from '../strength';
 import { MAX_REPS } from '../vocabulary';
 
@@ -40,7 +40,7 @@ export function inOrder(sets: Sets): LoggedSet[] {
 }
 
 export function slotsOf(sets: Sets): Slot[] {
-  return runsOf(sets, (set, first) => slotKey(set) === slotKey(first)).map((run) => ({
+  return splitRuns(sets, (set, first) => slotKey(set) === slotKey(first)).map((run) => ({
     key: slotKey(run[0]),
     exerciseId: run[0].exerciseId,
     sets: run,

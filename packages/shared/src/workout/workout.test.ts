@@ -15,7 +15,7 @@ import {
   moveToDay,
   nextSet,
   NO_HISTORY,
-  readRest,
+  restAt,
   recordsBroken,
   removeSets,
   repeatSets,
@@ -149,18 +149,18 @@ describe('rest', () => {
   const rest = startRest(180, 0);
 
   test('after a suspension it is read from the deadline', () => {
-    expect(readRest(rest, 120_000)).toMatchObject({ phase: 'resting', seconds: 60 });
-    expect(readRest(rest, 171_000)).toMatchObject({ phase: 'closing', seconds: 9 });
-    expect(readRest(rest, 300_000)).toMatchObject({ phase: 'over', seconds: 120 });
-    expect(readRest(rest, 20 * 3_600_000).phase).toBe('stale');
+    expect(restAt(rest, 120_000)).toMatchObject({ phase: 'resting', seconds: 60 });
+    expect(restAt(rest, 171_000)).toMatchObject({ phase: 'closing', seconds: 9 });
+    expect(restAt(rest, 300_000)).toMatchObject({ phase: 'over', seconds: 120 });
+    expect(restAt(rest, 20 * 3_600_000).phase).toBe('stale');
   });
 
   test('less rest stops at zero, and more rest in overtime counts from now', () => {
-    expect(readRest(extendRest(rest, -15, 175_000), 175_000)).toMatchObject({
+    expect(restAt(extendRest(rest, -15, 175_000), 175_000)).toMatchObject({
       phase: 'over',
       seconds: 0,
     });
-    expect(readRest(extendRest(rest, 15, 300_000), 300_000).seconds).toBe(15);
+    expect(restAt(extendRest(rest, 15, 300_000), 300_000).seconds).toBe(15);
   });
 
   test('a length of zero starts no timer', () => {

@@ -4,7 +4,7 @@ export const DATE_ORDERS = ['dmy', 'mdy'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
-const TIME_OF_DAY = /[T ]\d{1,2}:\d{2}.*$/;
+const TRAILING_TIME = /[T ]\d{1,2}:\d{2}.*$/;
 const YEAR_FIRST = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})$/;
 const COMPACT = /^(\d{4})(\d{2})(\d{2})$/;
 const YEAR_LAST = /^(\d{1,2})([-/.]) ?(\d{1,2})\2 ?(\d{4}|\d{2})$/;
@@ -18,14 +18,14 @@ const FIRST_SHORT_YEAR = 60;
 
 /** The order that one date proves: 25/03/2027 is day first, and 05/03/2027 proves nothing. */
 export function provenOrder(text: string): DateOrder | undefined {
-  const [, first, separator, second] = YEAR_LAST.exec(text.replace(TIME_OF_DAY, '')) ?? [];
+  const [, first, separator, second] = YEAR_LAST.exec(text.replace(TRAILING_TIME, '')) ?? [];
   if (Number(second) > 12) return 'mdy';
   return Number(first) > 12 || separator === '.' ? 'dmy' : undefined;
 }
 
 /** A date in any of the ways that spreadsheets save one, as YYYY-MM-DD. */
 export function readDate(text: string, order: DateOrder | undefined): string {
-  const [year = NaN, month = NaN, day = NaN] = dateParts(text.replace(TIME_OF_DAY, ''), order);
+  const [year = NaN, month = NaN, day = NaN] = dateParts(text.replace(TRAILING_TIME, ''), order);
   const fullYear = year >= 100 ? year : year + (year < FIRST_SHORT_YEAR ? 2000 : 1900);
   const date = new Date(Date.UTC(fullYear, month - 1, day));
   if (fullYear < 1900 || date.getUTCMonth() !== month - 1 || date.getUTCDate() !== day) {

@@ -53,7 +53,7 @@ async function* readRows(
       }
     }
   } catch (error) {
-    throw new MeetFileError(describeFailure(error as Error, line), { cause: error });
+    throw new MeetFileError(whyUnreadable(error as Error, line), { cause: error });
   }
 }
 
@@ -72,7 +72,7 @@ function readRow(cells: string[], line: number, { header, dateOrder }: Layout): 
   }
 }
 
-function describeFailure(error: Error, line: number): string {
+function whyUnreadable(error: Error, line: number): string {
   if (error instanceof MeetFileError) return `Line ${line}: ${error.message}`;
   if (error instanceof CsvError)
     return `Line ${Number(error.records) + 1}: a quote opens and never closes.`;

@@ -21,7 +21,7 @@ export { ProgressBar } from './ProgressBar';
 export { RadioChips, type RadioChipsProps } from './RadioChips';
 export { DateRangeChip, RangeButtons, RangeChip, type RangeEditorProps } from './RangeChip';
 export { reasonOf } from './reason';
-export { ReorderSheet } from './ReorderSheet';
+export { ArrangeSheet } from './ArrangeSheet';
 export { goBack, Screen } from './Screen';
 export { Section } from './Section';
 export { Segmented, type Choice } from './Segmented';

@@ -1,5 +1,5 @@
 import type { Plate } from '@powerlog/shared/entities';
-import { FULL_DIAMETER_MM, plateSpec, plateText } from '@powerlog/shared/plates';
+import { FULL_DIAMETER_MM, plateShape, plateText } from '@powerlog/shared/plates';
 import type { Unit } from '@powerlog/shared/units';
 import type { ReactNode } from 'react';
 import Svg, { Circle } from 'react-native-svg';
@@ -16,7 +16,7 @@ const SMALLEST_SHARE = 0.6;
 /** A plate seen from the front, with its weight in the middle. Its control carries the label. */
 export function PlateFace({ plate, unit, size }: PlateFaceProps): ReactNode {
   const scheme = useScheme();
-  const { diameterMm, color } = plateSpec(plate, unit);
+  const { diameterMm, color } = plateShape(plate, unit);
   const centre = size / 2;
   const share = SMALLEST_SHARE + ((1 - SMALLEST_SHARE) * diameterMm) / FULL_DIAMETER_MM;
   const radius = (centre - 1) * share;

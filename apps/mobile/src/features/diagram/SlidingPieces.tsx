@@ -8,7 +8,7 @@ import { CollarEdge, PlateEdge } from './pieces';
 type Piece = Box & { id: string; weight?: number; color?: string };
 type Shown = { on: Piece[]; leaving: Piece[]; isFirst: boolean };
 
-const TRAVEL = 90;
+const SLIDE_DISTANCE = 90;
 /** Never invisible, so that the first frame after a key press already holds the plates. */
 const FAINTEST = 0.25;
 
@@ -52,7 +52,9 @@ const SlidingPiece = memo(function SlidingPiece(piece: SlidingPieceProps): React
   const [away] = useState(() => new Animated.Value(slidesOn ? 1 : 0));
   const [motion] = useState(() => ({
     opacity: away.interpolate({ inputRange: [0, 1], outputRange: [1, FAINTEST] }),
-    transform: [{ translateX: away.interpolate({ inputRange: [0, 1], outputRange: [0, TRAVEL] }) }],
+    transform: [
+      { translateX: away.interpolate({ inputRange: [0, 1], outputRange: [0, SLIDE_DISTANCE] }) },
+    ],
   }));
 
   const headingFor = useRef(slidesOn ? 1 : 0);

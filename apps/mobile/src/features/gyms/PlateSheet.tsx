@@ -3,7 +3,7 @@ import type { Plate } from '@powerlog/shared/entities';
 import {
   gymFields,
   PLATE_COLORS,
-  plateSpec,
+  plateShape,
   plateText,
   withoutPlate,
   withPlate,
@@ -38,7 +38,7 @@ export function PlateSheet({ gym, plate, usualKind, onClose }: PlateSheetProps):
   });
   const typedWeight = weightRule.safeParse(useWatch({ control, name: 'weight' })).data;
   const preview = typedWeight ? { weight: typedWeight, kind, color } : null;
-  const spec = preview && plateSpec(preview, gym.unit);
+  const spec = preview && plateShape(preview, gym.unit);
 
   const save = handleSubmit(async ({ weight }) => {
     const saved = { weight, kind, color, pairs: plate?.pairs ?? 1 };

@@ -1,5 +1,5 @@
 import type { Row } from '@powerlog/shared/entities';
-import { describeTarget } from '@powerlog/shared/programs';
+import { targetText } from '@powerlog/shared/programs';
 import { changeText, setText, type SetRecord } from '@powerlog/shared/progress';
 import { formatWeight } from '@powerlog/shared/units';
 import type { ReactNode } from 'react';
@@ -75,7 +75,7 @@ type SetLineProps = { set: Row<'LoggedSet'>; number: number; records: SetRecord[
 function SetLine({ set, number, records }: SetLineProps): ReactNode {
   const { unit } = usePreferences();
   const { status, weight, reps, rpe } = set;
-  const plan = set.target && describeTarget(set.target, unit);
+  const plan = set.target && targetText(set.target, unit);
   const beaten = records.filter((record) => record.previous !== null);
   return (
     <Inline style={styles.atTop}>

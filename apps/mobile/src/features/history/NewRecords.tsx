@@ -21,7 +21,7 @@ export function NewRecords({ exercises }: { exercises: ExerciseReport[] }): Reac
       record.previous === null ? (
         []
       ) : (
-        <RecordRow
+        <BeatenRecord
           key={`${record.setId}/${record.kind}`}
           name={name}
           record={record}
@@ -44,9 +44,9 @@ export function NewRecords({ exercises }: { exercises: ExerciseReport[] }): Reac
   );
 }
 
-type RecordRowProps = { name: string; record: RecordMark; previous: number };
+type BeatenRecordProps = { name: string; record: RecordMark; previous: number };
 
-function RecordRow({ name, record, previous }: RecordRowProps): ReactNode {
+function BeatenRecord({ name, record, previous }: BeatenRecordProps): ReactNode {
   const { unit } = usePreferences();
   const { fontScale } = useWindowDimensions();
   return (

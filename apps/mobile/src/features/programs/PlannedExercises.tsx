@@ -1,5 +1,5 @@
 import type { Row } from '@powerlog/shared/entities';
-import { runsOf } from '@powerlog/shared/lists';
+import { splitRuns } from '@powerlog/shared/lists';
 import { barFor } from '@powerlog/shared/plates';
 import {
   intensityText,
@@ -45,7 +45,7 @@ export function PlannedExercises({
     <Column gap="lg">
       {slotsOf(sets).map((slot) => {
         const name = exerciseName(context.exercises, slot[0].exerciseId);
-        const runs = runsOf(slot, repeatsSet);
+        const runs = splitRuns(slot, repeatsSet);
         return (
           <Column key={slot[0].id} gap="xs" role="group" aria-label={name}>
             <Text variant="strong">{name}</Text>

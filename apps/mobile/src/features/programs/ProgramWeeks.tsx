@@ -1,5 +1,5 @@
 import type { Row } from '@powerlog/shared/entities';
-import { runsOf } from '@powerlog/shared/lists';
+import { splitRuns } from '@powerlog/shared/lists';
 import { weeksOf, type Plan } from '@powerlog/shared/programs';
 import { useState, type ReactNode } from 'react';
 import { Badge, Card, Column, Divider, Inline, Text } from '@/components/ui';
@@ -22,7 +22,10 @@ export function StoredWeekStrip({
   const isDone = (week: PlannedSession[]): boolean =>
     week.some(({ id }) => finishedIds?.has(id)) &&
     week.every(({ id, isSkipped }) => isSkipped || finishedIds?.has(id));
-  const byBlock = runsOf(weeksOf(sessions), (week, first) => week[0].blockId === first[0].blockId);
+  const byBlock = splitRuns(
+    weeksOf(sessions),
+    (week, first) => week[0].blockId === first[0].blockId,
+  );
   return (
     <WeekStrip
       {...strip}

@@ -1,4 +1,4 @@
-import { findRecords, isWorkingSet } from '@powerlog/shared/progress';
+import { findRecords, countsAsWork } from '@powerlog/shared/progress';
 import { e1rmOrNull } from '@powerlog/shared/strength';
 import { toKg } from '@powerlog/shared/units';
 import fc from 'fast-check';
@@ -115,7 +115,7 @@ test('after any run of logs, edits and deletes, stored records equal a recomputa
     const startOf = (one) => kept.find(({ id }) => id === one.sessionId)?.startedAt;
     const turn = (one) => [one.completedAt ?? '0', startOf(one), one.order, one.id].join();
     const lifted = (await orm.select().from(loggedSets))
-      .filter((one) => isWorkingSet(one) && startOf(one))
+      .filter((one) => countsAsWork(one) && startOf(one))
       .sort((a, b) => (turn(a) < turn(b) ? -1 : 1))
       .map((one) => ({ ...one, setId: one.id, achievedAt: one.completedAt ?? '' }));
     return LIFTS.flatMap((exerciseId) =>

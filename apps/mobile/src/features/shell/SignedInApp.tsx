@@ -5,7 +5,7 @@ import { withdrawOffer } from '@/components/ui';
 import { SyncRunner } from '@/features/sync';
 import { UploadRunner } from '@/features/videos';
 import { themedStyles, useColors, useIsWide } from '@/theme';
-import { SideRail } from './SideRail';
+import { WideTabs } from './WideTabs';
 
 export function SignedInApp(): ReactNode {
   const styles = useStyles();
@@ -16,7 +16,7 @@ export function SignedInApp(): ReactNode {
   const backdrop = { ...DefaultTheme.colors, background: useColors().canvas };
   return (
     <View style={styles.frame}>
-      {isWide && <SideRail />}
+      {isWide && <WideTabs />}
       <View role="main" style={styles.main}>
         <ThemeProvider value={{ ...DefaultTheme, colors: backdrop }}>
           <Stack

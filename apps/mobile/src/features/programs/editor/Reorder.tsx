@@ -12,7 +12,7 @@ import {
   type Level,
 } from '@powerlog/shared/programs';
 import type { ReactNode } from 'react';
-import { ReorderSheet } from '@/components/ui';
+import { ArrangeSheet } from '@/components/ui';
 import { weekSpan } from '../words';
 import { shownName, useEditor, useKnownExercises } from './editor-context';
 import type { PanelProps } from './Panels';
@@ -28,7 +28,7 @@ type OrderSheetProps = {
 
 function OrderSheet({ entries, onOrder, ...sheet }: OrderSheetProps): ReactNode {
   return (
-    <ReorderSheet
+    <ArrangeSheet
       {...sheet}
       items={entries.map((entry, index) => ({ ...entry, key: String(index) }))}
       onReorder={(items) => onOrder(items.map(({ key }) => Number(key)))}

@@ -9,7 +9,7 @@ export const WIDEST_BAR = 24;
 const THINNEST_BAR = 2;
 const BAR_SHARE_OF_GAP = 0.7;
 const MOST_DOTS_ON_A_LINE = 30;
-const AREA_OPACITY = 0.1;
+const FILL_UNDER_LINE = 0.1;
 
 const WITHOUT_AXES = {
   hideAxesAndRules: true,
@@ -80,8 +80,8 @@ function LineOrDots({ type, spots, width, height }: MarksProps): ReactNode {
     areaChart: isLine,
     startFillColor: accent,
     endFillColor: accent,
-    startOpacity: AREA_OPACITY,
-    endOpacity: AREA_OPACITY,
+    startOpacity: FILL_UNDER_LINE,
+    endOpacity: FILL_UNDER_LINE,
     hideDataPoints: isLine && spots.length > MOST_DOTS_ON_A_LINE,
     dataPointsColor: accent,
     dataPointsRadius: 3,

@@ -7,7 +7,7 @@ import { corner, space, themedStyles } from '@/theme';
 import type { Phase } from './use-filming';
 
 const TICK_MS = 250;
-const WARNING_SECONDS = 15;
+const CLOSING_SECONDS = 15;
 
 type ShutterProps = {
   phase: Phase;
@@ -53,7 +53,7 @@ function RecordedTime(): ReactNode {
     <Text
       role="timer"
       variant="figure"
-      tone={seconds >= MAX_VIDEO_SECONDS - WARNING_SECONDS ? 'warning' : 'text'}
+      tone={seconds >= MAX_VIDEO_SECONDS - CLOSING_SECONDS ? 'warning' : 'text'}
     >
       {`${clockText(Math.min(seconds, MAX_VIDEO_SECONDS))} / ${clockText(MAX_VIDEO_SECONDS)}`}
     </Text>

@@ -1,4 +1,4 @@
-import { clockText, readRest, type Rest, type RestReading } from '@powerlog/shared/workout';
+import { clockText, restAt, type Rest, type RestReading } from '@powerlog/shared/workout';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Text } from '@/components/ui';
 import type { Signal, TextVariant, Tone } from '@/theme';
@@ -19,7 +19,7 @@ export type RestFace = RestReading & { text: string; tone: Signal; isOver: boole
 const REST_TONES = { resting: 'accent', closing: 'warning', over: 'done', stale: 'done' } as const;
 
 export function useRestFace(rest: Rest): RestFace {
-  const reading = readRest(rest, useNow(rest.endsAt));
+  const reading = restAt(rest, useNow(rest.endsAt));
   const isOver = reading.shareLeft === 0;
   const text =
     reading.phase === 'stale' ? 'Rested' : `${isOver ? '+' : ''}${clockText(reading.seconds)}`;

@@ -1,7 +1,7 @@
 import { MAX_NAME_LENGTH } from '@powerlog/shared/vocabulary';
 import { reorderSlots, slotsOf, workoutTitle } from '@powerlog/shared/workout';
 import { useState, type ReactNode } from 'react';
-import { attempt, MenuSheet, ReorderSheet, TextField } from '@/components/ui';
+import { attempt, MenuSheet, ArrangeSheet, TextField } from '@/components/ui';
 import { savePreferences, usePreferences } from '@/features/preferences';
 import { discardWorkout } from '../commands/end';
 import { beginRest } from '../commands/rest';
@@ -90,7 +90,7 @@ export function ReorderExercises({ onClose }: WorkoutSheetProps): ReactNode {
   const sets = useLogged((state) => state.sets);
   const surroundings = useLogged((state) => state.surroundings);
   return (
-    <ReorderSheet
+    <ArrangeSheet
       title="Reorder exercises"
       items={slotsOf(sets).map(({ key, exerciseId }) => ({
         key,

@@ -1,4 +1,4 @@
-import { describeTarget } from '@powerlog/shared/programs';
+import { targetText } from '@powerlog/shared/programs';
 import { changeText, recordName } from '@powerlog/shared/progress';
 import { e1rmOrNull } from '@powerlog/shared/strength';
 import { weightText } from '@powerlog/shared/units';
@@ -48,7 +48,7 @@ export function SetFacts({
   const distance = estimate && best && isInPlay ? changeText(estimate - best, unit) : null;
   const context = [
     STATUS_WORDS[set.status],
-    set.target && describeTarget(set.target, unit),
+    set.target && targetText(set.target, unit),
     lastTime && `Last ${liftedText(lastTime, unit)}`,
   ];
   const note = [set.target?.note, set.note].filter(Boolean).join('\n');

@@ -15,7 +15,7 @@ export const PLATE_COLORS = {
   purple: '#7f4bd6',
 } as const;
 
-export type PlateSpec = { diameterMm: number; thicknessMm: number; color: string };
+export type PlateShape = { diameterMm: number; thicknessMm: number; color: string };
 
 type Entry = [weight: number, diameterMm: number, thicknessMm: number, keyof typeof PLATE_COLORS];
 
@@ -82,7 +82,7 @@ export function nearestByRatio<Item>(
 }
 
 /** A weight that no maker lists is the nearest listed plate, grown or shrunk at its density. */
-export function plateSpec(plate: Omit<Plate, 'pairs'>, unit: Unit): PlateSpec {
+export function plateShape(plate: Omit<Plate, 'pairs'>, unit: Unit): PlateShape {
   const entries = CATALOGUE[plate.kind][unit];
   const [weight, diameter, thickness, color] = nearestByRatio(plate.weight, entries, ([w]) => w);
   const volume = plate.weight / weight;

@@ -7,7 +7,7 @@ import { corner, size, space, themedStyles } from '@/theme';
 import { TABS } from './tabs';
 
 /** The tabs, on a wide window. It stands beside the whole stack, so it stays on every screen. */
-export function SideRail(): ReactNode {
+export function WideTabs(): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const path = usePathname();

@@ -10,9 +10,9 @@ import { Column, Inline } from './layout';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
-export type ReorderItem = { key: string; title: string; detail?: string };
+export type Arrangeable = { key: string; title: string; detail?: string };
 
-type ReorderSheetProps<Item> = {
+type ArrangeSheetProps<Item> = {
   title: string;
   items: Item[];
   /** Gets the new order when the sheet closes, by any way, if it changed. */
@@ -20,12 +20,12 @@ type ReorderSheetProps<Item> = {
   onClose(): void;
 };
 
-export function ReorderSheet<Item extends ReorderItem>({
+export function ArrangeSheet<Item extends Arrangeable>({
   title,
   items,
   onReorder,
   onClose,
-}: ReorderSheetProps<Item>): ReactNode {
+}: ArrangeSheetProps<Item>): ReactNode {
   const [order, setOrder] = useState(items);
   const move = (from: number, to: number): void =>
     setOrder((before) => reorderItems(before, from, to));
@@ -64,7 +64,7 @@ export function ReorderSheet<Item extends ReorderItem>({
 }
 
 type MovableRowProps = {
-  item: ReorderItem;
+  item: Arrangeable;
   isFirst: boolean;
   isLast: boolean;
   onMove(by: number): void;
