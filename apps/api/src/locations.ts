@@ -9,3 +9,4 @@ function locate(inSource: string, whenBuilt: string): string {
 
 export const PACKAGE_ROOT = locate('../../..', '../..');
 export const MIGRATIONS_DIR = locate('../drizzle', './drizzle');
+export const IMPORT_WORKER = locate('./imports/worker.ts', './worker.js');

@@ -1,8 +1,8 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { fileURLToPath } from 'node:url';
 import { HttpException, HttpStatus } from '@nestjs/common';
 import { failure } from '@powerlog/shared/import';
+import { IMPORT_WORKER } from '../locations';
 import { MEMORY_CAP_MB, type JobJson, type Upload } from './task';
 
 const MOST_WORKERS = 2;
@@ -12,9 +12,8 @@ const DEADLINE_MS = 30_000;
 const LARGE_FILE_BYTES = 2 * 2 ** 20;
 
 function startWorker(): ChildProcess {
-  const isSource = import.meta.url.endsWith('.ts');
-  const entry = fileURLToPath(new URL(isSource ? 'worker.ts' : 'worker.js', import.meta.url));
-  const worker = fork(entry, {
+  const isSource = IMPORT_WORKER.endsWith('.ts');
+  const worker = fork(IMPORT_WORKER, {
     execArgv: [`--max-old-space-size=${MEMORY_CAP_MB}`, ...(isSource ? ['--import', 'tsx'] : [])],
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],

@@ -1,7 +1,7 @@
 import { failure, pastLimit, type Failure } from './failure';
 import { readSheet } from './layout/read-sheet';
 import { IMPORT_LIMITS } from './limits';
-import { countSets, withoutBlanks } from './notation/expand';
+import { setsInGroup, withoutBlanks } from './notation/expand';
 import type { SetGroup } from './notation/group';
 import { reversedForms, swapSetsAndReps } from './notation/order';
 import { draftWeeks, repeatsOf } from './program/draft';
@@ -72,7 +72,7 @@ export function readSheets(sheets: Sheet[], options: ReadOptions = {}): Reading 
   };
   const setCount = sumOf(
     program,
-    (week) => repeatsOf(week) * sumOf(groupsOf([week]).map(settle), countSets),
+    (week) => repeatsOf(week) * sumOf(groupsOf([week]).map(settle), setsInGroup),
   );
   if (offer.weeks > IMPORT_LIMITS.weeks) return pastLimit(IMPORT_LIMITS.weeks, 'weeks');
   if (setCount > IMPORT_LIMITS.sets) return pastLimit(IMPORT_LIMITS.sets, 'sets');

@@ -3,7 +3,7 @@ export type Linear = { share: number; fixed: number };
 export type FormulaValue = Linear | string;
 
 /** Gives what a reference or a defined name holds, or undefined when it cannot be followed. */
-export type Lookup = (reference: string) => FormulaValue | undefined;
+type Lookup = (reference: string) => FormulaValue | undefined;
 
 const TOKEN =
   /\s*("[^"]*"|(?:'[^']+'!|[\p{L}\w.]+!)?[$\p{L}_][\p{L}\w$.]*|\d*\.?\d+(?:E[+-]?\d+)?|<>|[<>]=|\S)/gu;

@@ -1,30 +1,12 @@
 import { finished } from 'node:stream/promises';
 import { failure, IMPORT_LIMITS, pastLimit } from '@powerlog/shared/import';
-import yauzl, { type Entry, type ZipFile } from 'yauzl';
+import yauzl, { type Entry } from 'yauzl';
 import { Refusal } from './refusal';
 
-function open(bytes: Buffer): Promise<{ zip: ZipFile; entries: Entry[] }> {
-  return new Promise((resolve, reject) => {
-    yauzl.fromBuffer(bytes, (error, zip) => {
-      if (error) return reject(error);
-      const entries: Entry[] = [];
-      zip.on('entry', (entry: Entry) => entries.push(entry));
-      zip.on('end', () => resolve({ zip, entries })).on('error', reject);
-    });
-  });
-}
-
-/** Fails on broken data, and on more of it than the entry declares. */
-function unpackAndDiscard(zip: ZipFile, entry: Entry): Promise<void> {
-  return new Promise((resolve, reject) => {
-    zip.openReadStream(entry, (error, stream) =>
-      error ? reject(error) : resolve(finished(stream.resume())),
-    );
-  });
-}
-
 async function check(bytes: Buffer): Promise<void> {
-  const { zip, entries } = await open(bytes);
+  const zip = await yauzl.fromBufferPromise(bytes);
+  const entries: Entry[] = [];
+  for await (const entry of zip.eachEntry()) entries.push(entry);
   if (entries.some((entry) => entry.isEncrypted())) throw new Refusal(failure('encrypted'));
   if (!entries.some(({ fileName }) => fileName.startsWith('xl/') || fileName === 'content.xml'))
     throw new Refusal(failure('unsupported'));
@@ -33,7 +15,8 @@ async function check(bytes: Buffer): Promise<void> {
   ) {
     throw new Refusal(pastLimit(IMPORT_LIMITS.unpackedBytes / 2 ** 20, 'MB of unpacked content'));
   }
-  for (const entry of entries) await unpackAndDiscard(zip, entry);
+  // Unpacking fails on broken data, and on more of it than an entry declares.
+  for (const entry of entries) await finished((await zip.openReadStreamPromise(entry)).resume());
 }
 
 /** Refuses a ZIP that is no workbook, too large or broken. SheetJS can loop forever on the last. */

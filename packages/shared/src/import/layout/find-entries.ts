@@ -15,7 +15,7 @@ import { readSideways } from './sideways';
 import { readTables } from './tables';
 
 /** What the layout readers make of a sheet, before anything is placed in a week or day. */
-export type Findings = {
+type Findings = {
   entries: Entry[];
   labels: Label[];
   headings: Heading[];

@@ -1,4 +1,5 @@
 import type { Origin } from '../../programs';
+import { MAX_NOTE_LENGTH } from '../../vocabulary';
 import { parseDate } from '../language/dates';
 import { mentions, saysOnly } from '../language/match';
 import { hasLetters, isProse, looksLikeLift, withoutBullet } from '../language/names';
@@ -10,7 +11,7 @@ import { BOLD_LEVEL, originAt, remembering, type Cells, type Grid } from './grid
 import type { Headings } from './headings';
 import { addTo, LooseRow } from './loose-row';
 
-export type LooseReading = { entries: Entry[]; labels: Label[]; unread: Origin[] };
+type LooseReading = { entries: Entry[]; labels: Label[]; unread: Origin[] };
 
 const LONGEST_REMARK = 300;
 const COUNTED_IN_WORDS = /\d ?[x×*] ?\d|\d ?\p{L}+ (of|x|×|de) \d/u;
@@ -66,6 +67,7 @@ export function readLooseCells(grid: Grid, headings: Headings, explained: Cells)
   const lastNoted = (entry: Entry): number => noted.get(entry) ?? entry.row;
   const isRemark = (text: string): boolean =>
     text.length < LONGEST_REMARK &&
+    (reading.entries.at(-1)?.note?.length ?? 0) < MAX_NOTE_LENGTH &&
     (saysOnly(/^[^:\d]+(?=[:\d])/.exec(text)?.[0] ?? '', 'note', 'rest', 'tempo') ||
       (isProse(text) && itemsIn(text).every(({ groups }) => groups.length === 0))) &&
     !itemsIn(text).some(({ name, isExplicit }) => name && isExplicit && looksLikeLift(name));

@@ -1,5 +1,5 @@
 import { keyOf } from '../language/names';
-import { countSets } from '../notation/expand';
+import { setsInGroup } from '../notation/expand';
 import { COLUMN_ROLES, type ColumnRole, type SheetMapping } from '../types';
 import { inReadingOrder, type Entry, type Heading } from './entry';
 import type { Grid } from './grid';
@@ -105,7 +105,7 @@ export function describePanels(
   };
 
   const setsIn = (read: Entry[]): number =>
-    read.flatMap(({ groups }) => groups).reduce((sum, group) => sum + countSets(group), 0);
+    read.flatMap(({ groups }) => groups).reduce((sum, group) => sum + setsInGroup(group), 0);
   const readAgain = mappedPanels(grid, mapping).flatMap((panel) => readPanel(grid, panel));
   const isExpressible =
     first.length > 0 && !first.some((panel) => panel.columns.some(({ lift }) => lift));

@@ -39,7 +39,7 @@ function sharedColumns(panel: Panel): Column[] {
 }
 
 /** "Set 1" may span a load and its reps, so a series reaches as far as the next title. */
-function spanOf(grid: Grid, panel: Panel, { role, index }: Column): number[] {
+function cellsUnder(grid: Grid, panel: Panel, { role, index }: Column): number[] {
   const next = (grid.rows[panel.headerRow] ?? []).findIndex(
     (title, at) => at > index && title !== '',
   );
@@ -86,5 +86,5 @@ export function targetColumns(grid: Grid, panel: Panel): SpannedColumn[] {
         column.role !== 'setNumber' &&
         !(column.role === 'sets' && numbersRows(grid, panel, column)),
     )
-    .map((column) => ({ ...column, span: spanOf(grid, panel, column) }));
+    .map((column) => ({ ...column, span: cellsUnder(grid, panel, column) }));
 }

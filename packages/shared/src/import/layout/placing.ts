@@ -7,7 +7,7 @@ import { BOLD_LEVEL, type Grid } from './grid';
 import { repeatInEveryWeek } from './nested-weeks';
 import { headingsOver, type SectionStart } from './scope';
 
-export type Signposts = { headings: Heading[]; dates: Heading[]; titles: Label[] };
+type Signposts = { headings: Heading[]; dates: Heading[]; titles: Label[] };
 
 const SHORT_HEADING = 12;
 

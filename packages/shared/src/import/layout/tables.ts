@@ -5,7 +5,7 @@ import type { Cells, Grid } from './grid';
 import type { Panel } from './panels';
 import { readPanel } from './table-rows';
 
-export type TableReading = { entries: Entry[]; headings: Heading[] };
+type TableReading = { entries: Entry[]; headings: Heading[] };
 
 type ReadTable = TableReading & { table: Panel[] };
 

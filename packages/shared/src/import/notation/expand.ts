@@ -12,7 +12,7 @@ function rangeNote(label: string, value: Value | undefined, suffix = ''): string
   return value?.high === undefined ? undefined : `${label}${value.low}–${value.high}${suffix}`;
 }
 
-export function countSets({ sets, reps, percent, load, rpe }: SetGroup): number {
+export function setsInGroup({ sets, reps, percent, load, rpe }: SetGroup): number {
   const listed = Math.max(...[reps, percent, load, rpe].map((values) => values?.length ?? 1));
   // "0-2 sets" is optional work, which still needs a set to stand in the program.
   const stated = sets?.low === 0 && sets.high ? 1 : Math.floor(sets?.low ?? 1);
@@ -21,7 +21,7 @@ export function countSets({ sets, reps, percent, load, rpe }: SetGroup): number 
 
 /** One set for each that the group stands for. A figure out of range is left blank, with a doubt. */
 export function expandGroup(group: SetGroup, origin: Origin, fileUnit?: Unit): DraftSet[] {
-  const count = countSets(group);
+  const count = setsInGroup(group);
   const unit = group.unit ?? fileUnit;
   return Array.from({ length: count }, (_, i) => {
     const own = (values?: Value[]): Value | undefined => values?.[Math.min(i, values.length - 1)];

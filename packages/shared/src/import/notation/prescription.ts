@@ -7,7 +7,7 @@ import { tokenize, type Kind, type Quantity, type Token } from './tokens';
 /** What a column's title makes of a figure that does not say what it is. */
 export type BareKind = 'sets' | 'reps' | 'load' | 'percent' | 'rpe' | 'rir';
 
-export type Prescription = {
+type Prescription = {
   groups: SetGroup[];
   /** The words before the first figure that was read, and those left over after it. */
   before: string;

@@ -7,7 +7,7 @@ import { expandGroup, withoutBlanks } from '../notation/expand';
 import { joinNotes, type SetGroup } from '../notation/group';
 import type { Day, Week } from './weeks';
 
-export type DraftRules = { unit?: Unit; settle: (group: SetGroup) => SetGroup };
+type DraftRules = { unit?: Unit; settle: (group: SetGroup) => SetGroup };
 
 /** A heading's own words: not "Day 2", which the app counts itself, nor sets that share its line. */
 function dayNameOf({ heading, entries }: Day): string | undefined {

@@ -1,3 +1,4 @@
+import { groupBy } from '../../lists';
 import { mentions } from '../language/match';
 import { keyOf, looksLikeLift } from '../language/names';
 import type { Heading, Label, PlacedEntry } from '../layout/entry';
@@ -21,14 +22,11 @@ const MOST_TITLES = 30;
 /** How far over a row of weeks the title of their block may stand. */
 const BLOCK_TITLE_REACH = 3;
 
-function groupBy(entries: PlacedEntry[], kind: 'week' | 'day'): Day[] {
-  const groups = new Map<Heading | undefined, Day>();
-  for (const entry of entries) {
-    const heading = entry[kind];
-    if (!groups.has(heading)) groups.set(heading, { heading, entries: [] });
-    groups.get(heading)?.entries.push(entry);
-  }
-  return [...groups.values()];
+function under(entries: PlacedEntry[], kind: 'week' | 'day'): Day[] {
+  return [...groupBy(entries, (entry) => entry[kind])].map(([heading, own]) => ({
+    heading,
+    entries: own,
+  }));
 }
 
 export function shareALift(a: Day, b: Day): boolean {
@@ -83,12 +81,16 @@ export function addDay(days: Day[], day: Day): void {
   else days.push({ ...day, entries: [...day.entries] });
 }
 
-function isTraining({ entries, heading }: Day): boolean {
+/** Lifts without sets make a day where other days have sets, but not in a list off to the side. */
+function isTraining({ entries, heading }: Day, columnsWithSets: Set<number>): boolean {
   // A workbook's chart of reps and percents has figures too, but names no lift.
   if (heading?.row === -1 && entries.every(({ nameOrigin }) => nameOrigin?.doubt)) return false;
   return entries.some(
-    ({ groups, name = '', headerRow }) =>
-      groups.some(isCounted) || (headerRow !== undefined && looksLikeLift(name)),
+    ({ groups, name = '', headerRow, column }) =>
+      groups.some(isCounted) ||
+      (headerRow !== undefined &&
+        (columnsWithSets.size === 0 || columnsWithSets.has(column)) &&
+        looksLikeLift(name)),
   );
 }
 
@@ -135,17 +137,20 @@ function titlesBefore(
 /** Splits a sheet's entries into weeks and days, in the order that they stand. */
 export function weeksOf(sheet: SheetReading): Week[] {
   const weeksWithDays = new Set(sheet.entries.flatMap(({ day, week }) => (day ? [week?.key] : [])));
+  const columnsWithSets = new Set(
+    sheet.entries.flatMap(({ groups, column }) => (groups.some(isCounted) ? [column] : [])),
+  );
   const weeks: Week[] = [];
   let lastRow = -1;
-  for (const { heading, entries } of groupBy(sheet.entries, 'week')) {
-    const days = inDayOrder(groupBy(entries, 'day'));
+  for (const { heading, entries } of under(sheet.entries, 'week')) {
+    const days = inDayOrder(under(entries, 'day'));
     const hasDays = heading ? weeksWithDays.has(heading.key) : weeksWithDays.size > 0;
     let week: Week | undefined;
     for (const [i, day] of days.entries()) {
       const [first] = day.entries;
       if (
         !first ||
-        !isTraining(day) ||
+        !isTraining(day, columnsWithSets) ||
         (!day.heading && hasDays && !isFirstDay(day, sheet, days[i + 1]?.heading))
       )
         continue;

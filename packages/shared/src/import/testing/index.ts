@@ -1,7 +1,7 @@
 import type { DraftSet, ProgramDraft } from '../../programs';
 import type { ImportedDraft, Reading } from '../types';
 
-function describeSet({
+function targetsAsText({
   reps,
   repsMax,
   isAmrap,
@@ -25,7 +25,7 @@ function describeSet({
 /** "3x5 80%, 1x5+ 85%": equal sets in a row are counted. */
 export function describeSets(sets: DraftSet[]) {
   const runs: { text: string; count: number }[] = [];
-  for (const text of sets.map(describeSet)) {
+  for (const text of sets.map(targetsAsText)) {
     const last = runs.at(-1);
     if (last?.text === text) last.count += 1;
     else runs.push({ text, count: 1 });

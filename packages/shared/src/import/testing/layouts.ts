@@ -3,7 +3,7 @@ import type { ProgramDraft } from '../../programs';
 
 type Lift = { name: string; sets: number; reps: number; percent: number };
 /** Weeks, days and lifts. Every week has the same lifts in the same places. */
-export type Plan = Lift[][][];
+type Plan = Lift[][][];
 
 const NAMES = [
   'Squat',
@@ -53,7 +53,7 @@ export function draftOfPlan(plan: Plan): ProgramDraft {
 const written = ({ sets, reps, percent }: Lift) => `${sets}x${reps} @${percent}%`;
 const cells = ({ sets, reps, percent }: Lift) => [`${sets}`, `${reps}`, `${percent}%`];
 const TITLES = ['Sets', 'Reps', '%1RM'];
-const eachDay = <T>(plan: Plan, write: (lifts: Lift[], week: string, day: string) => T[]) =>
+const dayByDay = <T>(plan: Plan, write: (lifts: Lift[], week: string, day: string) => T[]) =>
   plan.flatMap((days, w) =>
     days.flatMap((lifts, d) => write(lifts, `Week ${w + 1}`, `Day ${d + 1}`)),
   );
@@ -62,7 +62,7 @@ const stacked = <T>(
   heading: (text: string, depth: number) => T,
   write: (lifts: Lift[]) => T[],
 ) =>
-  eachDay(plan, (lifts, week, day) => [
+  dayByDay(plan, (lifts, week, day) => [
     ...(day === 'Day 1' ? [heading(week, 1)] : []),
     heading(day, 2),
     ...write(lifts),
@@ -74,13 +74,13 @@ const acrossWeeks = (plan: Plan, write: (names: Lift[], day: number) => string[]
 export const GRID_LAYOUTS: Record<string, (plan: Plan) => string[][]> = {
   'a row an exercise': (plan) => [
     ['Week', 'Day', 'Exercise', ...TITLES],
-    ...eachDay(plan, (lifts, week, day) =>
+    ...dayByDay(plan, (lifts, week, day) =>
       lifts.map((lift) => [week.slice(5), day.slice(4), lift.name, ...cells(lift)]),
     ),
   ],
   'a row a set, columns in another order': (plan) => [
     ['Exercise', 'Reps', 'Set #', 'Intensity', 'Day', 'Week'],
-    ...eachDay(plan, (lifts, week, day) =>
+    ...dayByDay(plan, (lifts, week, day) =>
       lifts.flatMap(({ name, sets, reps, percent }) =>
         Array.from({ length: sets }, (_, i) => [
           name,
@@ -122,7 +122,7 @@ export const GRID_LAYOUTS: Record<string, (plan: Plan) => string[][]> = {
     ]),
   'a row a day': (plan) => [
     ['Week', 'Day', 'Work'],
-    ...eachDay(plan, (lifts, week, day) => [
+    ...dayByDay(plan, (lifts, week, day) => [
       [week, day, lifts.map((lift) => `${lift.name} ${written(lift)}`).join('; ')],
     ]),
   ],
@@ -131,7 +131,7 @@ export const GRID_LAYOUTS: Record<string, (plan: Plan) => string[][]> = {
 /** Each writes a plan as the lines of a text. */
 export const TEXT_LAYOUTS: Record<string, (plan: Plan) => string[]> = {
   'a line a lift with its week and day': (plan) =>
-    eachDay(plan, (lifts, week, day) =>
+    dayByDay(plan, (lifts, week, day) =>
       lifts.map((lift) => `${week} ${day} ${lift.name} ${written(lift)}`),
     ),
   'headings and bullets': (plan) =>
