@@ -14,6 +14,7 @@ async function openDatabaseAsync(name) {
     async prepareAsync(sql) {
       const statement = database.prepare(sql);
       return {
+        nativeStatement: {},
         executeAsync: async (values) => statement.run(values),
         executeForRawResultAsync: async (values) => ({
           getAllAsync: async () => statement.raw().all(values),

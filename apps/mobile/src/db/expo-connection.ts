@@ -10,6 +10,15 @@ export async function openExpoConnection(fileName: string): Promise<SqlConnectio
   await database.execAsync('pragma cache_size = -32000');
   const statements = new Map<string, SQLiteStatement>();
 
+  async function prepare(sql: string): Promise<SQLiteStatement> {
+    const statement = await database.prepareAsync(sql);
+    // Rows are read as arrays, yet the library would fetch the column names for each result.
+    Object.defineProperty(statement['nativeStatement'], 'getColumnNamesAsync', {
+      value: async () => [],
+    });
+    return statement;
+  }
+
   async function forget(sql: string): Promise<void> {
     const statement = statements.get(sql);
     statements.delete(sql);
@@ -21,7 +30,7 @@ export async function openExpoConnection(fileName: string): Promise<SqlConnectio
     sql: string,
     work: (statement: SQLiteStatement) => Promise<Result>,
   ): Promise<Result> {
-    const statement = statements.get(sql) ?? (await database.prepareAsync(sql));
+    const statement = statements.get(sql) ?? (await prepare(sql));
     statements.delete(sql);
     statements.set(sql, statement);
     const [leastRecent] = statements.keys();

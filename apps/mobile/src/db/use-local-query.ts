@@ -1,4 +1,4 @@
-import { QueryClient, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { notifyManager, QueryClient, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { onTablesChanged, read } from './current';
 import type { Orm, TableName } from './transaction';
@@ -10,6 +10,9 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always' },
   },
 });
+
+// An answer is drawn at once, not after a timer.
+notifyManager.setScheduler((tell) => void Promise.resolve().then(tell));
 
 onTablesChanged((changed) => {
   void queryClient.invalidateQueries({
