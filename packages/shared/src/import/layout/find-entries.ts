@@ -97,7 +97,12 @@ export function findEntries(grid: Grid, own?: SheetMapping): Findings {
     loose.entries.filter((entry) => !isExample(entry)),
     weekRows,
   );
-  const nameCells = nameCellsOf(grid, panels);
+  const nameCells = nameCellsOf(
+    grid,
+    panels.filter(({ columns }) =>
+      columns.some(({ role }) => /sets|reps|scheme|series/.test(role)),
+    ),
+  );
   return {
     entries: [...tables.entries, ...sideways, ...lines].sort(inReadingOrder),
     labels: loose.labels

@@ -6,6 +6,8 @@ function collide(earlier: Week, later: Week): boolean {
   const blockOf = ({ days }: Week): string | undefined => days[0]?.entries[0]?.block?.key;
   return (
     blockOf(earlier) !== blockOf(later) ||
+    // Two sheets share a week only when the later adds a day or two to it.
+    (earlier.sheet !== later.sheet && earlier.days.length > 1 && later.days.length > 2) ||
     later.days.some((day) =>
       earlier.days.some((other) => {
         if (other.heading?.key !== day.heading?.key) return false;

@@ -103,6 +103,28 @@ describe('sheets', () => {
     ]);
   });
 
+  it('does not pour a second program’s days into the first one’s week', () => {
+    const week = (name: string, days: string[]) =>
+      sheetOf(name, 'Week 1', ...days.flatMap((day) => [day, 'Squat 3x5']));
+    const draft = draftOf(
+      readSheets([
+        week('Linear', ['Monday', 'Wednesday', 'Friday']),
+        week('Waves', ['Day 1', 'Day 2', 'Day 3']),
+      ]),
+    );
+    expect([outline(draft).length, draft.programs.length]).toEqual([3, 2]);
+  });
+
+  it('makes no days of a chart of percents', () => {
+    expect(
+      outline(
+        draftOf(
+          readSheets([sheetOf('', 'Day|Lift|%', '3|Bench|80', TITLES, 'Day 1', 'Squat|3|5')]),
+        ),
+      ),
+    ).toEqual(['1.1 Squat 3x5']);
+  });
+
   it('reads chosen sheets as one program', () => {
     expect(draftOf(readSheets(two, { sheets: ['Novice', 'Advanced'] })).weeks).toHaveLength(2);
   });

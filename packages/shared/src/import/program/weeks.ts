@@ -81,16 +81,12 @@ export function addDay(days: Day[], day: Day): void {
   else days.push({ ...day, entries: [...day.entries] });
 }
 
-/** Lifts without sets make a day where other days have sets, but not in a list off to the side. */
-function isTraining({ entries, heading }: Day, columnsWithSets: Set<number>): boolean {
+function isTraining({ entries, heading }: Day): boolean {
   // A workbook's chart of reps and percents has figures too, but names no lift.
   if (heading?.row === -1 && entries.every(({ nameOrigin }) => nameOrigin?.doubt)) return false;
   return entries.some(
-    ({ groups, name = '', headerRow, column }) =>
-      groups.some(isCounted) ||
-      (headerRow !== undefined &&
-        (columnsWithSets.size === 0 || columnsWithSets.has(column)) &&
-        looksLikeLift(name)),
+    ({ groups, name = '', headerRow }) =>
+      groups.some(isCounted) || (headerRow !== undefined && looksLikeLift(name)),
   );
 }
 
@@ -137,9 +133,7 @@ function titlesBefore(
 /** Splits a sheet's entries into weeks and days, in the order that they stand. */
 export function weeksOf(sheet: SheetReading): Week[] {
   const weeksWithDays = new Set(sheet.entries.flatMap(({ day, week }) => (day ? [week?.key] : [])));
-  const columnsWithSets = new Set(
-    sheet.entries.flatMap(({ groups, column }) => (groups.some(isCounted) ? [column] : [])),
-  );
+
   const weeks: Week[] = [];
   let lastRow = -1;
   for (const { heading, entries } of under(sheet.entries, 'week')) {
@@ -150,7 +144,7 @@ export function weeksOf(sheet: SheetReading): Week[] {
       const [first] = day.entries;
       if (
         !first ||
-        !isTraining(day, columnsWithSets) ||
+        !isTraining(day) ||
         (!day.heading && hasDays && !isFirstDay(day, sheet, days[i + 1]?.heading))
       )
         continue;
