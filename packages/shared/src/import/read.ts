@@ -93,6 +93,7 @@ export function readSheets(sheets: Sheet[], options: ReadOptions = {}): Reading 
     name: offer.name,
     unit,
     weeks: draftWeeks(program, { unit, settle }),
+    firstWeekNumber: program[0]?.heading?.number,
     maxes,
     unread: unreadIn(
       chosen.filter((sheet) => own.includes(sheet)),

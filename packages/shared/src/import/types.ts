@@ -90,6 +90,8 @@ export type ProgramOnOffer = { name: string; weeks: number; sheets: string[] };
 
 /** `unit` is absent when neither the file nor the options name one. */
 export type ImportedDraft = ProgramDraft & {
+  /** What the file calls the draft's first week, as in a revision that starts at week 3. */
+  firstWeekNumber?: number;
   maxes: FoundMax[];
   /** Lines that look like training but were not read. */
   unread: Origin[];

@@ -47,6 +47,11 @@ describe('weeks', () => {
     ).toEqual(['1.1 Squat 3x5', '1.2 Bench 3x5', '2.1 Squat 3x3']);
   });
 
+  it('says which week a revision starts at', () => {
+    expect(draftOf(readText('Week 2\nSquat 3x5\nWeek 3\nSquat 3x3')).firstWeekNumber).toBe(2);
+    expect(draftOf(readText('Squat 3x5')).firstWeekNumber).toBeUndefined();
+  });
+
   it('lists a test day that gives no sets', () => {
     expect(
       draftOf(readText('Day 1: squat 2x2\nDay 2: squat 1x1\nDay 3: test new 1RM')).unread,
