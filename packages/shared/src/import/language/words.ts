@@ -66,7 +66,8 @@ export const WORDS = {
   warmup: `warm_up* warmup* aufwarm* calentamiento echauffement aquecimento riscaldamento разминк* 热身 워밍업`,
   setLabel: `top back_off* backoff* back_down* down drop work working main heavy light first last final
     single singles set sets ramp ramping up to a then volume joker fsl bbb amrap optional work_up
-    warm_up* warmup* scheme prescription target intensity`,
+    warm_up* warmup* scheme prescription target intensity attempt* opener second third
+    st nd rd th`,
   section: `warm_up* warmup* cool_down accessor* assistance supplemental main primary secondary
     superset* circuit finisher tier t1 t2 t3 notes note mobility stretch* activation optional
     exercises compound* isolation total* calentamiento aquecimento разминка подсобка 热身 辅助`,

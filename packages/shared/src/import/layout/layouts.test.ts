@@ -12,6 +12,12 @@ describe('tables', () => {
     ]);
   });
 
+  it('takes a further attempt for a set of the lift above', () => {
+    expect(grid('Exercise|Sets|Reps|%', 'Squat|1|1|103', 'Optional: 2nd attempt|1|1|106')).toEqual([
+      '1.1 Squat 1x1 103%, 1x1 106%',
+    ]);
+  });
+
   it('keeps a lift twice in a day, and a lift with empty cells', () => {
     expect(grid('Exercise|Sets|Reps', 'Bench|3|5', 'Squat|3|', 'Bench|2|8', 'Curl||')).toEqual([
       '1.1 Bench 3x5 | Squat 3x? | Bench 2x8 | Curl 1x?',
