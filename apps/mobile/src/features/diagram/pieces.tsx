@@ -1,50 +1,44 @@
 import { plateText } from '@powerlog/shared/plates';
+import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactNode, useId } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
-import { useScheme } from '@/theme';
+import { fonts, useScheme } from '@/theme';
 import { textEms } from './callout-layout';
-import { edgeOf, rimShades, STEEL, steelShades } from './paint';
+import { edgeOf, inkOn, rimShades, STEEL, steelShades } from './paint';
 import { Shading } from './Shading';
-import { Stamp } from './Stamp';
 
 type Size = { width: number; height: number };
 
-/** Room for the outline, which neighbours share so that no sleeve shows between them. */
-const BLEED = 1;
+/** Neighbours share their outline, so that no sleeve shows between them. */
+const OUTLINE = 1;
 const SMALLEST_STAMP = 10;
 const LARGEST_STAMP = 22;
 
 /** A plate seen edge on, stamped with its weight where that can be read. */
 export function PlateEdge(plate: Size & { weight: number; color: string }): ReactNode {
   const { width, height, weight, color } = plate;
-  const id = useId();
-  const scheme = useScheme();
   const stamp = plateText(weight);
   const fontSize = Math.min(LARGEST_STAMP, width * 0.95, (height * 0.8) / textEms(stamp));
+  const box = {
+    width: width + OUTLINE,
+    height: height + OUTLINE,
+    borderRadius: Math.min(width * 0.22, 6),
+    borderColor: edgeOf(color, useScheme()),
+  };
+  // Two views where SVG takes eleven, since one key press can load a whole sleeve.
   return (
-    <Svg width={width + 2 * BLEED} height={height + 2 * BLEED} style={styles.bleed}>
-      <Shading id={id} shades={rimShades(color)} />
-      <Rect
-        x={BLEED}
-        y={BLEED}
-        width={width}
-        height={height}
-        rx={Math.min(width * 0.22, 6)}
-        fill={`url(#${id})`}
-        stroke={edgeOf(color, scheme)}
-      />
+    <LinearGradient {...rimShades(color)} style={[styles.plate, box]}>
       {fontSize >= SMALLEST_STAMP && (
-        <Stamp
-          text={stamp}
-          fontSize={fontSize}
-          plateColor={color}
-          x={BLEED + width / 2}
-          y={BLEED + height / 2}
-          angle={-90}
-        />
+        <Text
+          aria-hidden
+          allowFontScaling={false}
+          style={[styles.stamp, { width: height, fontSize, color: inkOn(color) }]}
+        >
+          {stamp}
+        </Text>
       )}
-    </Svg>
+    </LinearGradient>
   );
 }
 
@@ -71,4 +65,17 @@ export function CollarEdge({ width, height }: Size): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ bleed: { margin: -BLEED } });
+const styles = StyleSheet.create({
+  plate: {
+    margin: -OUTLINE / 2,
+    borderWidth: OUTLINE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  stamp: {
+    fontFamily: fonts.heavy,
+    textAlign: 'center',
+    includeFontPadding: false,
+    transform: [{ rotate: '-90deg' }],
+  },
+});

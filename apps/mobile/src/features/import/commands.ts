@@ -1,5 +1,5 @@
 import { readSheets, type ReadOptions } from '@powerlog/shared/import';
-import { maxesOnOffer, settleNames } from '@powerlog/shared/import-review';
+import { maxesOnOffer, settleNames, type Review } from '@powerlog/shared/import-review';
 import { attempt, confirm } from '@/components/ui';
 import { readExercises } from '@/features/exercises';
 import { preferences } from '@/features/preferences';
@@ -10,7 +10,7 @@ import { closeReview, openReview, type Pending } from './pending';
 export type Destination = SaveOptions['into'];
 
 /** New exercises, learned names and the program are stored together or not at all. */
-export function saveImport({ review }: Pending, into?: Destination): Promise<string> {
+export function saveImport(review: Review, into?: Destination): Promise<string> {
   return closeReview(async (tx) => {
     const exercises = await readExercises(tx.orm);
     const { draft, rows } = settleNames(review, exercises, newId);

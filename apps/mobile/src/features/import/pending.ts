@@ -78,6 +78,11 @@ export function usePending(): Pending | null | undefined {
   return owner === store ? pending : undefined;
 }
 
+/** For a handler, which would change with every keystroke if it held the review itself. */
+export function currentReview(): Review | undefined {
+  return useHeld.getState().pending?.review;
+}
+
 export function changeReview(change: (review: Review) => Review): void {
   const { owner, pending } = useHeld.getState();
   if (pending) hold(owner, { ...pending, review: change(pending.review) });

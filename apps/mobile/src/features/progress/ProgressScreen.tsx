@@ -41,7 +41,8 @@ export function ProgressScreen(): ReactNode {
               <LiftPicker lifts={lifts} selected={lift} onPick={setChosenId} />
               <LiftChart lift={lift} days={days} />
             </Column>
-            <LiftTables key={lift.id} days={days} />
+            {/* What lies below the chart is drawn in one later pass, so that it delays nothing. */}
+            {records.data && <LiftTables key={lift.id} days={days} />}
           </Column>
         }
         data={records.data && lifts}

@@ -7,7 +7,7 @@ import { ProgramEditor, usePrograms } from '@/features/programs';
 import { readAgain, saveImport, type Destination } from '../commands';
 import { DiscardButton } from '../DiscardButton';
 import { GridScreen } from '../grid/GridScreen';
-import { changeReview, titleOf, usePending, type Pending } from '../pending';
+import { changeReview, currentReview, titleOf, usePending, type Pending } from '../pending';
 import { DestinationSheet } from './DestinationSheet';
 import { GuessesSheet, UnreadSheet } from './FindingSheets';
 import { NamesSheet } from './NamesSheet';
@@ -23,10 +23,11 @@ export function PreviewScreen(): ReactNode {
   const [saving, setSaving] = useState<{ programId?: string } | null>(null);
 
   async function save(into?: Destination): Promise<void> {
-    if (!pending) return;
+    const review = currentReview();
+    if (!review) return;
     setSaving({});
     const isSaved = await attempt('The program was not saved', async () =>
-      setSaving({ programId: await saveImport(pending, into) }),
+      setSaving({ programId: await saveImport(review, into) }),
     );
     if (!isSaved) setSaving(null);
   }
