@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { sampleLog, sampleProgram } from '@powerlog/shared/samples';
 import axe from 'axe-core';
 import { button, expect, openTab, RemoteAccount, shown, signIn, test } from './support';
@@ -48,6 +48,14 @@ function faultsOn(page: Page) {
   });
 }
 
+/** Opens a sheet or a dialog by its button, checks it and closes it. */
+async function inspectSheet(page: Page, opener: string | RegExp, name: string) {
+  await button(page, opener).first().click();
+  await page.getByRole('dialog').getByRole('heading').first().waitFor();
+  await inspect(page, name);
+  await page.keyboard.press('Escape');
+}
+
 async function sampleAccount(url: string) {
   const account = await RemoteAccount.signUp(url);
   await account.push({ ...sampleLog(120, new Date()), ...sampleProgram(new Date()) });
@@ -67,16 +75,26 @@ test('the screens before an account are accessible', async ({ page, server }) =>
   await button(page, /Kilograms/).click();
   await button(page, 'Sign up').click();
   await inspect(page, 'sign-up');
+  await button(page, 'I already have an account').click();
+  await inspect(page, 'sign-in');
 });
 
 test('the screens of a workout and its videos are accessible', async ({ page, server }) => {
   await signIn(page, await sampleAccount(server.url));
   await button(page, 'Start').waitFor();
   await inspect(page, 'train');
+  await inspectSheet(page, 'Another day', 'day-picker');
   await button(page, 'Start').click();
   await logSet(page, 'Squat set 1', { weight: 140, reps: 8, rpe: 7.5 });
+  await button(page, 'Complete Squat set 2').click();
   await inspect(page, 'workout');
-  await cell(page, 'Weight', 'Squat set 2').click();
+  await inspectSheet(page, 'More', 'set-menu');
+  await inspectSheet(page, 'Finish', 'question');
+  await inspectSheet(page, 'Add exercise', 'exercise-picker');
+  await button(page, 'More').click();
+  await button(page, /Delete set/).click();
+  await inspect(page, 'toast');
+  await cell(page, 'Weight', 'Squat set 3').click();
   await inspect(page, 'keypad');
   await button(page, 'Plates').click();
   await shown(page, /per side/i)
@@ -97,6 +115,7 @@ test('the screens of a workout and its videos are accessible', async ({ page, se
   await tiles(page).click();
   await button(page, 'Share').waitFor();
   await inspect(page, 'player');
+  await inspectSheet(page, 'Share', 'share');
 });
 
 test('the screens of the past and of settings are accessible', async ({ page, server }) => {
@@ -108,10 +127,15 @@ test('the screens of the past and of settings are accessible', async ({ page, se
   await visit(page, `${url}/session/sample-workout-116`, 'summary', 'Squat');
   await visit(page, `${url}/session/sample-workout-116/edit`, 'past-workout', 'Squat');
   await visit(page, `${url}/settings`, 'settings', 'Sign out');
+  await inspectSheet(page, /Delete account/, 'delete-account');
+  await visit(page, `${url}/nowhere/at/all`, 'not-found', 'Go to Train');
   await visit(page, `${url}/sync`, 'sync', 'Sync now');
   await visit(page, `${url}/exercises`, 'exercises', 'Squat');
   await visit(page, `${url}/gyms`, 'gyms', 'Add gym');
+  await inspectSheet(page, 'Add gym', 'new-gym');
   await visit(page, `${url}/gyms/first-gym`, 'gym', /^Plates/);
+  await inspectSheet(page, 'Other size', 'plate');
+  await inspectSheet(page, /Add bar/, 'bar');
 });
 
 test('the screens of programs and import are accessible', async ({ page, server }) => {
@@ -121,12 +145,22 @@ test('the screens of programs and import are accessible', async ({ page, server 
   await visit(page, `${url}/programs`, 'programs', 'Sample program');
   await visit(page, `${url}/program/sample-program`, 'program', /Squat day/);
   await visit(page, `${url}/program/sample-program/edit`, 'editor', 'Squat');
+  await visit(page, `${url}/program/new`, 'builder', 'Add exercise');
   await visit(page, `${url}/program/templates`, 'templates', /Sheiko/);
   await visit(page, `${url}/program/template/531`, 'template', 'Squat');
   await visit(page, `${url}/import`, 'import', 'Choose a file');
   await chooseFile(page, { name: 'Spring block.txt', content: PROGRAM });
   await button(page, 'Save').waitFor();
   await inspect(page, 'preview');
+  await inspectSheet(page, /exercise names/, 'names');
+  await inspectSheet(page, /^Add to/, 'destination');
+  await button(page, 'Save').click();
+  await inspectSheet(page, 'Activate', 'activate');
+  await page.goto(`${url}/import`);
+  await chooseFile(page, { name: 'Table.csv', content: 'Exercise,Sets,Reps\nSquat,3,5' });
+  await button(page, /Columns/).click();
+  await button(page, 'Read it this way').waitFor();
+  await inspect(page, 'columns');
 });
 
 test('the screens of meets are accessible', async ({ page, ownServer }) => {
@@ -147,4 +181,34 @@ test('the screens of meets are accessible', async ({ page, ownServer }) => {
   await lifter.click();
   await shown(page, 'Bodyweight').waitFor();
   await inspect(page, 'lifter');
+});
+
+test('a toast and a sheet keep to the bottom edge, clear of the main button', async ({
+  page,
+  server,
+}) => {
+  await signIn(page, await sampleAccount(server.url));
+  await button(page, 'Skip this workout').click();
+  const bottomOf = async (part: Locator) => {
+    const { y, height } = await part.boundingBox();
+    return Math.round(y + height);
+  };
+  const start = await button(page, 'Start').boundingBox();
+  await expect
+    .poll(async () => start.y - (await bottomOf(button(page, 'Undo'))))
+    .toBeGreaterThan(0);
+  await expect.poll(async () => start.y - (await bottomOf(button(page, 'Undo')))).toBeLessThan(60);
+
+  await button(page, 'Another day').click();
+  const margin = async () =>
+    page.viewportSize().height - (await bottomOf(button(page, /^Continue from/)));
+  await expect.poll(margin).toBe(16);
+});
+
+test('the side rail of a wide window is accessible', async ({ page, server }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await signIn(page, await sampleAccount(server.url));
+  await button(page, 'Start').waitFor();
+  await page.evaluate(axe.source);
+  expect(await faultsOn(page)).toEqual([]);
 });

@@ -10,7 +10,7 @@ let visited: HTMLElement[] = [];
 let watch: ReturnType<typeof setTimeout> | undefined;
 
 function isUsable(element: Element): boolean {
-  return element.getClientRects().length > 0 && !element.matches(':disabled');
+  return element.getClientRects().length > 0 && !element.matches(':disabled, [inert] *');
 }
 
 /** The nearest control beside one that is still drawn, but was disabled or gave the focus up. */

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,8 +12,19 @@ export function TabsLayout(): ReactNode {
   return (
     <Tabs
       screenOptions={{ headerShown: false, sceneStyle: styles.canvas }}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       tabBar={(props) => <TabBar {...props} />}
     />
+  );
+}
+
+/** A browser keeps the other tabs drawn underneath, where the Tab key would reach them. */
+function TabScene({ children }: { children: ReactNode }): ReactNode {
+  const onTheWeb = { inert: !useIsFocused() };
+  return (
+    <View style={StyleSheet.absoluteFill} {...onTheWeb}>
+      {children}
+    </View>
   );
 }
 
