@@ -17,9 +17,10 @@ Day 2
 Deadlift 3x3 @80%
 Larsen press 4x6 RPE 7`;
 
-const SMALLEST = { width: 320, height: 640 };
+// Tall, because axe misreads the text of a row that the window's edge cuts.
+const NARROWEST = { width: 320, height: 1200 };
 
-/** Checks the screen in both themes on the smallest phone. SCREENSHOTS=FOLDER keeps pictures too. */
+/** Checks the screen in both themes on the narrowest phone. SCREENSHOTS=FOLDER keeps pictures too. */
 async function inspect(page: Page, name: string) {
   const usual = page.viewportSize();
   await page.evaluate(axe.source);
@@ -29,7 +30,7 @@ async function inspect(page: Page, name: string) {
       await page.waitForTimeout(600);
       await page.screenshot({ path: `${process.env.SCREENSHOTS}/${name}-${colorScheme}.png` });
     }
-    await page.setViewportSize(SMALLEST);
+    await page.setViewportSize(NARROWEST);
     await expect
       .configure({ soft: true, timeout: 5000 })
       .poll(() => faultsOn(page), { message: `${name}, ${colorScheme}` })
@@ -79,7 +80,11 @@ test('the screens before an account are accessible', async ({ page, server }) =>
   await inspect(page, 'sign-in');
 });
 
-test('the screens of a workout and its videos are accessible', async ({ page, server }) => {
+test('the screens of a workout and its videos are accessible', async ({
+  page,
+  browser,
+  server,
+}) => {
   await signIn(page, await sampleAccount(server.url));
   await button(page, 'Start').waitFor();
   await inspect(page, 'train');
@@ -115,7 +120,13 @@ test('the screens of a workout and its videos are accessible', async ({ page, se
   await tiles(page).click();
   await button(page, 'Share').waitFor();
   await inspect(page, 'player');
-  await inspectSheet(page, 'Share', 'share');
+  await button(page, 'Share').click();
+  const link = await shown(page, /^http.*\/s\//).innerText();
+  await inspect(page, 'share');
+  const coach = await browser.newPage();
+  await coach.goto(link);
+  await inspect(coach, 'shared-page');
+  await coach.close();
 });
 
 test('the screens of the past and of settings are accessible', async ({ page, server }) => {
@@ -167,14 +178,14 @@ test('the screens of meets are accessible', async ({ page, ownServer }) => {
   await startWithSampleMeets(ownServer);
   await signIn(page, await RemoteAccount.signUp(ownServer.url));
   await visit(page, `${ownServer.url}/meets`, 'meets', /^Sample/);
-  await button(page, /^Sample/)
+  await button(page, /, Sample/)
     .first()
     .click();
   await button(page, /^Save/).waitFor();
   await inspect(page, 'upcoming-meet');
   await button(page, 'Back').click();
   await page.getByRole('radio', { name: 'Results' }).click();
-  await button(page, /^Sample Open 1,/).click();
+  await button(page, /, Sample Open 1,/).click();
   const lifter = button(page, /Sample lifter \d+,/).first();
   await lifter.waitFor();
   await inspect(page, 'results');

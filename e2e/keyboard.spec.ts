@@ -38,6 +38,11 @@ test('a lifter signs up, imports a program and trains by keyboard alone', async 
   await reach(page, button(page, 'Import a program'));
   await typeInto(page, page.getByRole('textbox'), 'Day 1\nSquat 2x3 180kg\nDeadlift 1x5 200kg');
   await reach(page, button(page, 'Read text'));
+  const reps = button(page, 'Squat row 1 reps: 3');
+  await reach(page, reps);
+  await expect(field(page, 'Squat row 1 reps')).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(reps).toBeFocused();
   await reach(page, button(page, 'Save'));
   await reach(page, button(page, 'Activate'));
   const sunday = page.getByRole('checkbox', { name: 'Sunday' });

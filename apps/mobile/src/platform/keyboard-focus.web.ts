@@ -5,21 +5,19 @@ const CHECK_EVERY_MS = 100;
 const WATCH_FOR_MS = 5000;
 const MOST_REMEMBERED = 200;
 
-/** What has had the focus, the latest last. */
+/** What has had the focus, the latest first. */
 let visited: HTMLElement[] = [];
+let place: { parent: Element | null; index: number } = { parent: null, index: 0 };
 let watch: ReturnType<typeof setTimeout> | undefined;
 
 function isUsable(element: Element): boolean {
   return element.getClientRects().length > 0 && !element.matches(':disabled, [inert] *');
 }
 
-/** The nearest control beside one that is still drawn, but was disabled or gave the focus up. */
-function besides(lost: HTMLElement | undefined): HTMLElement | undefined {
-  const row = [...(lost?.parentElement?.children ?? [])] as HTMLElement[];
-  const at = lost ? row.indexOf(lost) : 0;
-  return [...row.slice(at + 1), ...row.slice(0, at).reverse()].find(
-    (other) => other.matches(CONTROL) && isUsable(other),
-  );
+/** The controls of the row where the focus last was, the nearest to its place first. */
+function neighbours(): HTMLElement[] {
+  const row = [...(place.parent?.children ?? [])] as HTMLElement[];
+  return [...row.slice(place.index), ...row.slice(0, place.index).reverse()];
 }
 
 /** Fields are passed over, since entering one opens a keypad or an editor. */
@@ -28,12 +26,20 @@ function heir(): HTMLElement | undefined {
     [...document.querySelectorAll('[aria-modal]')].at(-1) ??
     document.querySelector('[role=main]') ??
     document.body;
-  const earlier = visited.findLast(
+  const control = [...neighbours(), ...visited].find(
     (element) => layer.contains(element) && element.matches(CONTROL) && isUsable(element),
   );
+  if (control) return control;
   const title = [...layer.querySelectorAll<HTMLElement>('[role=heading]')].find(isUsable);
   if (title) title.tabIndex = -1;
-  return besides(visited.at(-1)) ?? earlier ?? title;
+  return title;
+}
+
+function remember(focused: HTMLElement): void {
+  const kept = visited.filter((element) => element.isConnected && element !== focused);
+  visited = [focused, ...kept.slice(0, MOST_REMEMBERED)];
+  const parent = focused.parentElement;
+  place = { parent, index: [...(parent?.children ?? [])].indexOf(focused) };
 }
 
 function watchUntil(deadline: number): void {
@@ -49,10 +55,7 @@ function watchUntil(deadline: number): void {
  * a neighbour, else to the last control used on the screen now shown, else to that screen's title.
  */
 export function keepFocus(): void {
-  document.addEventListener('focusin', ({ target }) => {
-    const kept = visited.filter((element) => element.isConnected && element !== target);
-    visited = [...kept.slice(-MOST_REMEMBERED), target as HTMLElement];
-  });
+  document.addEventListener('focusin', ({ target }) => remember(target as HTMLElement));
   document.addEventListener('pointerdown', () => clearTimeout(watch), true);
   document.addEventListener(
     'keydown',

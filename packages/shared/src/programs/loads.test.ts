@@ -25,6 +25,7 @@ const setOf = (fields) =>
   });
 const targetOf = (fields, squat = 175, loadSource = 'file') =>
   resolveTarget(setOf(fields), { trainingMaxes: { squat }, loadSource });
+const isSquat = (id) => id === 'squat';
 const loadOf = (target, gym = kgGym) => plannedLoad(target, gym, gym.bars[0]);
 
 test('70% of 175 is 122.5, where floats would round down to 120', () => {
@@ -48,8 +49,8 @@ test('with both a load and a percent, the lifter’s choice decides', () => {
   expect(loadOf(targetOf(both, 200, 'file'))).toBe(100);
   expect(loadOf(targetOf(both, 200, 'maxes'))).toBe(160);
   expect(loadOf(targetOf({ targetLoad: 100 }, 200, 'maxes'))).toBe(100);
-  expect(liftsNeedingMax([setOf(both)], 'file')).toEqual([]);
-  expect(liftsNeedingMax([setOf(both)], 'maxes')).toEqual(['squat']);
+  expect(liftsNeedingMax([setOf(both)], 'file', isSquat)).toEqual([]);
+  expect(liftsNeedingMax([setOf(both)], 'maxes', isSquat)).toEqual(['squat']);
 });
 
 test('on my maxes a top set by RPE drops the file’s load, unless its lift has no max', () => {
@@ -57,6 +58,8 @@ test('on my maxes a top set by RPE drops the file’s load, unless its lift has 
   expect(targetOf(top, 220, 'maxes')).toMatchObject({ targetLoad: null, targetRpe: 8, max: 220 });
   expect(loadOf(targetOf(top, 220, 'file'))).toBe(112.5);
   expect(loadOf(targetOf({ ...top, exerciseId: 'leg-press' }, 220, 'maxes'))).toBe(112.5);
+  const sets = [setOf(top), setOf({ ...top, exerciseId: 'leg-press' })];
+  expect(liftsNeedingMax(sets, 'maxes', isSquat)).toEqual(['squat']);
 });
 
 test('a variation borrows only the max that it names, and a missing max gives no load', () => {

@@ -19,12 +19,19 @@ function isByRpe({ reps, targetRpe }: Partial<PlannedSet>): boolean {
   return reps != null && targetRpe != null;
 }
 
-/** The lifts whose max some load depends on, in order of first use. */
+/**
+ * The lifts whose max some load depends on, in order of first use. A load beside an RPE gives way
+ * only to a main lift's max: nobody has one for a dumbbell row.
+ */
 export function liftsNeedingMax(
   sets: readonly PlannedSet[],
   loadSource: LoadBasis['loadSource'],
+  isMain: (exerciseId: string) => boolean,
 ): string[] {
-  return [...new Set(sets.filter((set) => followsMax(set, loadSource)).map(maxLiftOf))];
+  const needsMax = (set: PlannedSet): boolean =>
+    followsMax(set, loadSource) ||
+    (loadSource === 'maxes' && hasLoadChoice(set) && isMain(maxLiftOf(set)));
+  return [...new Set(sets.filter(needsMax).map(maxLiftOf))];
 }
 
 /** Whether the lifter has a choice between written loads and their own maxes. */

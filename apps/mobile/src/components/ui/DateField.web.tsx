@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { fonts, size, useColors, useScheme } from '@/theme';
+import { corner, fonts, space, useColors, useScheme } from '@/theme';
 import type { DateFieldProps } from './DateField';
 import { Field, useFieldStyles } from './Field';
 
@@ -10,7 +10,7 @@ export function DateField({ value, onChange, ...field }: DateFieldProps): ReactN
   const scheme = useScheme();
   return (
     <Field {...field}>
-      <View style={styles.box}>
+      <View style={[styles.box, { paddingHorizontal: 0 }]}>
         <input
           type="date"
           aria-label={field.label}
@@ -20,8 +20,9 @@ export function DateField({ value, onChange, ...field }: DateFieldProps): ReactN
           style={{
             flex: 1,
             minWidth: 0,
-            height: size.touch,
-            padding: 0,
+            alignSelf: 'stretch',
+            padding: `0 ${space.md}px`,
+            borderRadius: corner.control,
             border: 0,
             background: 'none',
             color: colors.text,

@@ -114,7 +114,7 @@ function PlateRow({ gym, plate, onOpen }: PlateRowProps): ReactNode {
   return (
     <View style={styles.row}>
       <Inline wrap>
-        <Touchable aria-label={`Edit ${size} plates`} onPress={onOpen} style={styles.plate}>
+        <Touchable accessibilityHint="Edits these plates" onPress={onOpen} style={styles.plate}>
           <PlateFace plate={plate} unit={gym.unit} size={52} />
           <Column gap="none">
             <Text variant="figure" tone={plate.pairs > 0 ? 'text' : 'faint'}>

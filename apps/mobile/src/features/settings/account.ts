@@ -1,5 +1,5 @@
 import { counted } from '@powerlog/shared/wording';
-import { confirm } from '@/components/ui';
+import { confirm, notify } from '@/components/ui';
 import { deleteAccount, signOut } from '@/features/auth';
 import { countUnsent, eraseOutbox } from '@/features/sync';
 import { eraseLocalVideos } from '@/features/videos';
@@ -22,4 +22,5 @@ export async function signOutWithCare(): Promise<void> {
 export async function eraseAccount(accountId: string, password: string): Promise<void> {
   await deleteAccount(password);
   await Promise.all([eraseOutbox(accountId), eraseLocalVideos(accountId), eraseSharedFiles()]);
+  notify('Your account was deleted');
 }

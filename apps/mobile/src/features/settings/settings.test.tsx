@@ -122,4 +122,5 @@ test('only the right password deletes the account, and with it every local copy'
   await waitFor(async () => expect(await ownKeys()).toEqual([]));
   expect(files.size).toBe(0);
   expect(new File(exportUri).exists).toBe(false);
+  await screen.findByText('Your account was deleted');
 });

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ToastFloor } from '@/components/ui';
 import { maxWidth, palettes, SchemeContext, space } from '@/theme';
 
 type CinemaProps = { top: ReactNode; bottom?: ReactNode; children?: ReactNode };
@@ -22,6 +23,7 @@ export function Cinema({ top, bottom, children }: CinemaProps): ReactNode {
         <View style={styles.picture}>{children}</View>
         {bottom && (
           <View style={[styles.bar, styles.bottomBar, sides, { paddingBottom: insets.bottom }]}>
+            <ToastFloor />
             <View style={styles.bottom}>{bottom}</View>
           </View>
         )}

@@ -67,7 +67,7 @@ describe('entry', () => {
   test('an AMRAP asks for its reps', async () => {
     await beginWorkout(fives(1, { isAmrap: true }));
     await tap('Complete Squat set 1');
-    expect(screen.getByRole('alert')).toHaveTextContent(/^Enter the reps/);
+    expect(screen.getByRole('alert')).toHaveTextContent('Enter the reps.');
     await tap('8', 'Log set');
     expect(storedSets('status, reps')).toEqual([['done', 8]]);
   });
@@ -133,6 +133,13 @@ describe('autoregulation', () => {
 });
 
 describe('marks and undo', () => {
+  test('timed work says how to log it, and keeps its time in sight meanwhile', async () => {
+    await beginWorkout([{ targetLoad: 20, note: '45s' }]);
+    await tap('Complete Squat set 1');
+    expect(screen.getByRole('alert')).toHaveTextContent(/1 for timed work/);
+    expect(screen.getByText('45s')).toBeTruthy();
+  });
+
   test('a missed set keeps no e1RM and is no record', async () => {
     await beginWorkout([{ reps: 1, targetLoad: 210 }], { rows: squatHistory({ 7: [[200, 1]] }) });
     await tap('More', /Mark as missed/);

@@ -103,8 +103,9 @@ export function CellInput({ place, column, text, rowName }: CellProps): ReactNod
     else editor.close();
   }
 
-  function tab(event: TextInputKeyPressEvent): void {
+  function moveByKey(event: TextInputKeyPressEvent): void {
     const { key, shiftKey } = event.nativeEvent as { key: string; shiftKey?: boolean };
+    if (key === 'Escape') editor.close();
     const next = key === 'Tab' && neighbour(shiftKey ? -1 : 1);
     if (!next) return;
     event.preventDefault();
@@ -130,7 +131,7 @@ export function CellInput({ place, column, text, rowName }: CellProps): ReactNod
         editor.type(next);
       }}
       onSubmitEditing={submit}
-      onKeyPress={tab}
+      onKeyPress={moveByKey}
       style={[gridStyles.column, styles.cell, styles.input, isRefused && styles.refused]}
     />
   );

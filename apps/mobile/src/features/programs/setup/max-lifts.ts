@@ -11,12 +11,13 @@ export function maxLiftsOf(
 ): MaxLift[] {
   const exerciseOf = (id: string): Row<'Exercise'> | undefined =>
     exercises.find((known) => known.id === id);
-  return liftsNeedingMax(sets, program.loadSource)
+  const isMain = (id: string): boolean => exerciseOf(id)?.isMain ?? false;
+  return liftsNeedingMax(sets, program.loadSource, isMain)
     .sort((a, b) => meetOrder(exerciseOf(a)) - meetOrder(exerciseOf(b)))
     .map((id) => ({
       id,
       name: exerciseName(exercises, id),
-      isMain: exerciseOf(id)?.isMain ?? false,
+      isMain: isMain(id),
       kg: program.trainingMaxes[id] ?? null,
     }));
 }

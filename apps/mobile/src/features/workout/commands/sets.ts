@@ -29,10 +29,11 @@ import { restSecondsOf } from './rest';
 
 type Outcome = 'done' | 'missed';
 
-const PROMPTS = {
-  weight: 'Enter the weight, or 0 for bodyweight.',
-  reps: 'Enter the reps, or 1 for timed work.',
-};
+function promptFor({ target }: LoggedSet, missing: 'weight' | 'reps'): string {
+  if (missing === 'weight') return 'Enter the weight, or 0 for bodyweight.';
+  const mayBeTimed = target?.reps === null && !target.isAmrap;
+  return mayBeTimed ? 'Enter the reps, or 1 for timed work.' : 'Enter the reps.';
+}
 
 function record(log: Log, setId: string, outcome: Outcome): void {
   const state = log.getState();
@@ -58,7 +59,7 @@ export function completeSet(log: Log, setId: string, outcome: Outcome = 'done'):
   if (!commitEntry(log)) return;
   const set = findSet(log.getState(), setId);
   const missing = set && missingField(set);
-  if (missing) return openField(log, setId, missing, PROMPTS[missing]);
+  if (missing) return openField(log, setId, missing, promptFor(set, missing));
   const question = questionWeight(log, setId);
   if (!question) return record(log, setId, outcome);
   closeEntry(log);

@@ -53,16 +53,25 @@ export function SetFacts({
   ];
   const note = [set.target?.note, set.note].filter(Boolean).join('\n');
 
+  const noteLine = !!note && (
+    <Text variant="label" tone="muted" style={styles.margins}>
+      {note}
+    </Text>
+  );
+
   if (error || prompt) {
     return (
-      <Text
-        role="alert"
-        variant="labelStrong"
-        tone={error ? 'danger' : 'accent'}
-        style={styles.margins}
-      >
-        {error ?? prompt}
-      </Text>
+      <>
+        <Text
+          role="alert"
+          variant="labelStrong"
+          tone={error ? 'danger' : 'accent'}
+          style={styles.margins}
+        >
+          {error ?? prompt}
+        </Text>
+        {noteLine}
+      </>
     );
   }
   return (
@@ -100,11 +109,7 @@ export function SetFacts({
           </Text>
         )}
       </View>
-      {!!note && (
-        <Text variant="label" tone="muted" style={styles.margins}>
-          {note}
-        </Text>
-      )}
+      {noteLine}
     </>
   );
 }
