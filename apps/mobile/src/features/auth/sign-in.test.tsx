@@ -41,8 +41,9 @@ test.each([
   expect(screen.getByLabelText('Password').props.value).toBe('long enough');
 });
 
-test('a 401 returns to Sign in, and the same account finds its rows again', async () => {
+test('a 401 returns to Sign in, and the same account finds Train and its rows again', async () => {
   await renderApp({
+    url: '/settings',
     fill: (tx) => tx.put('SavedMeet', { id: 'm', meetId: 'm', savedAt: '2027-01-01T00:00:00Z' }),
   });
   serverAnswers(({ url }) =>
@@ -55,7 +56,7 @@ test('a 401 returns to Sign in, and the same account finds its rows again', asyn
   await act(() => api.get('/meets').catch(() => undefined));
   await screen.findByText(/Nothing was lost/);
   await submit('Sign in');
-  await screen.findByRole('tab', { name: 'Train' });
+  await screen.findByRole('tab', { name: 'Train', selected: true });
   expect(sqlite().prepare('select id from SavedMeet').all()).toEqual([{ id: 'm' }]);
 });
 
