@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { button } from './app';
 
-export type TestFile = { name: string; content: string | Buffer };
+type TestFile = { name: string; content: string | Buffer };
 
 /** From the Import screen, through the system's file picker. */
 export async function chooseFile(page: Page, { name, content }: TestFile): Promise<void> {

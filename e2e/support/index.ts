@@ -2,7 +2,7 @@ import { test as base, expect } from '@playwright/test';
 import { ScratchServer } from './server';
 
 export { expect };
-export { RemoteAccount, type Rows } from './account';
+export { RemoteAccount } from './account';
 export { button, field, openTab, shown, signIn, signUp, untilKeptOffline } from './app';
 
 export const test = base.extend<{ ownServer: ScratchServer }, { server: ScratchServer }>({

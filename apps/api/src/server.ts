@@ -28,7 +28,7 @@ const QUICK_COMPRESSION = {
   brotli: { params: { [zlib.BROTLI_PARAM_QUALITY]: 1 } },
 };
 
-export interface RunningServer {
+interface RunningServer {
   url: string;
   /** Lets the requests under way finish. The database stays open. */
   close(): Promise<void>;

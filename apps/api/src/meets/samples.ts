@@ -4,7 +4,7 @@ import { pipeline } from 'node:stream/promises';
 import { DAY_MS } from '@powerlog/shared/calendar';
 import { repeatableRandom } from '@powerlog/shared/samples';
 
-export type SampleOptions = {
+type SampleOptions = {
   /** Results lie in the weeks before this day, and upcoming meets in the weeks after. */
   today: Date;
   completedMeets?: number;

@@ -44,7 +44,7 @@ function checkChange(change: Unchecked): Write | { reason: string } {
   return { ...target, payload };
 }
 
-export interface CheckedChanges {
+interface CheckedChanges {
   writes: Write[];
   accepted: string[];
   refused: Refusal[];

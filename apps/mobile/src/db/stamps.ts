@@ -3,7 +3,7 @@ import type { SqlConnection } from './connection';
 
 export const SYNC_STATE_KEY = 'sync';
 
-export type Stamp = { entity: EntityName; ids: string[]; deleted: boolean; now: number };
+type Stamp = { entity: EntityName; ids: string[]; deleted: boolean; now: number };
 
 /**
  * Marks rows unsent, at the server's time as the last sync measured it. A row's stamp always

@@ -53,7 +53,7 @@ export async function readUnsent(orm: Orm, limit: number, exceptIds: string[]): 
   });
 }
 
-export type LocalVersion = typeof rowVersions.$inferSelect;
+type LocalVersion = typeof rowVersions.$inferSelect;
 
 export async function readVersions(orm: Orm, keys: RowKey[]): Promise<Map<string, LocalVersion>> {
   const versions = new Map<string, LocalVersion>();

@@ -3,7 +3,7 @@ import { entitySchemas, type EntityName, type Payload } from './schemas';
 
 export const ENTITY_NAMES = Object.keys(entitySchemas) as EntityName[];
 
-export type Checked<Name extends EntityName> = { payload: Payload<Name> } | { reason: string };
+type Checked<Name extends EntityName> = { payload: Payload<Name> } | { reason: string };
 
 const inEnglish = { error: en().localeError };
 

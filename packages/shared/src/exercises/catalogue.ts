@@ -1,6 +1,6 @@
 import type { BarKind, Category } from '../vocabulary';
 
-export type BuiltInExercise = {
+type BuiltInExercise = {
   id: string;
   name: string;
   category: Category;

@@ -3,7 +3,7 @@ import { catalogueNames, perList, type NamedExercise } from './names';
 import { correctSlip } from './slips';
 import { fold, keyOf, liftWords, withoutSupersetPrefix } from './words';
 
-export type NameMatch<Exercise> = {
+type NameMatch<Exercise> = {
   exercise: Exercise;
   /** False when a slip was corrected or a detail such as "3 sec" was set aside. */
   isCertain: boolean;

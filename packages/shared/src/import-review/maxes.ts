@@ -4,7 +4,7 @@ import { MAX_WEIGHT_KG, toKg } from '../units';
 import { bySpelling } from './names';
 import type { Review } from './review';
 
-export type MaxesOnOffer = {
+type MaxesOnOffer = {
   kind: FoundMax['kind'];
   /** Main lifts first. */
   lifts: { id: string; name: string; kg: number }[];

@@ -41,3 +41,7 @@ export function withBar<G extends Gym>(gym: G, bar: Bar, replaces = bar.name): G
   const bars = gym.bars.map((old) => (old.name === replaces ? bar : old));
   return { ...gym, bars, barByExercise: Object.fromEntries(remembered) };
 }
+
+export function platesInStock({ plates }: Pick<Gym, 'plates'>): Plate[] {
+  return plates.filter(({ pairs }) => pairs > 0);
+}

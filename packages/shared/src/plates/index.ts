@@ -10,7 +10,14 @@ export {
   sleeveLength,
 } from './bars';
 export { planLoading, type PlannedLoading } from './change-over';
-export { withBar, withoutBar, withoutPlate, withPairs, withPlate } from './gym-edits';
+export {
+  platesInStock,
+  withBar,
+  withoutBar,
+  withoutPlate,
+  withPairs,
+  withPlate,
+} from './gym-edits';
 export { freeName, gymFields, MAX_GYM_ITEMS, MAX_PAIRS } from './gym-form';
 export { blankGym, GYM_PRESET_KEYS, presetGym, starterGym } from './gym-presets';
 export { changeGymUnit, type UnitChange } from './gym-unit';

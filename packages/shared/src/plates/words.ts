@@ -3,6 +3,7 @@ import { formatNumber, formatWeight } from '../units';
 import { counted } from '../wording';
 import { type Equipment, everydayBar, formatBarWeight } from './bars';
 import type { ChangeOver } from './change-over';
+import { platesInStock } from './gym-edits';
 import { type Loading, type Stack, stackKg } from './loading';
 import { heaviestLoad, smallestStep } from './rounding';
 
@@ -44,7 +45,7 @@ export function describeGym(gym: Equipment & { bars: Bar[] }): string {
   const bar = everydayBar(gym);
   if (!bar) return `No bar · plates in ${gym.unit}`;
   const bars = counted(gym.bars.length, 'bar');
-  if (!gym.plates.some(({ pairs }) => pairs > 0)) return `${bars} · no plates`;
+  if (platesInStock(gym).length === 0) return `${bars} · no plates`;
   const top = `${formatNumber(heaviestLoad(gym, bar))} ${gym.unit}`;
   return `${bars} · up to ${top} in jumps of ${plateText(smallestStep(gym))}`;
 }

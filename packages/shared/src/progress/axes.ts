@@ -27,7 +27,7 @@ export function valueTicks(values: readonly number[], startsAtZero: boolean): nu
   );
 }
 
-export interface DateTick {
+interface DateTick {
   day: number;
   label: string;
 }

@@ -1,3 +1,3 @@
 export { sampleLog } from './log';
 export { sampleProgram } from './program';
-export { repeatableRandom, type Random } from './random';
+export { repeatableRandom } from './random';

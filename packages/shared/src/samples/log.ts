@@ -12,7 +12,7 @@ import {
   WEEKS_A_BLOCK,
 } from './routine';
 
-export type SampleLog = { Session: NewRow<'Session'>[]; LoggedSet: NewRow<'LoggedSet'>[] };
+type SampleLog = { Session: NewRow<'Session'>[]; LoggedSet: NewRow<'LoggedSet'>[] };
 
 const MINUTE_MS = 60_000;
 const MINUTES_A_SET = 3;

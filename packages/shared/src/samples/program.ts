@@ -8,7 +8,7 @@ import {
   WEEKS_A_BLOCK,
 } from './routine';
 
-export type SampleProgram = {
+type SampleProgram = {
   Program: NewRow<'Program'>[];
   Block: NewRow<'Block'>[];
   PlannedSession: NewRow<'PlannedSession'>[];

@@ -1,5 +1,5 @@
 /** Numbers from 0 up to 1. */
-export type Random = () => number;
+type Random = () => number;
 
 /** The same numbers for the same seed: a linear congruential generator. */
 export function repeatableRandom(seed: number): Random {

@@ -4,7 +4,7 @@ import type { Readable } from 'node:stream';
 import yauzl from 'yauzl';
 import { MeetFileError } from './errors';
 
-export type CsvSource = { bytes: Readable; size: number };
+type CsvSource = { bytes: Readable; size: number };
 
 /** The bytes of a CSV file, or of the CSV file inside a zip. */
 export async function openCsvSource(path: string): Promise<CsvSource> {

@@ -10,7 +10,7 @@ import { Column, Inline } from './layout';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
-export type Arrangeable = { key: string; title: string; detail?: string };
+type Arrangeable = { key: string; title: string; detail?: string };
 
 type ArrangeSheetProps<Item> = {
   title: string;

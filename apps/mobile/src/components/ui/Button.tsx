@@ -4,7 +4,7 @@ import { Button as PaperButton } from 'react-native-paper';
 import { corner, size, space, useColors } from '@/theme';
 import { Icon, type IconName } from './Icon';
 
-export type ButtonProps = {
+type ButtonProps = {
   label: string;
   onPress(): void;
   /** One primary a view. */

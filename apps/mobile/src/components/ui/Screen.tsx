@@ -7,7 +7,7 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { ToastFloor } from './ToastFloor';
 
-export type ScreenProps = {
+type ScreenProps = {
   title: string;
   subtitle?: string;
   /** A tab has the Settings gear and no Back, and the tab bar keeps it off the bottom edge. */

@@ -7,7 +7,7 @@ import { Dialog } from './Dialog';
 import { Column } from './layout';
 import { Text } from './Text';
 
-export type Question = {
+type Question = {
   title: string;
   message?: string;
   /** The button that says yes, as a verb: "Delete set". */

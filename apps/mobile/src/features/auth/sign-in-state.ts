@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { secureStore } from '@/platform/secure-store';
 import { loadDeviceChoices, serverUrl, useDeviceChoices } from './device-choices';
 
-export type Account = SignedIn['user'];
+type Account = SignedIn['user'];
 
 type SignInState = {
   signedIn: SignedIn | null;

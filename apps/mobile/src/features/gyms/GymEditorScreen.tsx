@@ -2,6 +2,7 @@ import {
   everydayBar,
   gymFields,
   heaviestLoad,
+  platesInStock,
   plateText,
   smallestStep,
 } from '@powerlog/shared/plates';
@@ -133,7 +134,7 @@ function Basics({ gym, otherNames }: { gym: Gym; otherNames: string[] }): ReactN
 /** What the inventory can do, in sight while it is being counted. */
 function Range({ gym }: { gym: Gym }): ReactNode {
   const bar = everydayBar(gym);
-  const hasPlates = gym.plates.some(({ pairs }) => pairs > 0);
+  const hasPlates = platesInStock(gym).length > 0;
   return (
     <Card aria-live="polite" style={styles.range}>
       <Stat

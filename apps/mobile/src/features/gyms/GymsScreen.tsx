@@ -1,4 +1,4 @@
-import { describeGym } from '@powerlog/shared/plates';
+import { describeGym, platesInStock } from '@powerlog/shared/plates';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
@@ -59,7 +59,7 @@ export function GymsScreen(): ReactNode {
 
 function GymCard({ gym, isDefault }: { gym: Gym; isDefault: boolean }): ReactNode {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const inStock = gym.plates.filter(({ pairs }) => pairs > 0);
+  const inStock = platesInStock(gym);
   return (
     <Card style={styles.card}>
       <Touchable feedback="fill" onPress={() => openGym(gym.id)} style={styles.body}>

@@ -51,7 +51,7 @@ test('a summary has volume, top set, e1RM against last time, planned against don
     '5RM, was 150 kg',
     '+3',
   ]) {
-    screen.getByText(text);
+    expect(screen.getByText(text)).toBeOnTheScreen();
   }
   const squat = within(screen.getByLabelText('Squat'));
   expect(squat.getAllByText('180 kg × 3 @ 8')).toHaveLength(2);

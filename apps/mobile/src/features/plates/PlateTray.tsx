@@ -1,4 +1,4 @@
-import { type Equipment, plateText } from '@powerlog/shared/plates';
+import { platesInStock, plateText, type Equipment } from '@powerlog/shared/plates';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Column, Inline, Text, Touchable } from '@/components/ui';
@@ -11,7 +11,7 @@ const MOST_COLUMNS = 5;
 
 /** The gym's plates. A tap puts one on each side, for as long as there are pairs. */
 export function PlateTray({ gym, perSide, onChange }: PlateTrayProps): ReactNode {
-  const inStock = gym.plates.filter(({ pairs }) => pairs > 0);
+  const inStock = platesInStock(gym);
   const columns = Math.ceil(inStock.length / Math.ceil(inStock.length / MOST_COLUMNS));
   const isEmpty = perSide.length === 0;
   return (

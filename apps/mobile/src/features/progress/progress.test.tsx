@@ -55,7 +55,7 @@ test('a range with no sets says so, and bodyweight work has no e1RM to draw', as
   await layOutChart();
   jest.setSystemTime(new Date('2026-06-01T12:00:00Z'));
   choose('3M');
-  screen.getByText(/No sets in this range/);
+  expect(screen.getByText(/No sets in this range/)).toBeOnTheScreen();
   choose('1Y');
   choose('Pull-up');
   await screen.findByText(/have no e1RM/);

@@ -1,8 +1,3 @@
-export {
-  readBests,
-  readRecordsOfSessions,
-  readSessionRecords,
-  type WorkoutRecord,
-} from './queries';
+export { readBests, readRecordsOfSessions, type WorkoutRecord } from './queries';
 export { refreshRecords } from './refresh';
 export { isInKeptSession, isWorkingSetRow, sessionDate } from './working-sets';

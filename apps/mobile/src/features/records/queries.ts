@@ -1,4 +1,3 @@
-import { groupBy } from '@powerlog/shared/lists';
 import { bestsOf, type Bests, type SetRecord } from '@powerlog/shared/progress';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { isAmong, loggedSets, personalRecords, type Orm } from '@/db';
@@ -26,15 +25,6 @@ export async function readRecordsOfSessions(
     .crossJoin(personalRecords)
     .where(and(isWanted, eq(personalRecords.setId, id), isOfSameLift))
     .orderBy(personalRecords.kind);
-}
-
-/** The records that a workout's sets made, by set id. One with no `previous` is a "first". */
-export async function readSessionRecords(
-  orm: Orm,
-  sessionId: string,
-): Promise<Record<string, SetRecord[]>> {
-  const records = await readRecordsOfSessions(orm, [sessionId]);
-  return Object.fromEntries(groupBy(records, (record) => record.setId));
 }
 
 /** Each exercise's best e1RM, and best weight by rep count, from before an instant. */

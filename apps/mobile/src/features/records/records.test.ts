@@ -1,10 +1,11 @@
+import { groupBy } from '@powerlog/shared/lists';
 import { findRecords, countsAsWork } from '@powerlog/shared/progress';
 import { e1rmOrNull } from '@powerlog/shared/strength';
 import { toKg } from '@powerlog/shared/units';
 import fc from 'fast-check';
 import { openLog, sqlite } from '~testing';
 import { loggedSets, read, sessions, write } from '@/db';
-import { readBests, readSessionRecords, refreshRecords } from '.';
+import { readBests, readRecordsOfSessions, refreshRecords } from '.';
 
 const instant = (day) => new Date(Date.UTC(2026, 0, day, 10)).toISOString();
 const session = (day, state = 'finished') => ({ id: `day-${day}`, startedAt: instant(day), state });
@@ -22,7 +23,10 @@ const set = (id, day, weight, reps, more = {}) => ({
 });
 
 const log = (...sets) => write((tx) => tx.put('LoggedSet', sets));
-const recordsOn = (day) => read((orm) => readSessionRecords(orm, `day-${day}`));
+async function recordsOn(day) {
+  const records = await read((orm) => readRecordsOfSessions(orm, [`day-${day}`]));
+  return Object.fromEntries(groupBy(records, (record) => record.setId));
+}
 const bestsBefore = async (day) =>
   (await read((orm) => readBests(orm, ['squat'], instant(day)))).squat;
 

@@ -81,6 +81,7 @@ test('an export that fails says why', async () => {
   shareAsync.mockRejectedValueOnce(new Error('No space left'));
   await press(/Export CSV/);
   await screen.findByText('The export was not made');
+  expect(screen.getByText('No space left')).toBeOnTheScreen();
 });
 
 test('signing out warns of unsent changes, and keeps them', async () => {

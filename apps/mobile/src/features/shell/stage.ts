@@ -5,8 +5,7 @@ import { firstUnit, restoreSignIn, useSignIn } from '@/features/auth';
 import { loadPreferences } from '@/features/preferences';
 import { releaseWorkout, restoreWorkout } from '@/features/workout';
 
-export type Stage =
-  { name: 'opening' | 'signedOut' | 'ready' } | { name: 'failed'; error: unknown };
+type Stage = { name: 'opening' | 'signedOut' | 'ready' } | { name: 'failed'; error: unknown };
 
 export const useStage = create<Stage>(() => ({ name: 'opening' }));
 

@@ -15,7 +15,7 @@ import { RequestRefused, type Transport } from './transport';
 /** A page is one transaction, and a set being logged may have to wait for it. */
 const ROWS_A_PAGE = 500;
 
-export type EngineParts = {
+type EngineParts = {
   accountId: string;
   ledger: SyncLedger;
   storage: OutboxStorage;

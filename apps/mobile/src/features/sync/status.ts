@@ -20,7 +20,7 @@ export function useIsDownloading(): boolean {
   return useSyncActivity(({ downloaded, problem }) => downloaded !== null && !problem);
 }
 
-export type Standing = { unsent: number; syncedAt: number | null };
+type Standing = { unsent: number; syncedAt: number | null };
 
 export function useSyncStanding(): Standing | undefined {
   return useLocalQuery(['sync'], ['RowVersion', 'LocalValue'], async (orm) => ({

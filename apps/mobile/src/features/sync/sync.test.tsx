@@ -59,8 +59,8 @@ test('a refused set gives a notice, holds up nothing, and can be sent again', as
   await screen.findByText('1 refused change, kept on this device.');
   fireEvent.press(screen.getByRole('button', { name: 'Review' }));
   await screen.findByText('Set: Squat, 180 kg × 3');
-  screen.getByText('Too heavy.');
-  screen.getByText('1 unsent change');
+  expect(screen.getByText('Too heavy.')).toBeOnTheScreen();
+  expect(screen.getByText('1 unsent change')).toBeOnTheScreen();
 
   serverTakes();
   fireEvent.press(screen.getByRole('button', { name: 'Send again' }));
@@ -81,12 +81,12 @@ test('a row from a newer app stops the cursor instead of being skipped', async (
   serverTakes({ rows: [{ table: 'Bodyweight', rowId: 'b', deleted: false, payload: {} }] });
   await renderApp({ url: '/sync' });
   await screen.findByText(/Update the app to sync/);
-  screen.getByText('Not synced yet');
+  expect(screen.getByText('Not synced yet')).toBeOnTheScreen();
 });
 
 test("a hotel's sign-in page is not taken for an answer", async () => {
   serverAnswers(() => [200, '<html>']);
   await renderApp({ url: '/sync' });
   await screen.findByText(/Something other than your server answered/);
-  screen.getByText('2 unsent changes');
+  expect(screen.getByText('2 unsent changes')).toBeOnTheScreen();
 });

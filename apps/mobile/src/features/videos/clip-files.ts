@@ -1,6 +1,8 @@
 import { mediaFiles } from '@/platform/media-files';
 import { pathName } from '@/platform/path-name';
 
+export const NOT_UPLOADED_YET = 'The device that filmed it has not uploaded it yet.';
+
 function accountFolder(accountId: string): string {
   return `videos/${pathName(accountId)}`;
 }

@@ -10,7 +10,7 @@ type SetLine = [
   more?: SetFields,
 ];
 
-export type WorkoutRows = { Session: NewRow<'Session'>[]; LoggedSet: NewRow<'LoggedSet'>[] };
+type WorkoutRows = { Session: NewRow<'Session'>[]; LoggedSet: NewRow<'LoggedSet'>[] };
 
 /** A finished workout from 17:00 to 18:05 UTC. */
 export function workoutRows(

@@ -6,7 +6,7 @@ import { readSets } from './read-program';
 
 type Copied = 'plannedSessionId' | 'name' | 'programName' | 'blockId' | 'blockName' | 'programWeek';
 
-export type PlannedWorkout = {
+type PlannedWorkout = {
   /** What a Session keeps of its program. */
   session: Pick<Row<'Session'>, Copied>;
   note: string;

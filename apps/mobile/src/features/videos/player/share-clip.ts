@@ -4,10 +4,10 @@ import { read, readRow, write } from '@/db';
 import { api, currentAccount, serverAccess } from '@/features/auth';
 import { syncNow } from '@/features/sync';
 import { readConnection } from '@/platform/connection';
-import { clipRoute, localClipUri } from '../clip-files';
+import { clipRoute, localClipUri, NOT_UPLOADED_YET } from '../clip-files';
 import { currentUploader } from '../upload/UploadRunner';
 
-export type Link = { url: string; isPublic: boolean };
+type Link = { url: string; isPublic: boolean };
 
 /** Finishes the upload if need be. Null when the lifter would rather wait for Wi-Fi. */
 export async function makeLink(clipId: string): Promise<Link | null> {
@@ -28,7 +28,7 @@ export async function makeLink(clipId: string): Promise<Link | null> {
     if (needsLeave && !(await confirm(question))) return null;
     await currentUploader().finish(video);
   } else if (!isUploaded) {
-    throw new Error('The device that filmed it has not uploaded it yet.');
+    throw new Error(NOT_UPLOADED_YET);
   }
   const { shareToken, url } = (await api.post<ShareLink>(`${clipRoute(clipId)}/share`)).data;
   await write((tx) => tx.patch('Video', clipId, { shareToken }));

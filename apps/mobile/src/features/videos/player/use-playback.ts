@@ -5,15 +5,14 @@ import { useEffect, useState } from 'react';
 import { queryClient } from '@/db';
 import { api, currentAccount, serverAccess } from '@/features/auth';
 import { mayAutoplay } from '@/platform/player-input';
-import { clipRoute, localClipUri } from '../clip-files';
+import { clipRoute, localClipUri, NOT_UPLOADED_YET } from '../clip-files';
 import type { Clip } from '../clip-queries';
 
 /** The file here if this device filmed the clip, and otherwise the server's. */
 export async function findClipSource(clip: Clip): Promise<string> {
   const local = await localClipUri(currentAccount()?.id ?? '', clip);
   if (local) return local;
-  if (clip.uploadState !== 'uploaded')
-    throw new Error('The device that filmed it has not uploaded it yet.');
+  if (clip.uploadState !== 'uploaded') throw new Error(NOT_UPLOADED_YET);
   const { data } = await api.post<PlaybackAddress>(`${clipRoute(clip.id)}/playback`);
   return serverAccess().baseURL + data.path;
 }

@@ -10,7 +10,7 @@ import type { Recorder } from '@/platform/camera';
 import { filmSet, type Take } from './film-set';
 
 export type Phase = 'framing' | 'recording' | 'saving' | 'saved';
-export type Filming = { phase: Phase; start(recorder: Recorder): void; stop(): void };
+type Filming = { phase: Phase; start(recorder: Recorder): void; stop(): void };
 
 /** The clip is already on disk, so a write that fails can be tried until it works. */
 async function attach(store: LocalStore, video: NewRow<'Video'>): Promise<void> {

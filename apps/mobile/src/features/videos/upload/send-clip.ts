@@ -11,7 +11,7 @@ import { api, type ServerAccess } from '@/features/auth';
 import { mediaFiles } from '@/platform/media-files';
 import { clipRoute } from '../clip-files';
 
-export type Sending = {
+type Sending = {
   access: ServerAccess;
   thumbnailPath: string;
   mayContinue(): Promise<boolean>;

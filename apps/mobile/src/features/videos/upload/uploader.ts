@@ -12,7 +12,7 @@ import { isMobileDataAllowed } from './mobile-data';
 import { requeueAfterRestore } from './requeue';
 import { sendClip } from './send-clip';
 
-export type UploadStatus = { fraction?: number; failure?: string };
+type UploadStatus = { fraction?: number; failure?: string };
 
 /** By clip id, for the uploads that this run of the app has begun and not finished. */
 export const useUploadStatus = create<Record<string, UploadStatus | undefined>>(() => ({}));

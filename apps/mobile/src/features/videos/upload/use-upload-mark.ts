@@ -3,7 +3,7 @@ import type { Tone } from '@/theme';
 import type { Clip } from '../clip-queries';
 import { useUploadStatus } from './uploader';
 
-export type UploadMark = { text: string; icon: IconName; tone: Tone; percent?: string };
+type UploadMark = { text: string; icon: IconName; tone: Tone; percent?: string };
 
 /** How a clip's upload stands. Null once it is on the server. */
 export function useUploadMark({ id, uploadState }: Clip): UploadMark | null {

@@ -20,7 +20,7 @@ import { OPEN_WORKOUT_KEY, save, type KeptMoment } from '../log/saving';
 import { isOpen, settingOf, type Workout } from '../log/state';
 
 /** With neither, the workout starts empty. */
-export type WorkoutSource = { plannedSessionId?: string; repeatSessionId?: string };
+type WorkoutSource = { plannedSessionId?: string; repeatSessionId?: string };
 
 type Plan = { fields: Partial<NewRow<'Session'>>; sets: Sets; lastGymId?: Row<'Session'>['gymId'] };
 

@@ -14,7 +14,7 @@ function useNow(origin: number): number {
   return now;
 }
 
-export type RestFace = RestReading & { text: string; tone: Signal; isOver: boolean };
+type RestFace = RestReading & { text: string; tone: Signal; isOver: boolean };
 
 const REST_TONES = { resting: 'accent', closing: 'warning', over: 'done', stale: 'done' } as const;
 
