@@ -1,3 +1,6 @@
+/** How many weeks an import has, and the number that the file gives the first. */
+type ImportedWeeks = { weeks: number; firstWeekNumber?: number };
+
 type Placement = {
   /** Of the program's own weeks. */
   kept: number;
@@ -11,12 +14,14 @@ type Placement = {
 export function placeWeeks(
   program: { weeks: number; trainedWeeks: number },
   mode: 'append' | 'replaceUntrained',
-  weeks: number,
+  { weeks, firstWeekNumber = 1 }: ImportedWeeks,
   chosenWeek: number | null,
 ): Placement {
   const kept = mode === 'append' ? program.weeks : program.trainedWeeks;
   // A revision as long as the program starts with the weeks that are already trained.
-  const isWholeRevision = mode === 'replaceUntrained' && weeks >= program.weeks && weeks > kept;
-  const firstWeek = chosenWeek ?? (isWholeRevision ? kept : 0);
+  const whole = weeks >= program.weeks ? kept : 0;
+  // One that starts at a later week says itself which of those it repeats.
+  const repeated = firstWeekNumber > 1 ? Math.max(0, kept - firstWeekNumber + 1) : whole;
+  const firstWeek = chosenWeek ?? (mode === 'replaceUntrained' && repeated < weeks ? repeated : 0);
   return { kept, dropped: program.weeks - kept, firstWeek, taken: weeks - firstWeek };
 }

@@ -7,7 +7,14 @@ import { bySpelling, exercisesIn, matchNames, withNames, type FileName } from '.
 /** A reading and all that the lifter has done to it. Plain data, so that it survives a restart. */
 export type Review = Pick<
   ImportedDraft,
-  'maxes' | 'unread' | 'doubts' | 'programs' | 'program' | 'sheetsRead' | 'mappings'
+  | 'maxes'
+  | 'unread'
+  | 'doubts'
+  | 'programs'
+  | 'program'
+  | 'sheetsRead'
+  | 'mappings'
+  | 'firstWeekNumber'
 > & {
   draft: ProgramDraft;
   names: FileName[];
@@ -45,6 +52,7 @@ export function startReview(result: ImportedDraft, context: ReviewContext): Revi
   const isMeantAsWritten = loaded.length > 0 && !loaded.some((set) => set.targetPercent);
   const review: Review = {
     ...{ maxes, unread, doubts, programs, program, sheetsRead, mappings },
+    firstWeekNumber: result.firstWeekNumber,
     draft: withNames({ name, unit, weeks }, names),
     names,
     options,

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { Button, Field, ListRow, RowGroup, Segmented, Sheet, Stepper, Text } from '@/components/ui';
 import { STATUS_NAMES, weekSpan, type ProgramSummary } from '@/features/programs';
 import type { Destination } from '../commands';
+import { usePending } from '../pending';
 
 type Mode = NonNullable<Destination>['mode'];
 
@@ -30,10 +31,11 @@ export function DestinationSheet({
   const [programId, setProgramId] = useState(programs[0]?.id);
   const [mode, setMode] = useState<Mode>('append');
   const [chosenWeek, setChosenWeek] = useState<number | null>(null);
+  const imported = { weeks, firstWeekNumber: usePending()?.review.firstWeekNumber };
   const program = programs.find(({ id }) => id === programId);
   if (!program) return null;
 
-  const { kept, dropped, firstWeek, taken } = placeWeeks(program, mode, weeks, chosenWeek);
+  const { kept, dropped, firstWeek, taken } = placeWeeks(program, mode, imported, chosenWeek);
   const effect = [
     `${weekSpan(firstWeek, taken)} of the import ${taken === 1 ? 'becomes' : 'become'} ${weekSpan(kept, taken).toLowerCase()} of ${program.name}.`,
     dropped > 0 && `Its ${counted(dropped, 'untrained week')} will be removed.`,
