@@ -27,7 +27,10 @@ test('a lifter signs up, imports a program and trains by keyboard alone', async 
   await page.goto(server.url);
   await reach(page, button(page, /Kilograms/));
   await typeInto(page, field(page, 'Email'), 'keyboard@example.com');
-  await typeInto(page, field(page, 'Password'), 'a long enough password');
+  await typeInto(page, field(page, 'Password'), 'short\n');
+  await expect(shown(page, /at least 8/)).toBeVisible();
+  await expect(field(page, 'Password')).toBeFocused();
+  await page.keyboard.type(' no more');
   await page.keyboard.press('Enter');
   await expect(page.getByRole('heading', { name: 'Train' })).toBeFocused();
 

@@ -80,6 +80,8 @@ export function SignInForm({ firstEntry }: { firstEntry: Entry }): ReactNode {
           autoCapitalize="none"
           autoComplete={isSignUp ? 'new-password' : 'current-password'}
           enterKeyHint="go"
+          // A wrong password is typed again here.
+          blurOnSubmit={false}
           onSubmitEditing={() => void submit()}
         />
         {!!failure && <Notice tone="danger" message={failure} />}
