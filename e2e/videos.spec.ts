@@ -4,7 +4,11 @@ import { button, expect, openTab, shown, signIn, signUp, test } from './support'
 import { filmAndLog, tiles, untilPlaying } from './support/videos';
 import { startEmptyWorkout } from './support/workout';
 
-test('a clip filmed offline plays, uploads, reaches another device and a coach, and is revoked', async ({ page, browser, server }) => {
+test('a clip filmed offline plays, uploads, reaches another device and a coach, and is revoked', async ({
+  page,
+  browser,
+  server,
+}) => {
   const account = await signUp(page, server.url);
   await startEmptyWorkout(page, 'Squat');
   await page.context().setOffline(true);
@@ -46,7 +50,9 @@ test('a clip filmed offline plays, uploads, reaches another device and a coach, 
   await button(page, 'Delete video').click();
   await expect(shown(page, 'No videos yet')).toBeVisible();
   await expect.poll(async () => (await fetch(link)).status).toBe(404);
-  await expect.poll(() => readdir(join(server.env.DATA_DIR, 'media', account.signedIn.user.id))).toEqual([]);
+  await expect
+    .poll(() => readdir(join(server.env.DATA_DIR, 'media', account.signedIn.user.id)))
+    .toEqual([]);
   await Promise.all([coach.close(), tablet.close()]);
 });
 

@@ -3,7 +3,10 @@ import { choose } from '../support/meets';
 import { filmAndLog, filterRange, swipeLeft, tiles, untilPlaying } from '../support/videos';
 import { addExercise, startEmptyWorkout } from '../support/workout';
 
-test('check 7: a clip recorded on a set is found by exercise and weight, with its reps and RPE', async ({ page, server }) => {
+test('check 7: a clip recorded on a set is found by exercise and weight, with its reps and RPE', async ({
+  page,
+  server,
+}) => {
   await signUp(page, server.url);
   await startEmptyWorkout(page, 'Squat');
   await filmAndLog(page, 'Squat set 1', { weight: 100, reps: 5, rpe: 6 });
@@ -24,7 +27,10 @@ test('check 7: a clip recorded on a set is found by exercise and weight, with it
   await untilPlaying(page);
 });
 
-test('check 8: swiping left twice shows the next two videos in filter order', async ({ page, server }) => {
+test('check 8: swiping left twice shows the next two videos in filter order', async ({
+  page,
+  server,
+}) => {
   await signUp(page, server.url);
   await startEmptyWorkout(page, 'Squat');
   for (const [index, weight] of [100, 120, 140].entries()) {

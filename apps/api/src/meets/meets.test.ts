@@ -25,13 +25,13 @@ async function load(lines: string[], options?: LoadOptions) {
   await writeFile(path, lines.join('\n'));
   return loadMeets(server.db, await openMeetFile(path), options);
 }
-const get = async (path: string): Promise<any> => (await lifter.send('GET', path)).json();
+const get = async (path: string) => (await lifter.send('GET', path)).json();
 const namesAt = async (query: string) =>
-  (await get(`/meets?${query}`)).meets.map((meet: any) => meet.name);
+  (await get(`/meets?${query}`)).meets.map((meet) => meet.name);
 async function liftersAt(search: string, query = '') {
   const [meet] = (await get(`/meets?q=${search}`)).meets;
   const { entries } = await get(`/meets/${meet.id}/entries?${query}`);
-  return entries.map((entry: any) => entry.lifterName);
+  return entries.map((entry) => entry.lifterName);
 }
 
 const RESULTS =
@@ -150,7 +150,7 @@ describe('GET /meets', () => {
       const paged = [];
       for (let after = ''; after !== null;) {
         const page = await get(`/meets?status=${status}&limit=3&after=${after}`);
-        paged.push(...page.meets.map((meet: any) => meet.name));
+        paged.push(...page.meets.map((meet) => meet.name));
         after = page.next;
       }
       expect(paged).toHaveLength(7);

@@ -16,15 +16,13 @@ export async function resetPassword(db: Database, email: string, password: strin
   await db.transaction(async (tx) => {
     // Replaced, not updated: a sign-up that was cut short leaves an account with no password.
     await tx.delete(credentials).where(eq(credentials.userId, user.id));
-    await tx
-      .insert(credentials)
-      .values({
-        id: randomUUID(),
-        userId: user.id,
-        accountId: user.id,
-        providerId: 'credential',
-        password: hash,
-      });
+    await tx.insert(credentials).values({
+      id: randomUUID(),
+      userId: user.id,
+      accountId: user.id,
+      providerId: 'credential',
+      password: hash,
+    });
     await tx.delete(sessions).where(eq(sessions.userId, user.id));
   });
 }

@@ -34,7 +34,7 @@ const put = (id: string, start: number, end: number, as: Client = owner) =>
   as.send('PUT', `/videos/${id}/content`, CLIP.subarray(start, end), rangeOf(start, end));
 const offsetOf = async (id: string, as: Client = owner) =>
   Number((await as.send('HEAD', `/videos/${id}/content`)).headers.get('upload-offset'));
-const json = async (reply: Promise<Response>): Promise<any> => (await reply).json();
+const json = async (reply: Promise<Response>) => (await reply).json();
 const linkOf = async (id: string) =>
   `/s/${(await json(owner.send('POST', `/videos/${id}/share`))).shareToken}`;
 const statusAt = async (path: string) => (await server.send('GET', path)).status;

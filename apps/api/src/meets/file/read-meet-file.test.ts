@@ -14,11 +14,11 @@ afterAll(() => rm(folder, { recursive: true }));
 
 async function read(content: string | Buffer, name = 'meets.csv', order?: 'dmy' | 'mdy') {
   await writeFile(join(folder, name), content);
-  const rows: any[] = [];
+  const rows = [];
   for await (const row of (await openMeetFile(join(folder, name), order)).rows) rows.push(row);
   return rows;
 }
-const figures = (rows: any[]) => rows.map(({ meet, result }) => ({ meet, result }));
+const figures = (rows) => rows.map(({ meet, result }) => ({ meet, result }));
 
 const HEADER =
   'Name,Sex,Event,BodyweightKg,WeightClassKg,Squat1Kg,Squat2Kg,Squat3Kg,TotalKg,Place,Country,Federation,Date,MeetCountry,MeetTown,MeetName';
@@ -126,7 +126,7 @@ describe('upcoming meets', () => {
     ['Name,Federation,Date,Town', ...dates.map((date) => `Sample Open,SAMPLE,${date},Leeds`)].join(
       '\n',
     );
-  const datesOf = (rows: any[]) => rows.map(({ meet }) => meet.date);
+  const datesOf = (rows) => rows.map(({ meet }) => meet.date);
 
   test('a date that could be read both ways is not guessed', async () => {
     await expect(read(file('05/03/2027'))).rejects.toThrow(/Line 2.*--date-order/);
