@@ -9,14 +9,14 @@ export interface Cursor {
   commit: Commit;
 }
 
-export const NO_COMMIT: Commit = { position: 0, nonce: '' };
+export const START: Cursor = { read: 0, commit: { position: 0, nonce: '' } };
 
 export function formatCursor({ read, commit }: Cursor): string {
   return [read, commit.position, commit.nonce].join('.');
 }
 
 export function parseCursor(text: string | null | undefined): Cursor {
-  if (!text) return { read: 0, commit: NO_COMMIT };
+  if (!text) return START;
   const [, read, position, nonce] = /^(\d{1,15})\.(\d{1,15})\.([\w-]*)$/.exec(text) ?? [];
   if (nonce === undefined) {
     throw new BadRequestException(

@@ -1,8 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { UnauthorizedException } from '@nestjs/common';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
-import { headPosition } from './head';
 import { fingerprint, settle, type Settlement, type Write } from './settle';
 
 // Each batch travels as one JSON parameter: a query built for 500 rows costs more than running it.
@@ -40,6 +39,13 @@ async function decide(tx: Database, userId: string, writes: Write[]): Promise<Se
     if (row.clampedAt !== null) clampedBefore.set(row.fingerprint, row.clampedAt);
   }
   return settle(writes, rows, clampedBefore, Date.now());
+}
+
+/** The position of the account's newest commit. With `max`, the planner may read them all. */
+function headPosition(userId: string): SQL {
+  return sql`(
+    select position from sync_commit where user_id = ${userId} order by position desc limit 1
+  )`;
 }
 
 async function store(tx: Database, userId: string, rows: Write[]): Promise<void> {
