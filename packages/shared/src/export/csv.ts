@@ -23,32 +23,38 @@ export interface ExportedSet {
   workoutNote: string;
 }
 
-/** A log repeats a few names thousands of times, so each text is escaped once. */
-function textEscaper(): (text: string) => string {
-  const cells = new Map([['', '']]);
-  return (text) => {
-    if (!cells.has(text))
-      cells.set(text, Papa.unparse([[text]], { escapeFormulae: FORMULA_START }));
-    return cells.get(text)!;
+/** A log repeats a few names and figures thousands of times, so each is written out once. */
+function cellWriter<Value>(write: (value: Value) => string): (value: Value | null) => string {
+  const cells = new Map<Value, string>();
+  return (value) => {
+    if (value === null || value === '') return '';
+    let cell = cells.get(value);
+    if (cell === undefined) cells.set(value, (cell = write(value)));
+    return cell;
   };
 }
 
 export function setsToCsv(sets: readonly ExportedSet[], unit: Unit): string {
-  const cell = textEscaper();
+  const text = cellWriter((words: string) =>
+    Papa.unparse([[words]], { escapeFormulae: FORMULA_START }),
+  );
+  const figure = cellWriter<number>(String);
+  const weight = cellWriter((kg: number) => weightText(kg, unit));
+  const estimate = cellWriter((kg: number) => weightText(kg, unit, 1));
   const lines = sets.map((set) =>
     [
       set.date,
-      cell(set.exercise),
-      set.weight === null ? null : weightText(set.weight, unit),
-      set.reps,
-      set.rpe,
-      set.rir,
-      set.e1rm === null ? null : weightText(set.e1rm, unit, 1),
+      text(set.exercise),
+      weight(set.weight),
+      figure(set.reps),
+      figure(set.rpe),
+      figure(set.rir),
+      estimate(set.e1rm),
       unit,
       set.status,
       set.isWarmup ? 'yes' : 'no',
-      cell(set.note),
-      cell(set.workoutNote),
+      text(set.note),
+      text(set.workoutNote),
     ].join(','),
   );
   return BYTE_ORDER_MARK + [HEADER, ...lines].join(LINE_END) + LINE_END;
