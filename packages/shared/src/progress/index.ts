@@ -1,5 +1,5 @@
 export { dateTicks, valueTicks } from './axes';
-export { withIntensity, type LiftDay } from './lift-log';
+export { withIntensity, type LiftDay, type LiftTotals } from './lift-log';
 export {
   bestsOf,
   findRecords,

@@ -17,7 +17,9 @@ export function ProgressScreen(): ReactNode {
   const log = useLocalQuery(['lift-log', chosenId], SOURCES, (orm) => readLiftLog(orm, chosenId), {
     keepPrevious: true,
   });
-  const records = useLocalQuery(['standing-records'], SOURCES, readStandingRecords);
+  const records = useLocalQuery(['standing-records'], SOURCES, readStandingRecords, {
+    enabled: !!log.data,
+  });
   const failed = [log, records].find((query) => query.isError);
 
   function content(): ReactNode {

@@ -1,7 +1,12 @@
 import { groupBy } from '@powerlog/shared/lists';
-import { withIntensity, type LiftDay, type RecordMark } from '@powerlog/shared/progress';
+import {
+  withIntensity,
+  type LiftDay,
+  type LiftTotals,
+  type RecordMark,
+} from '@powerlog/shared/progress';
 import { meetOrder } from '@powerlog/shared/vocabulary';
-import { and, eq, exists, sql } from 'drizzle-orm';
+import { and, eq, exists, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { exercises, loggedSets, personalRecords, sessions, type Orm } from '@/db';
 import { isInKeptSession, isWorkingSetRow, refreshRecords, sessionDate } from '@/features/records';
 
@@ -32,31 +37,38 @@ async function readTrainedLifts(orm: Orm): Promise<Lift[]> {
   return lifts.sort((a, b) => meetOrder(a) - meetOrder(b));
 }
 
+/** Many fields as one value, since each value costs more to hand over than to compute. */
+function jsonObject<Fields>(fields: Record<keyof Fields, SQLWrapper>): SQL<Fields> {
+  const pairs = Object.entries(fields).map(([name, value]) => sql`${name}, ${value}`);
+  return sql`json_object(${sql.join(pairs, sql`, `)})`.mapWith((json): Fields => JSON.parse(json));
+}
+
 async function readLiftDays(orm: Orm, exerciseId: string): Promise<LiftDay[]> {
   const { weight, reps, rpe, e1rm } = loggedSets;
+  const totals = jsonObject<LiftTotals>({
+    date: sessionDate(),
+    blockId: sessions.blockId,
+    blockName: sessions.blockName,
+    programName: sessions.programName,
+    programWeek: sessions.programWeek,
+    volume: sql`sum(${weight} * ${reps})`,
+    topWeight: sql`max(${weight})`,
+    // Reps ride in the last two digits, so the maximum is the most reps at the top weight.
+    topReps: sql`max(cast(${weight} * 1000 as integer) * 100 + ${reps}) % 100`,
+    topE1rm: sql`max(${e1rm})`,
+    loadedSets: sql`sum(${weight} > 0)`,
+    weightSum: sql`sum(${weight})`,
+    ratedSets: sql`count(${rpe})`,
+    rpeSum: sql`total(${rpe})`,
+  });
   const workouts = await orm
-    .select({
-      date: sessionDate(),
-      blockId: sessions.blockId,
-      blockName: sessions.blockName,
-      programName: sessions.programName,
-      programWeek: sessions.programWeek,
-      volume: sql<number>`sum(${weight} * ${reps})`,
-      topWeight: sql<number>`max(${weight})`,
-      // Reps ride in the last two digits, so the maximum is the most reps at the top weight.
-      topReps: sql<number>`max(cast(${weight} * 1000 as integer) * 100 + ${reps}) % 100`,
-      topE1rm: sql<number | null>`max(${e1rm})`,
-      loadedSets: sql<number>`sum(${weight} > 0)`,
-      weightSum: sql<number>`sum(${weight})`,
-      ratedSets: sql<number>`count(${rpe})`,
-      rpeSum: sql<number>`total(${rpe})`,
-    })
+    .select({ totals })
     .from(loggedSets)
     .innerJoin(sessions, isInKeptSession())
     .where(and(eq(loggedSets.exerciseId, exerciseId), isWorkingSetRow()))
     .groupBy(loggedSets.sessionId)
     .orderBy(sessionDate(), sessions.startedAt);
-  return withIntensity(workouts);
+  return withIntensity(workouts.map((workout) => workout.totals));
 }
 
 /** The chosen lift's workouts, or else the first lift's. Null while nothing has been lifted. */
