@@ -9,10 +9,10 @@ type StatProps = { label: string; value: string; unit?: string; tone?: Tone };
 export function Stat({ label, value, unit, tone }: StatProps): ReactNode {
   return (
     <View style={styles.stat}>
-      <Text variant="overline" tone="muted">
+      <Text variant="overline" tone="muted" maxFontSizeMultiplier={1.5}>
         {label}
       </Text>
-      <Text variant="title" tone={tone} style={styles.value}>
+      <Text variant="title" tone={tone} maxFontSizeMultiplier={1.5} style={styles.value}>
         {value}
         {!!unit && <Text variant="label" tone="muted">{` ${unit}`}</Text>}
       </Text>

@@ -112,6 +112,8 @@ function TableLine({ name, cells, isHeading, children }: TableLineProps): ReactN
             role="cell"
             variant="label"
             {...heading}
+            // Any larger, and four figures run into each other on a phone.
+            maxFontSizeMultiplier={1.5}
             style={[styles.cell, index === 0 && styles.wideCell]}
           >
             {text}
