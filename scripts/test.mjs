@@ -33,6 +33,7 @@ process.env.PLAYWRIGHT_JSON_OUTPUT_FILE = REPORT;
 
 check('Lint', 'npx eslint . --max-warnings 0');
 check('Format', 'npx prettier --check .');
+check('Route types', 'npx expo customize tsconfig.json', { cwd: 'apps/mobile' });
 for (const project of ['packages/shared', 'apps/api', 'apps/mobile', 'bench']) {
   check(`Types of ${project}`, `npx tsc -p ${project}`);
 }
