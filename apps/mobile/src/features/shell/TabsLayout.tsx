@@ -1,34 +1,38 @@
-import { useIsFocused } from 'expo-router';
-import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import { Navigator, TabRouter } from 'expo-router';
+import { TabSlot } from 'expo-router/ui';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { MinimisedBar } from '@/features/workout';
 import { size, themedStyles, useIsWide } from '@/theme';
 import { TABS } from './tabs';
 
+/** The router's bare tabs: its styled ones redraw headers and animations that are never shown. */
 export function TabsLayout(): ReactNode {
+  return (
+    <Navigator router={TabRouter} initialRouteName="index">
+      <Scenes />
+      <TabBar />
+    </Navigator>
+  );
+}
+
+function Scenes(): ReactNode {
+  // NavigationContent keeps one identity, so memoised it would never pass on a change of focus.
+  'use no memo';
   const styles = useStyles();
+  const { NavigationContent } = Navigator.useContext();
   return (
-    <Tabs
-      screenOptions={{ headerShown: false, sceneStyle: styles.canvas }}
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
-      tabBar={(props) => <TabBar {...props} />}
-    />
+    <NavigationContent>
+      <TabSlot style={styles.scenes} />
+    </NavigationContent>
   );
 }
 
-/** A browser keeps the other tabs drawn underneath, where the Tab key would reach them. */
-function TabScene({ children }: { children: ReactNode }): ReactNode {
-  const onTheWeb = { inert: !useIsFocused() };
-  return (
-    <View style={StyleSheet.absoluteFill} {...onTheWeb}>
-      {children}
-    </View>
-  );
-}
-
-function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+function TabBar(): ReactNode {
+  const { state, navigation } = Navigator.useContext();
+  const insets = useSafeAreaInsets();
   const styles = useStyles();
   const isWide = useIsWide();
   const current = state.routes[state.index]?.name;
@@ -63,6 +67,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
+  scenes: { flexShrink: 1, flexBasis: 0 },
   canvas: { backgroundColor: colors.canvas },
   bar: {
     flexDirection: 'row',
