@@ -31,7 +31,10 @@ const patterns = lazy(() => {
     WEEKDAYS.map((names) => `(${anyOf(names[form])})`).join('|');
   return {
     week: [
-      new RegExp(`${WORD_START}${week}${gap}${figure}${range}((?:, ?\\d\\d?${NOT_A_COUNT})*)`),
+      // 周二 is Tuesday, not week two.
+      new RegExp(
+        `${WORD_START}(?!周[一二三四五六])${week}${gap}${figure}${range}((?:, ?\\d\\d?${NOT_A_COUNT})*)`,
+      ),
       new RegExp(
         `(?:第\\s?|^\\s*)(\\d+|${spelled})(?:[-~](\\d+))?\\s?(?:${ORDINAL}\\s?${week}|(?=[^a-z ])${week})`,
       ),

@@ -32,7 +32,7 @@ export const WORDS = {
     интенсивность 强度 百分比 강도`,
   rpe: `rpe effort pse`,
   rir: `rir reps_in_reserve`,
-  scheme: `scheme prescription protocol schema esquema схема`,
+  scheme: `scheme prescription protocol s_x_r s×r schema esquema схема`,
   note: `note notes comment* cue cues instruction* tip tips description remarks progression notiz*
     hinweis* nota notas observa* remarque* примечани* комментари* заметки 备注 메모 비고`,
   rest: `rest pause descanso repos recup* intervalo отдых 休息 间歇 휴식`,
@@ -43,7 +43,7 @@ export const WORDS = {
     real ist realizado факт 实际 실제`,
   unplanned: `id unit units volume tonnage e1rm estimated est total inol nl warm_up warmup increase
     increment muscle* category type tier superset order equipment video link substitut* alternat*
-    body_weight body_part group`,
+    body_weight body_part group typ tipo тип 类型 部位`,
   lowest: `min minimum low from`,
   highest: `max maximum high`,
 
@@ -55,6 +55,8 @@ export const WORDS = {
   most: `max mr maximum maximo макс*`,
   bodyweight: `bw body_weight`,
   then: `then followed_by and danach dann luego puis depois затем потом 然后`,
+  repeat: `repeat same_as as_per wie wiederhole repetir igual_que igual_a comme как_в повтор`,
+  substitute: `substitut* sub alt alternat* ersatz sustitu* замена 替代 대체`,
   filler: `of for with by to de con com mit avec a по на`,
   aside: `add adding increase increment plus`,
   lighter: `less lighter drop off`,
@@ -67,7 +69,7 @@ export const WORDS = {
   setLabel: `top back_off* backoff* back_down* down drop work working main heavy light first last final
     single singles set sets ramp ramping up to a then volume joker fsl bbb amrap optional work_up
     warm_up* warmup* scheme prescription target intensity attempt* opener second third
-    st nd rd th`,
+    st nd rd th 正式 рабоч*`,
   section: `warm_up* warmup* cool_down accessor* assistance supplemental main primary secondary
     superset* circuit finisher tier t1 t2 t3 notes note mobility stretch* activation optional
     exercises compound* isolation total* calentamiento aquecimento разминка подсобка 热身 辅助`,
@@ -104,28 +106,31 @@ export type Concept = keyof typeof WORDS;
 /** From Monday. Short forms are everyday words too, so they count only where they stand apart. */
 export const WEEKDAYS = [
   [
-    'monday montag lunes lundi segunda_feira segunda lunedi понедельник 周一 星期一 월요일',
+    'monday montag lunes lundi segunda_feira segunda lunedi maandag poniedzialek mandag 月曜日 понедельник 周一 星期一 월요일',
     'mon mo lun seg пн 월',
   ],
   [
-    'tuesday dienstag martes mardi terca_feira terca martedi вторник 周二 星期二 화요일',
+    'tuesday dienstag martes mardi terca_feira terca martedi dinsdag wtorek tisdag 火曜日 вторник 周二 星期二 화요일',
     'tue tues di mar ter вт 화',
   ],
   [
-    'wednesday mittwoch miercoles mercredi quarta_feira quarta mercoledi среда 周三 星期三 수요일',
+    'wednesday mittwoch miercoles mercredi quarta_feira quarta mercoledi woensdag sroda onsdag 水曜日 среда 周三 星期三 수요일',
     'wed weds mi mie mer qua ср 수',
   ],
   [
-    'thursday donnerstag jueves jeudi quinta_feira quinta giovedi четверг 周四 星期四 목요일',
+    'thursday donnerstag jueves jeudi quinta_feira quinta giovedi donderdag czwartek torsdag 木曜日 четверг 周四 星期四 목요일',
     'thu thur thurs do jue jeu qui чт 목',
   ],
   [
-    'friday freitag viernes vendredi sexta_feira sexta venerdi пятница 周五 星期五 금요일',
+    'friday freitag viernes vendredi sexta_feira sexta venerdi vrijdag piatek fredag 金曜日 пятница 周五 星期五 금요일',
     'fri fr vie ven sex пт 금',
   ],
-  ['saturday samstag sabado samedi sabato суббота 周六 星期六 토요일', 'sat sa sab sam сб 토'],
   [
-    'sunday sonntag domingo dimanche domenica воскресенье 周日 星期日 星期天 일요일',
+    'saturday samstag sabado samedi sabato zaterdag sobota lordag 土曜日 суббота 周六 星期六 토요일',
+    'sat sa sab sam сб 토',
+  ],
+  [
+    'sunday sonntag domingo dimanche domenica zondag niedziela sondag 日曜日 воскресенье 周日 星期日 星期天 일요일',
     'sun so dom dim вс 일',
   ],
 ] as const;

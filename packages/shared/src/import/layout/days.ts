@@ -104,7 +104,7 @@ function mainLiftDays(entries: Entry[]): Days {
     groups.some(({ reps, endsInAmrap }) => endsInAmrap ?? reps?.at(-1)?.isOpen),
   );
   const ramps = [...worksUp.values()].filter(({ size }) => size >= 3).length;
-  return ramps >= (endsInAmrap ? 3 : 4) && days.size === entries.length ? days : new Map();
+  return ramps >= (endsInAmrap ? 3 : 4) && days.size >= entries.length * 0.9 ? days : new Map();
 }
 
 /** Finds each entry's day, by the first kind of heading that parts the sheet into several. */
@@ -129,5 +129,7 @@ export function findDays(
     const isFineGrained = count(days) * 1.5 > days.size && headings !== found.dates;
     if (count(days) > 1 && covers(days, 0.6) && !isFineGrained) return days;
   }
-  return named.size === 0 ? mainLiftDays(entries) : named;
+  const isOneNamedDay = [...named.values()].some(({ isOnceAWeek }) => isOnceAWeek);
+  const byLift = isOneNamedDay ? named : mainLiftDays(entries);
+  return byLift.size > 0 ? byLift : named;
 }

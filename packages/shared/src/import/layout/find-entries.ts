@@ -52,8 +52,10 @@ export function findEntries(grid: Grid, own?: SheetMapping): Findings {
   );
 
   const explained = new Cells();
-  for (const { row, columns } of headers) {
-    for (const { index } of columns) if (!headings.cells.has(row, index)) explained.add(row, index);
+  for (const { row: lastRow, topRow, columns } of headers) {
+    for (let row = topRow; row <= lastRow; row += 1)
+      for (const { index } of columns)
+        if (!headings.cells.has(row, index)) explained.add(row, index);
   }
   const sideways = own ? [] : readSideways(grid, explained);
   const tables = readTables(

@@ -15,9 +15,11 @@ export type Position = { row: number; column: number };
 
 export const BOLD_LEVEL = 7;
 const LONGEST_QUOTE = 300;
+const EXPONENT_FORM = /^\d(?:[.,]\d+)?e[+-]\d\d?$/i;
 const PLAIN = /^[\w%.+-]*$/;
 
 function withoutMarkup(cell: string): string {
+  if (EXPONENT_FORM.test(cell)) return String(Number(cell.replace(',', '.')));
   if (cell.length < 12 && PLAIN.test(cell) && !cell.startsWith('_')) return cell;
   return cell
     .slice(0, 5000)

@@ -6,7 +6,10 @@ import { parsePrescription } from '../notation/prescription';
 import { isRule, remembering, textAt, type Grid } from './grid';
 
 export type Column = ColumnTitle & { index: number };
-export type HeaderRow = { row: number; columns: Column[] };
+/** `topRow` is above `row` where the titles stand in several tiers. */
+export type HeaderRow = { row: number; topRow: number; columns: Column[] };
+
+type Titles = (ColumnTitle | undefined)[];
 
 const SERIES: ColumnTitle = { role: 'series', key: 'series' };
 
@@ -37,12 +40,30 @@ function isUnderLogTitle(grid: Grid, row: number, column: number): boolean {
   return false;
 }
 
-/** Finds the rows of column titles. Titles in two tiers become one row. */
+/** A title holds for the empty cell under it, and "Set 1" for the "Load" and "Reps" under it. */
+function inheritTitles(titles: Titles, cells: string[], upper: HeaderRow): void {
+  for (const { index, ...title } of upper.columns) {
+    if (title.role !== 'series' && !cells[index]) titles[index] ??= title;
+    for (const column of title.role === 'series' && title.isOfOneSet ? [index, index + 1] : []) {
+      const own = titles[column];
+      if (own && cells[column]) titles[column] = { ...own, isOfOneSet: true };
+    }
+  }
+}
+
+/** The columns of the unbroken runs of cells that hold a title, without a table beside them. */
+function columnsByTitles(cells: string[], titles: Titles): Set<number> {
+  const runs: number[][] = [[]];
+  cells.forEach((text, column) => (text ? runs.at(-1)?.push(column) : runs.push([])));
+  return new Set(runs.filter((run) => run.some((column) => titles[column])).flat());
+}
+
+/** Finds the rows of column titles. Titles in tiers become one row. */
 export function findHeaderRows(grid: Grid): HeaderRow[] {
   const titleOf = remembering(parseColumnTitle);
   const holdsSets = remembering((text) => /\d/.test(text) && parsePrescription(text).isExplicit);
   const headers: HeaderRow[] = [];
-  const titlesIn = (row: number): (ColumnTitle | undefined)[] =>
+  const titlesIn = (row: number): Titles =>
     (grid.rows[row] ?? []).map((text) =>
       text === '' || figureIn(text) !== undefined ? undefined : titleOf(text),
     );
@@ -57,15 +78,19 @@ export function findHeaderRows(grid: Grid): HeaderRow[] {
     });
     for (const column of numberedColumns(grid, row, 'sets'))
       titles[column] = { ...SERIES, isOfOneSet: true };
-    const values = cells.filter(
-      (text, column) => !titles[column] && (figureIn(text) !== undefined || holdsSets(text)),
-    );
     const firmTitles = titles.filter((title) => title && title.role !== 'series').length;
+    const own = firmTitles >= 3 ? columnsByTitles(cells, titles) : undefined;
+    const values = cells.filter(
+      (text, column) =>
+        !titles[column] &&
+        (own?.has(column) ?? true) &&
+        (figureIn(text) !== undefined || holdsSets(text)),
+    );
     const isAboveRule = grid.isText && isRule(grid.rows[row + 1]) && cells.length > 1;
     if (!headsTable(titles) || (values.length > 0 && firmTitles < Math.max(3, values.length))) {
       // Any other table in a text ends the one before it.
       if (isAboveRule && grid.rows[row + 1]?.length === cells.length && values.length === 0)
-        headers.push({ row, columns: [] });
+        headers.push({ row, topRow: row, columns: [] });
       return;
     }
     const isOnlyRowAbove = (grid.rows[row - 1] ?? []).every((text) => figureIn(text) === undefined);
@@ -87,7 +112,8 @@ export function findHeaderRows(grid: Grid): HeaderRow[] {
           titles[column] = { ...SERIES, lift: text };
       });
     }
-    if (headers.at(-1)?.row === row - 1) headers.pop();
+    const upper = headers.at(-1)?.row === row - 1 ? headers.pop() : undefined;
+    if (upper) inheritTitles(titles, cells, upper);
     const columns = [...titles].flatMap((title, index): Column[] => {
       if (!title) return [];
       return [
@@ -96,7 +122,7 @@ export function findHeaderRows(grid: Grid): HeaderRow[] {
           : { ...title, index },
       ];
     });
-    headers.push({ row, columns });
+    headers.push({ row, topRow: upper?.topRow ?? row, columns });
   });
   return headers;
 }

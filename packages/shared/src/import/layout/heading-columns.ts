@@ -31,7 +31,8 @@ export function findHeadingColumns(grid: Grid, panels: Panel[]): HeadingColumn[]
       (cells.filter(Boolean).length < 2 || cells.some((text) => /^[\d.,]+$/.test(text)))
     )
       return [];
-    const below = row + (isRule(grid.rows[row + 1]) ? 2 : 1);
+    const next = grid.rows[row + 1];
+    const below = row + (isRule(next) || (!grid.isText && !next?.some(Boolean)) ? 2 : 1);
     // Outside a table's own titles, only the bare word over a filled cell heads a column.
     const isBare = (text: string, column: number): boolean =>
       /^(\S+|week \w+)$/i.test(text) && textAt(grid, below, column) !== '';
@@ -44,7 +45,8 @@ export function findHeadingColumns(grid: Grid, panels: Panel[]): HeadingColumn[]
           ? [column]
           : [],
       );
-    const day = DAY_ROLES.map(titled).find((columns) => columns.length > 0) ?? [];
+    const dayRoles = DAY_ROLES.filter((role) => isHeader || role !== 'program');
+    const day = dayRoles.map(titled).find((columns) => columns.length > 0) ?? [];
     const [block, program] = isHeader
       ? [titled('block'), titled('program').filter((column) => !day.includes(column))]
       : [[], []];

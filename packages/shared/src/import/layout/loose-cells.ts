@@ -59,8 +59,13 @@ function completesLineAbove(
 export function readLooseCells(grid: Grid, headings: Headings, explained: Cells): LooseReading {
   const [itemsIn, titlesLog] = [remembering(parseItems), remembering(isLogTitle)];
   const reading: LooseReading = { entries: [], labels: [], unread: [] };
+  const datesAcross = headings.dates.filter(({ row }, i, dates) =>
+    [dates[i - 1], dates[i + 1]].some((neighbour) => neighbour?.row === row),
+  );
   const weekColumns = new Set(
-    headings.marks.flatMap(({ kind, column }) => (kind === 'week' ? [column] : [])),
+    [...headings.marks.filter(({ kind }) => kind === 'week'), ...datesAcross].map(
+      ({ column }) => column,
+    ),
   );
   const logColumns = new Set<number>();
   const noted = new Map<Entry, number>();

@@ -1,3 +1,4 @@
+import { saysOnly } from '../language/match';
 import { isProse, isSetLabel, looksLikeLift } from '../language/names';
 import { overlay, readCell } from '../notation/cells';
 import { loadPlaceInPairs, readUntitledCells } from '../notation/figures';
@@ -36,6 +37,8 @@ export class LooseRow {
   private lead?: { name: string; column: number; label?: Label };
   private open?: Entry;
   private figures: Figure[] = [];
+  /** The row says "Set 2", so its figures are a set of the lift above. */
+  private isNumberedSet = false;
 
   constructor(
     private readonly grid: Grid,
@@ -60,6 +63,7 @@ export class LooseRow {
 
   addWords(label: Label, isOwnLine: boolean): void {
     const { text, column, isOfHeading } = label;
+    this.isNumberedSet ||= /\d/.test(text) && saysOnly(text, 'sets');
     if (isSetLabel(text)) return;
     this.settleFigures();
     const isLift = looksLikeLift(text);
@@ -105,7 +109,8 @@ export class LooseRow {
     this.figures = [];
     if (figures.length === 0) return;
     if (this.open) this.completeWith(this.open, figures);
-    else if (this.lead && !this.readPairs(figures)) this.readCounts(figures, isSure);
+    else if ((this.lead || this.isNumberedSet) && !this.readPairs(figures))
+      this.readCounts(figures, isSure);
   }
 
   /** "Squat | 135 | 8 | 155 | 6". */
@@ -127,7 +132,7 @@ export class LooseRow {
     const read =
       figures.length > MOST_COUNTS ? [] : readUntitledCells(figures.map(({ text }) => text));
     const [group = {}] = withFormula(read, this.grid, this.row, columns);
-    const isOfLift = looksLikeLift(this.lead?.name ?? '');
+    const isOfLift = this.isNumberedSet || looksLikeLift(this.lead?.name ?? '');
     const isWhole = group.sets
       ? isOfLift || isSure || hasIntensity(group)
       : isOfLift && group.load && figures.length === 2;

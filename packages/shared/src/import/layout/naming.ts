@@ -34,11 +34,12 @@ function liftInTitle(text: string): string {
 function sourceOf(label: Label): Source | undefined {
   const text = trimJoints(label.text);
   const { row, column, isOfHeading } = label;
-  if (isSetLabel(text)) return undefined;
+  const isAlternative = saysOnly(/^[^:]+(?=:)/.exec(text)?.[0] ?? '', 'substitute');
+  if (isSetLabel(text) || isAlternative) return undefined;
   if (looksLikeLift(text)) return { row, column, name: liftInTitle(text), isLift: true, label };
   const isOther =
     isOfHeading ||
-    /: /.test(text) ||
+    /: |\p{L}:\p{L}/u.test(text) ||
     parseColumnTitle(text) ||
     mentions(text, 'section') ||
     saysOnly(text, 'restDay') ||
@@ -47,7 +48,9 @@ function sourceOf(label: Label): Source | undefined {
 }
 
 function pickSource(sources: Source[], entry: Entry): Source | undefined {
-  const inReach = sources.filter(({ column }) => column <= entry.lastColumn);
+  const inReach = sources.filter(
+    ({ column }) => column <= Math.max(entry.column, entry.lastColumn),
+  );
   const best = (candidates: Source[]): Source | undefined =>
     candidates.sort(
       (a, b) =>
@@ -86,6 +89,7 @@ export function nameEntries(
   ].flatMap((text) => mentionsIn(text, 'mainLift'))[0];
   let sources: Source[] = [];
   let lastLift: Source | undefined;
+  let lastDay: Heading | undefined;
   const put = (source: Source): void => {
     sources = [
       ...sources.filter(
@@ -104,6 +108,10 @@ export function nameEntries(
   ];
   for (const event of events.sort(inReadingOrder)) {
     if ('day' in event) {
+      // A long table names its day again on every row.
+      const isRestated = lastDay?.key === event.day.key && lastDay.row === event.row - 1;
+      lastDay = event.day;
+      if (isRestated) continue;
       sources = sources.filter(
         ({ label, isLift, column }) => (label && isLift) || column < event.column - 1,
       );

@@ -2,7 +2,7 @@ import type { Role } from '../language/column-titles';
 import { figureIn } from '../notation/cells';
 import { textAt, type Grid } from './grid';
 import type { Column } from './header-rows';
-import { isTarget, type Panel } from './panels';
+import { isPrescribed, isTarget, type Panel } from './panels';
 
 /** `span` is the column itself and any untitled ones that belong to it. */
 export type SpannedColumn = Column & { span: number[] };
@@ -67,6 +67,18 @@ function untitledLoads(grid: Grid, { headerRow, columns, last }: Panel): Column[
     .map(({ index, unit }) => ({ index: index + 1, role: 'load', key: 'load', unit }));
 }
 
+/** "RIR (Set 1)" and "RIR (Set 2)" side by side are one column that lists each set's effort. */
+function effortBySet(columns: Column[]): SpannedColumn[] {
+  const efforts = columns.filter(({ role }) => role === 'rpe' || role === 'rir');
+  const [first] = efforts;
+  const isList = efforts.every(
+    ({ isOfOneSet, index }, i) => isOfOneSet && index === (first?.index ?? 0) + i,
+  );
+  return first && isList && efforts.length > 1
+    ? [{ ...first, span: efforts.map(({ index }) => index) }]
+    : [];
+}
+
 /** The columns that give a panel's targets, without those that only number or log its sets. */
 export function targetColumns(grid: Grid, panel: Panel): SpannedColumn[] {
   const all = [
@@ -74,17 +86,16 @@ export function targetColumns(grid: Grid, panel: Panel): SpannedColumn[] {
     ...panel.columns.filter(isTarget),
     ...untitledLoads(grid, panel),
   ];
-  const has = (...roles: Role[]): boolean =>
-    all.some((column) => roles.includes(column.role) && !column.isOfOneSet);
-  const isPrescribed = has('scheme') || (has('sets') && has('reps'));
+  const hasLog = isPrescribed(all);
   const isOutranked = ({ role, isPlanned }: Column): boolean =>
     !isPlanned && all.some((other) => other.role === role && other.isPlanned);
-  return all
-    .filter((column) => !(column.isOfOneSet && isPrescribed) && !isOutranked(column))
+  const columns = all
+    .filter((column) => !(column.isOfOneSet && hasLog) && !isOutranked(column))
     .filter(
       (column) =>
         column.role !== 'setNumber' &&
         !(column.role === 'sets' && numbersRows(grid, panel, column)),
     )
     .map((column) => ({ ...column, span: cellsUnder(grid, panel, column) }));
+  return hasLog ? [...columns, ...effortBySet(all)] : columns;
 }

@@ -2,6 +2,7 @@ import type { Role } from '../language/column-titles';
 import { parseHeading } from '../language/headings';
 import { couldBeName, looksLikeLift } from '../language/names';
 import { isPlaceholder } from '../notation/cells';
+import { isFigure } from '../notation/figures';
 import { textAt, type Grid } from './grid';
 import type { Column, HeaderRow } from './header-rows';
 
@@ -41,6 +42,13 @@ export function isTarget({ role }: Column): boolean {
   return TARGET_ROLES.includes(role);
 }
 
+/** Whether the columns state sets and reps, so that those for single sets are only a log. */
+export function isPrescribed(columns: Column[]): boolean {
+  const has = (role: Role): boolean =>
+    columns.some((column) => column.role === role && !column.isOfOneSet);
+  return has('scheme') || (has('sets') && has('reps'));
+}
+
 /** Starts a new run of columns wherever a title comes again. */
 export function splitAtRepeats(columns: Column[]): Column[][] {
   const runs: Column[][] = [[]];
@@ -54,8 +62,18 @@ export function splitAtRepeats(columns: Column[]): Column[][] {
     const followsSetsAcross =
       run.some(({ isOfOneSet, role }) => isOfOneSet && role === 'series') &&
       column.role === 'series';
-    if (hasTargets && leadsTable && (isRepeat || followsSetsAcross)) runs.push([column]);
-    else run.push(column);
+    const isOfPrescribedSet = column.isOfOneSet && column.role !== 'series' && isPrescribed(run);
+    if (!hasTargets || !leadsTable || !(isRepeat || followsSetsAcross) || isOfPrescribedSet) {
+      run.push(column);
+      continue;
+    }
+    // In "Reps, RPE, Sets, Reps, %" the sets are the back-offs', not the top set's.
+    const takesSets =
+      column.role === 'reps' &&
+      run.at(-1)?.role === 'sets' &&
+      run.at(-2)?.role !== 'reps' &&
+      !columns.some(({ role, index }) => role === 'sets' && index > column.index);
+    runs.push([...(takesSets ? run.splice(-1) : []), column]);
   }
   return runs.filter((run) => run.some(isTarget));
 }
@@ -77,7 +95,7 @@ function tableAt(grid: Grid, headers: HeaderRow[], header: HeaderRow, position: 
         other.columns.length === 0 ||
         other.columns.some(({ index }) => index >= first && index <= last),
     );
-    return (next ?? later[HEADERS_SEARCHED - 1])?.row ?? grid.rows.length;
+    return (next ?? later[HEADERS_SEARCHED - 1])?.topRow ?? grid.rows.length;
   }
   function sample(column: number, endRow: number): string[] {
     const cells: string[] = [];
@@ -101,6 +119,11 @@ function holdsItsTitle(table: Table, column: Column): boolean {
   const cells = table.sample(column.index, table.endOf([column]));
   if (cells.length === 0)
     return table.columns.some(({ role, index }) => role === 'series' && index < column.index);
+  const numbersLifts =
+    cells.every((text) => /^\d\d?[a-e.]?$/i.test(text)) &&
+    table.sample(column.index + 1, table.endOf([column])).some(looksLikeLift) &&
+    !table.columns.some(({ role, index }) => role === 'note' && index === column.index + 1);
+  if (numbersLifts) return false;
   const figures = cells.filter(
     (text) => /^[\d@x]|^\W*(amrap|max|bw)/i.test(text) && nameScore(text) < LIFT_SCORE,
   );
@@ -114,10 +137,10 @@ function nameColumnOf(table: Table, panel: Panel, left?: Panel): number | undefi
   for (let index = left ? left.last + 1 : 0; index < end; index += 1) {
     const role = table.columns.find((column) => column.index === index)?.role;
     if (role !== 'exercise' && (index >= panel.first || (role && role !== 'session'))) continue;
-    const score = [...new Set(table.sample(index, panel.endRow))].reduce(
-      (sum, text) => sum + nameScore(text),
-      0,
-    );
+    const cells = table.sample(index, panel.endRow);
+    // A column of figures with a title here and there is another table's.
+    if (!role && cells.filter(isFigure).length * 2 > cells.length) continue;
+    const score = [...new Set(cells)].reduce((sum, text) => sum + nameScore(text), 0);
     const weighted = role === 'exercise' ? score * TITLED_FACTOR : score;
     if (weighted >= bestScore && (role === 'exercise' || !left || score >= LIFT_SCORE))
       [best, bestScore] = [index, weighted];

@@ -7,7 +7,10 @@ import { findEntries } from './find-entries';
 import { buildGrid, originAt, type Grid } from './grid';
 import { withMappedRows } from './mapping';
 import { nameEntries } from './naming';
+import { withNumberedWeeks } from './numbered-weeks';
 import { headingsOfKind, placeEntries } from './placing';
+import { withRepeats } from './repeats';
+import { forEachLift, liftsForTemplate } from './template';
 
 export type SheetReading = {
   grid: Grid;
@@ -30,13 +33,16 @@ export function readSheet(sheet: Sheet, mapping?: SheetMapping, fileName?: strin
   );
   const headings = mapping ? withMappedRows(grid, found.headings, mapping) : found.headings;
   const days = headingsOfKind(headings, 'day', found.entries);
+  const templateLifts = liftsForTemplate(found.entries, found.labels, days);
   const spareLabels = nameEntries(grid, found.entries, found.labels, days, fileName);
   const { blanks, titles } = findBlankEntries(grid, spareLabels, found.entries);
-  const entries = placeEntries(grid, [...found.entries, ...blanks].sort(inReadingOrder), {
+  const placed = placeEntries(grid, [...found.entries, ...blanks].sort(inReadingOrder), {
     headings,
     dates: found.dates,
     titles,
   });
+  const weekly = forEachLift(grid, withNumberedWeeks(grid, placed), templateLifts);
+  const entries = withRepeats(grid, weekly, headings);
 
   const rowsInUse = new Set(entries.flatMap(({ row, day }) => [row, day?.row]));
   // "Day 3: test a new max" is training, though it gives no sets.

@@ -3,12 +3,13 @@ import { parseHeading } from '../language/headings';
 import { mentions } from '../language/match';
 import { hasLetters, isSetLabel, withoutBullet } from '../language/names';
 import { figureIn, isPlaceholder, overlay, rangeFromDate, readTitledCell } from '../notation/cells';
-import { readUntitledCells } from '../notation/figures';
+import { oneSetReader, readUntitledCells } from '../notation/figures';
 import { hasIntensity, isCounted, joinNotes, type SetGroup } from '../notation/group';
 import { parseItems } from '../notation/items';
 import type { Entry } from './entry';
 import { withFormula } from './formula-percent';
 import { BOLD_LEVEL, factsAt, originAt, remembering, textAt, type Grid } from './grid';
+import { addTo } from './loose-row';
 import { targetColumns, type SpannedColumn } from './panel-columns';
 import type { Panel } from './panels';
 
@@ -44,12 +45,20 @@ function readNameCell(cell: string): {
 }
 
 /** Returns a reader of one row's targets. */
-function targetReader(grid: Grid, columns: SpannedColumn[]): (row: number) => SetGroup[] {
+function targetReader(
+  grid: Grid,
+  { headerRow, endRow }: Panel,
+  columns: SpannedColumn[],
+): (row: number) => SetGroup[] {
   const upper = columns.find(({ role }) => role === 'repsMax')?.index ?? -1;
   const ordered = READING_ORDER.flatMap((role) => columns.filter((column) => column.role === role));
   const readers = ordered.map((column) => ({
     ...column,
     read: remembering((text) => readTitledCell(text, column)),
+    readOneSet:
+      column.role === 'series' && column.isOfOneSet
+        ? oneSetReader(grid.rows.slice(headerRow + 1, endRow).map((row) => row[column.index] ?? ''))
+        : undefined,
   }));
   const loadCells = ordered.flatMap(({ role, span }) =>
     role === 'load' || role === 'series' ? span : [],
@@ -57,9 +66,11 @@ function targetReader(grid: Grid, columns: SpannedColumn[]): (row: number) => Se
 
   function readColumn(
     row: number,
-    { role, index, span, read }: (typeof readers)[number],
+    { role, index, span, read, readOneSet }: (typeof readers)[number],
   ): SetGroup[] {
     const text = textAt(grid, row, index);
+    const oneSet = readOneSet?.(text);
+    if (oneSet) return [oneSet];
     if (role === 'series') {
       const given = ordered.filter(
         (column) => /^(sets|reps)$/.test(column.role) && textAt(grid, row, column.index),
@@ -70,6 +81,8 @@ function targetReader(grid: Grid, columns: SpannedColumn[]): (row: number) => Se
         known,
       );
     }
+    if (span.length > 1)
+      return read(span.flatMap((at) => figureIn(textAt(grid, row, at)) ?? []).join('/'));
     const range =
       /sets|reps|rpe|rir/.test(role) && text.length > 2
         ? rangeFromDate(factsAt(grid, row, index).date ?? text)
@@ -105,7 +118,7 @@ function noteIn(grid: Grid, { columns, headerRow }: Panel, row: number): string 
 export function readPanel(grid: Grid, panel: Panel): Entry[] {
   const { headerRow, endRow, nameColumn, first, previous } = panel;
   const columns = targetColumns(grid, panel);
-  const [targetsIn, readName] = [targetReader(grid, columns), remembering(readNameCell)];
+  const [targetsIn, readName] = [targetReader(grid, panel, columns), remembering(readNameCell)];
   const isHeading = remembering(
     (text) => hasLetters(text) && parseHeading(text) !== undefined && !/\d ?[x×%]/.test(text),
   );
@@ -131,11 +144,19 @@ export function readPanel(grid: Grid, panel: Panel): Entry[] {
     const groups = (hasSetsInName ? overlay(cell.groups, targets) : targets).filter(
       (group) => isCounted(group) || hasIntensity(group),
     );
+    // "70%" under "4x8" completes it.
+    const [above, [only, another]] = [entries.at(-1), groups];
+    const isSecondLine = above?.row === row - 1 && !cell.name && above.groups.length === 1;
+    if (isSecondLine && only && !another && !isCounted(only) && addTo(above, only)) continue;
     // A load alone is a set only beside a lift's name, and not where that name says "max".
     const isSets = groups.some(
       (group) => isCounted(group) || (cell.name ? !mentions(cell.name, 'max') : group.percent),
     );
     if (!isSets || cell.isTally) continue;
+    const kinds = cell.name
+      ? []
+      : (grid.rows[row] ?? []).slice(0, nameColumn === undefined ? first : 0);
+    const isWarmup = cell.isWarmup || kinds.some((text) => text && readName(text).isWarmup);
     entries.push({
       row,
       column,
@@ -143,7 +164,7 @@ export function readPanel(grid: Grid, panel: Panel): Entry[] {
       name: hasSetsInName ? parseItems(cell.name ?? '')[0]?.name : cell.name,
       nameOrigin: originAt(grid, { row, column }),
       continues: previous !== undefined || liftColumn !== undefined,
-      groups: cell.isWarmup ? groups.map((group) => ({ ...group, isWarmup: true })) : groups,
+      groups: isWarmup ? groups.map((group) => ({ ...group, isWarmup: true })) : groups,
       note: noteIn(grid, panel, row),
       origin: originAt(grid, { row, column: first }, lastColumn),
       headerRow,

@@ -3,6 +3,8 @@ import { fillFrom, type SetGroup } from './group';
 import type { BareKind } from './prescription';
 
 const MOST_COUNT = 30;
+const LIGHTEST_LOAD = 20;
+const PAIR = /^(\d+(?:[.,]\d+)?) ?[x×х*] ?(\d+(?:[.,]\d+)?)$/i;
 const COUNT = /^\d\d?(?:\+|\s?[-–]\s?\d\d?)$/;
 
 /** A number alone, or a count such as "5+" or "8-12": its place must say what it is. */
@@ -40,6 +42,24 @@ export function readUntitledCells(texts: string[], known: SetGroup = {}): SetGro
       hasReps(groups) && hasReps(more) ? [...groups, ...more] : overlay(groups, more),
     [],
   );
+}
+
+function pairIn(text: string): number[] | undefined {
+  return PAIR.exec(text)
+    ?.slice(1)
+    .map((figure) => figureIn(figure) ?? 0);
+}
+
+/** Under "Set 2", 8x40 is one set. The loads are on the side that is heavier down the column. */
+export function oneSetReader(column: string[]): (text: string) => SetGroup | undefined {
+  const pairs = column.map(pairIn).filter((pair) => pair !== undefined);
+  const total = (side: number): number => pairs.reduce((sum, pair) => sum + (pair[side] ?? 0), 0);
+  const loadSide = total(0) > total(1) ? 0 : 1;
+  const hasLoads = total(loadSide) >= pairs.length * LIGHTEST_LOAD;
+  return (text) => {
+    const pair = hasLoads ? pairIn(text) : undefined;
+    return pair && { reps: [{ low: pair[1 - loadSide] }], load: [{ low: pair[loadSide] }] };
+  };
 }
 
 /** Where figures are loads and reps by turns, whether the loads stand at the even or odd places. */

@@ -2,6 +2,7 @@ import { hasLetters, trimJoints } from '../language/names';
 import { chainsOf, readChain, startsWithBareLoad, targetOf, type Chain } from './chains';
 import { clash, fillFrom, hasIntensity, isCounted, joinNotes, type SetGroup } from './group';
 import { gatherLists, lowOf } from './lists';
+import { inFigures } from './spelled';
 import { tokenize, type Kind, type Quantity, type Token } from './tokens';
 
 /** What a column's title makes of a figure that does not say what it is. */
@@ -143,7 +144,8 @@ function wordsKept(text: string, { links }: Chain): string[] {
 }
 
 /** Reads the sets that a line or cell prescribes. With none, `before` is the whole text. */
-export function parsePrescription(text: string, column?: BareKind): Prescription {
+export function parsePrescription(written: string, column?: BareKind): Prescription {
+  const text = written.length > LONGEST_LINE ? written : inFigures(written);
   const tokens =
     text.length > LONGEST_LINE ? [] : gatherLists(tokenize(text), column === undefined);
   const { groups, used } = groupParts(readParts(tokens, column));
@@ -158,7 +160,7 @@ export function parsePrescription(text: string, column?: BareKind): Prescription
   });
   return {
     groups,
-    before: trimJoints(text.slice(0, chains[0]?.start)),
+    before: trimJoints(chains[0] ? text.slice(0, chains[0].start) : written),
     after: joinNotes(...leftovers, ...chains.flatMap((chain) => wordsKept(text, chain))) ?? '',
     isExplicit:
       groups.some(({ reps, percent }) => reps && percent) ||

@@ -19,17 +19,17 @@ function collide(earlier: Week, later: Week): boolean {
   );
 }
 
-function isDaySheet({ heading, days }: Week): boolean {
-  return !heading && days[0]?.heading?.row === -1;
+function isDaySheet({ days }: Week): boolean {
+  return days[0]?.heading?.row === -1;
 }
 
 /** The week already in the cycle that has this stretch's number, or that its sheet is a day of. */
 function twinOf(week: Week, cycle: Week[]): Week | undefined {
   if (week.heading) return cycle.find(({ heading }) => heading?.key === week.heading?.key);
   const last = cycle.at(-1);
-  return last && isDaySheet(last) && isDaySheet(week) && !isBlockTitle(week.sheet.grid.sheet.name)
-    ? last
-    : undefined;
+  // One sheet's column for "Week 1" does not part it from the other days.
+  const isOpen = last && isDaySheet(last) && (!last.heading || cycle.length === 1);
+  return isOpen && isDaySheet(week) && !isBlockTitle(week.sheet.grid.sheet.name) ? last : undefined;
 }
 
 /** Joins the parts of each week, and starts a cycle wherever the count of weeks starts again. */

@@ -1,6 +1,6 @@
 import { parseHeading } from '../language/headings';
 import { mentions } from '../language/match';
-import { isBlockTitle, keyOf, looksLikeLift } from '../language/names';
+import { isBlockTitle, isProse, keyOf, looksLikeLift } from '../language/names';
 import { remembering } from '../layout/grid';
 import type { SheetReading } from '../layout/read-sheet';
 import { isCounted } from '../notation/group';
@@ -14,6 +14,7 @@ const LEADING = { share: 0.35, shareWithoutWeeks: 0.6, weight: 40 };
 const LEAST_WEIGHT_ON_OFFER = 6;
 const SIDE_SHEET_DISCOUNT = 0.25;
 const MOST_PROGRAMS = 50;
+const ASIDE = { entries: 4, proseLines: 20 };
 
 function isSideSheet({ grid }: SheetReading): boolean {
   return mentions(grid.sheet.name, 'sideSheet') && !parseHeading(grid.sheet.name);
@@ -41,13 +42,25 @@ function weightOf(weeks: Week[]): number {
   return weight;
 }
 
+/** A few figures in a long text, in no table and beside no known lift, are only talk of training. */
+function isAsideInProse(weeks: Week[]): boolean {
+  const entries = weeks.flatMap(({ days }) => days.flatMap((day) => day.entries));
+  const grid = weeks[0]?.sheet.grid;
+  return (
+    grid?.isText === true &&
+    entries.length <= ASIDE.entries &&
+    entries.every(({ name = '', headerRow }) => headerRow === undefined && !looksLikeLift(name)) &&
+    grid.rows.filter(([first = '']) => isProse(first)).length >= ASIDE.proseLines
+  );
+}
+
 function namesAStage(sheetName: string): boolean {
   const countsWeeks = /\d ?-? ?(weeks?|周)/i.test(sheetName);
   return (
     parseHeading(sheetName) !== undefined ||
     isBlockTitle(sheetName) ||
     (mentions(sheetName, 'week') && !countsWeeks) ||
-    /^\W*\d+$/.test(sheetName)
+    /^\W*\d\d?$/.test(sheetName)
   );
 }
 
@@ -125,7 +138,7 @@ export function findPrograms(sheets: SheetReading[], isOneProgram: boolean): Wee
       weight: weightOf(weeks),
       hasWeeks: weeks.some(({ heading }) => heading),
     }))
-    .filter(({ weight }) => weight > 0);
+    .filter(({ weeks, weight }) => weight > 0 && !isAsideInProse(weeks));
   const [heaviest] = [...candidates].sort((a, b) => b.weight - a.weight);
   if (!heaviest) return [];
   const leads = ({ weight, hasWeeks }: typeof heaviest): boolean =>

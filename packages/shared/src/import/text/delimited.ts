@@ -32,7 +32,12 @@ function tableScore(text: string, delimiter: string): number {
       share(rows, (row) => row.length > 1) >= 0.4 && !(delimiter === '\t' && isPadded);
     return isTable ? 1 + evenness : 0;
   }
-  const isSentences = share(rows, (row) => row.slice(1).some((cell) => /^ \S/.test(cell))) > 0.5;
+  // A sentence has a space after each comma too, but never nothing between two.
+  const isSentences =
+    share(
+      rows,
+      (row) => row.slice(1).some((cell) => /^ \S/.test(cell)) && !row.slice(1, -1).includes(' '),
+    ) > 0.5;
   // Two fields a line may be no more than a decimal comma.
   const isWide =
     share(rows, (row) => row.length > 2) >= 0.6 ||

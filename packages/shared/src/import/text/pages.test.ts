@@ -65,3 +65,21 @@ it('restores a range whose soft hyphen was dropped, and leaves out the page numb
     'Curl 3 sets x 8-12 reps',
   ]);
 });
+
+it('drops the header and footer that run through the pages, but not their weeks', () => {
+  const pages = [1, 2].map((number) =>
+    page(
+      ['Winter strength workout plan', 0, 0],
+      [`Week ${number}`, 0, 40],
+      ['Squat 5x5', 0, 80],
+      [`Barbell club handout, page ${number}`, 0, 200],
+    ),
+  );
+  expect(sheetFromPages(pages).rows.flat()).toEqual([
+    'Winter strength workout plan',
+    'Week 1',
+    'Squat 5x5',
+    'Week 2',
+    'Squat 5x5',
+  ]);
+});

@@ -1,7 +1,13 @@
+import { groupBy } from '../../lists';
+import { parseHeading } from '../language/headings';
+import { looksLikeLift } from '../language/names';
+import { parsePrescription } from '../notation/prescription';
 import type { Sheet } from '../types';
-import { alignLines, type Line } from './align';
+import { alignLines } from './align';
 import { gatherCells, isOnLineOf, isTitle, joinWords, type Piece } from './page-cells';
 
+const DEEPEST_MARGIN = 3;
+const RUNNING_SHARE = 0.8;
 const PAGE_NUMBER = /^(?:page |- )?\d+(?: ?(?:\/|of) ?\d+| -)?$/i;
 
 /** Parts a page where its text goes back up to start another column under a heading of its own. */
@@ -44,9 +50,35 @@ function withDashes(cell: Piece): Piece {
   return { ...cell, text };
 }
 
+/** What a line says apart from its figures, unless it could be a part of the program. */
+function marginKey(line: Piece[] = []): string | undefined {
+  const text = line.map((cell) => cell.text).join(' ');
+  const isOfProgram =
+    line.length > 2 ||
+    line.some((cell) => parseHeading(cell.text)) ||
+    looksLikeLift(text) ||
+    parsePrescription(text).isExplicit;
+  return isOfProgram || text.split(' ').length < 3 ? undefined : text.replace(/\d+$/, '');
+}
+
+/** The headers or footers: lines at one end of the pages that are the same on nearly all. */
+function runningLines(pages: Piece[][][], end: 'top' | 'bottom'): Set<Piece[]> {
+  const running = new Set<Piece[]>();
+  for (let depth = 0; depth < DEEPEST_MARGIN; depth += 1) {
+    const lines = pages.map((page) => page.at(end === 'top' ? depth : -1 - depth) ?? []);
+    const same = [...groupBy(lines, marginKey)].find(
+      ([key, { length }]) => key && length > 1 && length >= pages.length * RUNNING_SHARE,
+    );
+    if (!same) break;
+    // The first page keeps its header, which may be the program's title.
+    for (const line of same[1].slice(end === 'top' ? 1 : 0)) running.add(line);
+  }
+  return running;
+}
+
 /** Makes one sheet of a PDF's pages, each a list of pieces in the order that they were drawn. */
 export function sheetFromPages(pages: Piece[][]): Sheet {
-  const lines = pages.flatMap((pieces, page) =>
+  const linesByPage = pages.map((pieces) =>
     columnsOfPage(pieces)
       .flatMap((column) => linesOf(gatherCells(column).map(withDashes)))
       .filter(
@@ -55,8 +87,16 @@ export function sheetFromPages(pages: Piece[][]): Sheet {
             (i === 0 || i === all.length - 1) &&
             PAGE_NUMBER.test(spans.map(({ text }) => text).join(' '))
           ),
-      )
-      .map((spans, line): Line => ({ place: `page ${page + 1}, line ${line + 1}`, spans })),
+      ),
+  );
+  const [headers, footers] = [
+    runningLines(linesByPage, 'top'),
+    runningLines(linesByPage, 'bottom'),
+  ];
+  const lines = linesByPage.flatMap((own, page) =>
+    own
+      .map((spans, line) => ({ place: `page ${page + 1}, line ${line + 1}`, spans }))
+      .filter(({ spans }) => !headers.has(spans) && !footers.has(spans)),
   );
   return alignLines(lines);
 }

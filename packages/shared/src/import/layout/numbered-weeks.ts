@@ -1,0 +1,27 @@
+import { groupBy } from '../../lists';
+import type { Heading, PlacedEntry } from './entry';
+import type { Grid } from './grid';
+
+const FEWEST_WEEKS = 4;
+const GUESSED = 'These rows are only numbered, and were taken for weeks.';
+
+/** One lift's table whose rows count 1, 2, 3 and each hold several sets has a row a week. */
+export function withNumberedWeeks(grid: Grid, entries: PlacedEntry[]): PlacedEntry[] {
+  if (entries.some(({ week }) => week)) return entries;
+  const isWeek = ({ row, column, continues, groups }: PlacedEntry, i: number): boolean =>
+    Boolean(continues) &&
+    grid.rows[row]?.slice(0, column).filter(Boolean).join() === String(i + 1) &&
+    groups.every(({ sets }) => (sets?.low ?? 1) > 1);
+  const numbers = new Map(
+    [...groupBy(entries, ({ headerRow }) => headerRow).values()]
+      .filter((rows) => rows.length >= FEWEST_WEEKS && rows.every(isWeek))
+      .flatMap((rows) => rows.map((entry, i) => [entry, i + 1] as const)),
+  );
+  if (numbers.size * 2 < entries.length) return entries;
+  return entries.map((entry) => {
+    const [number, { row }] = [numbers.get(entry), entry];
+    if (!number) return entry;
+    const week: Heading = { kind: 'week', row, column: 0, key: `${number}`, number, text: '' };
+    return { ...entry, week, origin: { ...entry.origin, doubt: GUESSED } };
+  });
+}

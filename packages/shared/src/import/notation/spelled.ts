@@ -1,0 +1,35 @@
+import { lazy } from '../language/match';
+import { NUMBER_WORDS } from '../language/words';
+
+const REP_NAMES = ['single', 'double', 'triple'];
+
+const patterns = lazy(() => {
+  const names = NUMBER_WORDS.map((words) => words.split(' ')[0] ?? '');
+  const number = `(?:${names.join('|')})`;
+  return {
+    names,
+    count: new RegExp(
+      `\\b${number}(?= (?:sets?|reps?|singles|doubles|triples)\\b)|(?<=sets? of )${number}\\b`,
+      'gi',
+    ),
+  };
+});
+
+/** Puts sets that are written in words into figures: "five singles" is 5x1. */
+export function inFigures(text: string): string {
+  if (!/set|rep|le|x ?f/i.test(text)) return text;
+  const { names, count } = patterns();
+  const repsOf = (name: string): number => REP_NAMES.indexOf(name.toLowerCase()) + 1;
+  return text
+    .replace(count, (word) => String(names.indexOf(word.toLowerCase()) + 1))
+    .replace(
+      /(\d) ?(?:x ?|heavy )?(single|double|triple)s\b/gi,
+      (_, sets, name) => `${sets}x${repsOf(name)}`,
+    )
+    .replace(
+      /(?<=\b(?:top|heavy|a) )(single|double|triple)(?= ?(?:@|at) ?(?:rpe ?)?\d)/gi,
+      (name) => `1x${repsOf(name)}`,
+    )
+    .replace(/(?<=\d ?x ?)f\b/gi, 'AMRAP')
+    .replace(/(?<=\d )\(\d+\+ (?:on )?(?:the )?last set\)/i, '(last set AMRAP)');
+}
