@@ -82,6 +82,7 @@ describe('workbooks', () => {
       177.5,
       { targetPercent: 90, stepOffset: -1 },
     ],
+    ['MROUND(VLOOKUP(A2,Maxes!$A$2:$B$3,2,FALSE)*0.75,2.5)', 150, { targetPercent: 75 }],
     ['MROUND(Maxes!B3*0.7,2.5)', 0, { targetPercent: 70 }],
   ])('finds the percent in %s', async (f, cached, set) => {
     const Maxes = [['Lift', '1RM'], ['Squat', 200], ['Bench', 0], [], ['kg']];

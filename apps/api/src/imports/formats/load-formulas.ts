@@ -1,6 +1,7 @@
 import { utils, type CellObject, type WorkBook } from '@e965/xlsx';
 import { mentions, type CellFacts } from '@powerlog/shared/import';
 import { evaluate, plain, type FormulaValue } from './formula';
+import { withLookupsResolved } from './lookups';
 
 type Address = { sheet: string; row: number; column: number };
 
@@ -49,7 +50,11 @@ export class LoadFormulas {
     if (known || !formula || depth > DEEPEST_CHAIN) return known ?? {};
     const result: { value?: FormulaValue; max?: number } = {};
     this.values.set(key, result);
-    result.value = evaluate(formula, (reference) => {
+    const direct = withLookupsResolved(formula, this.workbook, address.sheet, (reference) => {
+      const key = this.resolve(reference, address.sheet);
+      return key && this.cellAt(key)?.v;
+    });
+    result.value = evaluate(direct, (reference) => {
       const target = this.resolve(reference, address.sheet);
       if (!target) return undefined;
       const cell = this.cellAt(target);

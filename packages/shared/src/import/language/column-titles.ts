@@ -18,6 +18,8 @@ export type ColumnTitle = {
   isPlanned?: boolean;
   /** "Reps x sets". */
   isRepsFirst?: boolean;
+  /** "Sets x reps". */
+  isSetsFirst?: boolean;
   /** A note such as a rest time or tempo, which means nothing without its title. */
   isMeasure?: boolean;
   /** The lift whose loads the column holds. */
@@ -29,6 +31,7 @@ const patterns = lazy(() => ({
   numberedSet: new RegExp(
     `${wordsOf('sets')} ?#?\\d\\d?(?![\\d:])|^s\\d\\b|^第?\\d\\d?(?:st|nd|rd|th|[ªºa]|-?й) ?${wordsOf('sets')}|^第?\\d(?:组|세트)`,
   ),
+  setsFirst: new RegExp(`${wordsOf('sets')}.*${wordsOf('reps')}`),
   repsFirst: new RegExp(`${wordsOf('reps')}.*${wordsOf('sets')}`),
 }));
 
@@ -121,6 +124,7 @@ export function parseColumnTitle(cell: string): ColumnTitle | undefined {
     isPlanned: /target|prescribed|planned|goal|working/.test(text) && !/\bout\b/.test(text),
     isMeasure: mentions(text, 'rest', 'tempo'),
     isRepsFirst: role === 'scheme' && patterns().repsFirst.test(text),
+    isSetsFirst: role === 'scheme' && patterns().setsFirst.test(text),
   };
 }
 

@@ -127,7 +127,10 @@ export function findDays(
     if (headings.length < 2) continue;
     const days = headingsOver(entries, headings, found.sections);
     const isFineGrained = count(days) * 1.5 > days.size && headings !== found.dates;
-    if (count(days) > 1 && covers(days, 0.6) && !isFineGrained) return days;
+    // One stray line under a title of its own does not part the rest into days.
+    const isOneStray =
+      days.size > 12 && count(days) === 2 && new Set([...days.values()].slice(1)).size === 1;
+    if (count(days) > 1 && covers(days, 0.6) && !isFineGrained && !isOneStray) return days;
   }
   const isOneNamedDay = [...named.values()].some(({ isOnceAWeek }) => isOnceAWeek);
   const byLift = isOneNamedDay ? named : mainLiftDays(entries);

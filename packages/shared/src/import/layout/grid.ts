@@ -54,12 +54,24 @@ function fillMerges(rows: string[][], sheet: Sheet): void {
   }
 }
 
+/** A ditto mark stands for the figure above it, and "same" for the sets to its left. */
+function fillDittos(rows: string[][]): void {
+  rows.forEach((cells, row) => {
+    cells.forEach((text, column) => {
+      if (text.length > 4 || !/^(["”〃]|same)$/i.test(text)) return;
+      const meant = (text.length > 1 ? cells[column - 1] : rows[row - 1]?.[column]) ?? '';
+      if ((text.length > 1 ? /\d ?[x×] ?\d/i : /^\d/).test(meant)) cells[column] = meant;
+    });
+  });
+}
+
 export function buildGrid(sheet: Sheet): Grid {
   const hidden = new Set(sheet.hiddenColumns);
   const rows = sheet.rows.map((cells) =>
     cells.map((cell, column) => (hidden.has(column) ? '' : withoutMarkup(cell))),
   );
   fillMerges(rows, sheet);
+  fillDittos(rows);
   const isText = sheet.places !== undefined;
   return {
     sheet,

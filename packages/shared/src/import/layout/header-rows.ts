@@ -11,6 +11,8 @@ export type HeaderRow = { row: number; topRow: number; columns: Column[] };
 
 type Titles = (ColumnTitle | undefined)[];
 
+/** Letters that are titles only beside "Exercise". */
+const INITIALS = new Map(Object.entries({ s: 'sets', r: 'reps', w: 'weight' }));
 const SERIES: ColumnTitle = { role: 'series', key: 'series' };
 
 /** The columns of "1, 2, 3…" that a lone "Week" or "Set" stands beside or above. */
@@ -71,6 +73,12 @@ export function findHeaderRows(grid: Grid): HeaderRow[] {
   grid.rows.forEach((cells, row) => {
     const titles = titlesIn(row);
     if (!titles.some(Boolean) && !titlesIn(row - 1).some(Boolean)) return;
+    if (titles.some((title) => title?.role === 'exercise')) {
+      cells.forEach((text, column) => {
+        const word = INITIALS.get(text.toLowerCase());
+        if (word) titles[column] = titleOf(word);
+      });
+    }
     for (const column of numberedColumns(grid, row, 'week')) titles[column] = SERIES;
     cells.forEach((text, column) => {
       if (isDeload(text) && titles.slice(0, column).some((title) => title?.role === 'series'))

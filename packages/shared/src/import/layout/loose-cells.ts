@@ -3,7 +3,7 @@ import { MAX_NOTE_LENGTH } from '../../vocabulary';
 import { parseDate } from '../language/dates';
 import { mentions, saysOnly } from '../language/match';
 import { hasLetters, isProse, looksLikeLift, withoutBullet } from '../language/names';
-import { isFigure } from '../notation/figures';
+import { isFigure, joinSpreadSets } from '../notation/figures';
 import { hasIntensity, isCounted, joinNotes, type SetGroup } from '../notation/group';
 import { parseItems, type Item } from '../notation/items';
 import type { Entry, Label } from './entry';
@@ -96,7 +96,7 @@ export function readLooseCells(grid: Grid, headings: Headings, explained: Cells)
         reading.unread.push(originAt(grid, { row, column: cells.indexOf(only) }));
       return;
     }
-    cells.forEach((text, column) => {
+    joinSpreadSets(cells, (column) => explained.has(row, column)).forEach((text, column) => {
       if (text === '') return;
       const isOfHeading = headings.cells.has(row, column);
       if (isFigure(text))

@@ -42,7 +42,7 @@ function sourceOf(label: Label): Source | undefined {
     /: |\p{L}:\p{L}/u.test(text) ||
     parseColumnTitle(text) ||
     mentions(text, 'section') ||
-    saysOnly(text, 'restDay') ||
+    saysOnly(text, 'restDay', 'max', 'sideSheet', 'program') ||
     looksLikeDayTitle(text);
   return isOther ? undefined : { row, column, name: text, isLift: false, label };
 }

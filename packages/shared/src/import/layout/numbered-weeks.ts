@@ -5,16 +5,20 @@ import type { Grid } from './grid';
 const FEWEST_WEEKS = 4;
 const GUESSED = 'These rows are only numbered, and were taken for weeks.';
 
+/** A bare figure over the whole table, as under "Weeks" in a summary, only counts them. */
+function hasNoWeeks(rows: PlacedEntry[]): boolean {
+  return rows.every(({ week }) => week === rows[0]?.week && /^\d*$/.test(week?.text ?? ''));
+}
+
 /** One lift's table whose rows count 1, 2, 3 and each hold several sets has a row a week. */
 export function withNumberedWeeks(grid: Grid, entries: PlacedEntry[]): PlacedEntry[] {
-  if (entries.some(({ week }) => week)) return entries;
   const isWeek = ({ row, column, continues, groups }: PlacedEntry, i: number): boolean =>
     Boolean(continues) &&
     grid.rows[row]?.slice(0, column).filter(Boolean).join() === String(i + 1) &&
     groups.every(({ sets }) => (sets?.low ?? 1) > 1);
   const numbers = new Map(
     [...groupBy(entries, ({ headerRow }) => headerRow).values()]
-      .filter((rows) => rows.length >= FEWEST_WEEKS && rows.every(isWeek))
+      .filter((rows) => rows.length >= FEWEST_WEEKS && rows.every(isWeek) && hasNoWeeks(rows))
       .flatMap((rows) => rows.map((entry, i) => [entry, i + 1] as const)),
   );
   if (numbers.size * 2 < entries.length) return entries;

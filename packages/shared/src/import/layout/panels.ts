@@ -127,7 +127,10 @@ function holdsItsTitle(table: Table, column: Column): boolean {
   const figures = cells.filter(
     (text) => /^[\d@x]|^\W*(amrap|max|bw)/i.test(text) && nameScore(text) < LIFT_SCORE,
   );
-  return figures.length * 2 > cells.length;
+  return (
+    figures.length * 2 > cells.length ||
+    (figures.length > 0 && !cells.some(looksLikeLift) && figures.length * 2 === cells.length)
+  );
 }
 
 /** The column that reads most like names. After a first panel, only known lifts make a new one. */

@@ -25,6 +25,8 @@ export const READING_ORDER: Role[] = [
   'load',
 ];
 
+const YES = /^(true|yes|y|x|✓)$/i;
+
 /** What a cell in the column of names says: a name, perhaps with its sets, or a kind of set. */
 function readNameCell(cell: string): {
   name?: string;
@@ -126,6 +128,9 @@ export function readPanel(grid: Grid, panel: Panel): Entry[] {
   const lastColumn = Math.max(panel.last, ...ownCells);
   const liftColumn = panel.columns.find(({ lift }) => lift);
   const column = nameColumn ?? liftColumn?.index ?? first;
+  const amrapColumn = (grid.rows[headerRow] ?? []).findIndex(
+    (title, at) => at > first && /^(is|last.?set)?.?amrap\??$/i.test(title),
+  );
 
   const entries: Entry[] = [];
   for (
@@ -139,7 +144,10 @@ export function readPanel(grid: Grid, panel: Panel): Entry[] {
     const cell = readName(
       nameColumn === undefined ? (liftColumn?.lift ?? '') : textAt(grid, row, nameColumn),
     );
-    const targets = targetsIn(row);
+    const isAmrap = YES.test(textAt(grid, row, amrapColumn));
+    const targets = targetsIn(row).map((group, i, { length }) =>
+      isAmrap && i === length - 1 ? { ...group, endsInAmrap: true } : group,
+    );
     const hasSetsInName = cell.groups.length > 0 && !targets.some(({ reps }) => reps);
     const groups = (hasSetsInName ? overlay(cell.groups, targets) : targets).filter(
       (group) => isCounted(group) || hasIntensity(group),

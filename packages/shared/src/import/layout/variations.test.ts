@@ -44,6 +44,16 @@ describe('column titles', () => {
     ]);
   });
 
+  it('reads initials beside "Exercise"', () => {
+    expect(grid('Exercise|S|R|W', 'Squat|3|5|100')).toEqual(['1.1 Squat 3x5 100']);
+  });
+
+  it('trusts "Sets x reps" over what the figures suggest', () => {
+    expect(grid('Exercise|Sets x reps', 'Squat|12x2', 'Bench|12x3')).toEqual([
+      '1.1 Squat 12x2 | Bench 12x3',
+    ]);
+  });
+
   it('reads SxR as sets and reps', () => {
     expect(grid('Exercise|Kg|SxR', 'Squat|120|3x5')).toEqual(['1.1 Squat 3x5 120kg']);
   });
@@ -97,6 +107,29 @@ describe('rows', () => {
     ]);
   });
 
+  it('joins sets that are spread over cells', () => {
+    expect(grid('Squat|3|x|5|@|8', 'Row|4|sets of|10')).toEqual(['1.1 Squat 3x5 @8 | Row 4x10']);
+  });
+
+  it('fills in ditto marks and "same"', () => {
+    expect(grid('Exercise|Week 1|Week 2', 'Squat|3x8|4x6', 'Row|"|same')).toEqual([
+      '1.1 Squat 3x8 | Row 3x8',
+      '2.1 Squat 4x6 | Row 3x8',
+    ]);
+  });
+
+  it('ends in an AMRAP set where a column says so', () => {
+    expect(grid('Exercise|Sets|Reps|is_amrap', 'Squat|3|5|true', 'Row|3|8|false')).toEqual([
+      '1.1 Squat 2x5, 1x5+ | Row 3x8',
+    ]);
+  });
+
+  it('counts the sets of "Sets 2-4"', () => {
+    expect(text('Squat', 'Set 1: 5 reps @ 65%', 'Sets 2-4: 3 reps @ 80%')).toEqual([
+      '1.1 Squat 1x5 65%, 3x3 80%',
+    ]);
+  });
+
   it('reads figures in exponent form', () => {
     expect(grid('Exercise|Sets|Reps|Weight', 'Squat|3E+00|5E+00|1.025E+02')).toEqual([
       '1.1 Squat 3x5 102.5',
@@ -146,6 +179,16 @@ describe('weeks and days', () => {
       '1.2 Row 3x8',
       '1.3 Squat 5x5',
     ]);
+  });
+
+  it('gives each main lift its day though a stray line stands under the title', () => {
+    const lifts = ['Squat', 'Bench', 'Deadlift', 'Press'].flatMap((lift) => [
+      `${lift} 60x5, 70x5, 80x5`,
+      'Curl 3x10',
+      'Crunch 3x10',
+      'Dips 3x10',
+    ]);
+    expect(text('Home workout', 'Jumps 2x5', '', 'Gym workout', ...lifts)).toHaveLength(4);
   });
 
   it('gives each date across its own load', () => {

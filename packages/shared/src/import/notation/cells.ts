@@ -47,7 +47,10 @@ export function readCell(text: string, column?: BareKind): SetGroup[] {
 }
 
 /** Reads a cell by its column's title, which may also give the unit or the order of a pair. */
-export function readTitledCell(text: string, { role, unit, isRepsFirst }: ColumnTitle): SetGroup[] {
+export function readTitledCell(
+  text: string,
+  { role, unit, isRepsFirst, isSetsFirst }: ColumnTitle,
+): SetGroup[] {
   // Under "Sets/reps", 3/10 is three sets of ten.
   const groups =
     role === 'scheme'
@@ -57,6 +60,7 @@ export function readTitledCell(text: string, { role, unit, isRepsFirst }: Column
     ...(isRepsFirst && group.pair === 'plain'
       ? { ...swapSetsAndReps(group), pair: undefined }
       : group),
+    ...(isSetsFirst && group.pair === 'plain' && { pair: undefined }),
     unit: group.load && (group.unit ?? unit),
   }));
 }

@@ -3,6 +3,7 @@ import { fillFrom, type SetGroup } from './group';
 import type { BareKind } from './prescription';
 
 const MOST_COUNT = 30;
+const MOST_SETS = 10;
 const LIGHTEST_LOAD = 20;
 const PAIR = /^(\d+(?:[.,]\d+)?) ?[x×х*] ?(\d+(?:[.,]\d+)?)$/i;
 const COUNT = /^\d\d?(?:\+|\s?[-–]\s?\d\d?)$/;
@@ -42,6 +43,20 @@ export function readUntitledCells(texts: string[], known: SetGroup = {}): SetGro
       hasReps(groups) && hasReps(more) ? [...groups, ...more] : overlay(groups, more),
     [],
   );
+}
+
+/** `3 | x | 5 | @ | 8` is one prescription, though each part has a cell. */
+export function joinSpreadSets(cells: string[], isTaken: (column: number) => boolean): string[] {
+  const joined = [...cells];
+  cells.forEach((text, column) => {
+    if (text.length > 7 || !/^([x×@]|sets of)$/i.test(text) || isTaken(column)) return;
+    const [before = '', after = ''] = [cells[column - 1], cells[column + 1]];
+    if (!isFigure(after)) return;
+    if (text === '@') joined.splice(column, 2, '', `@${after}`);
+    else if ((figureIn(before) ?? Infinity) <= MOST_SETS)
+      joined.splice(column - 1, 3, '', '', `${before}x${after}`);
+  });
+  return joined;
 }
 
 function pairIn(text: string): number[] | undefined {

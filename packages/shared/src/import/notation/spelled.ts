@@ -21,6 +21,9 @@ export function inFigures(text: string): string {
   const { names, count } = patterns();
   const repsOf = (name: string): number => REP_NAMES.indexOf(name.toLowerCase()) + 1;
   return text
+    .replace(/^sets (\d) ?[-–] ?(\d\d?): ?(?=\d+ reps)/i, (whole, from, to) =>
+      to > Number(from) ? `${to - from + 1} sets of ` : whole,
+    )
     .replace(count, (word) => String(names.indexOf(word.toLowerCase()) + 1))
     .replace(
       /(\d) ?(?:x ?|heavy )?(single|double|triple)s\b/gi,
