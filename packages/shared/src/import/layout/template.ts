@@ -5,6 +5,7 @@ import { originAt, type Grid } from './grid';
 
 /** A lift named this near above a table is the table's own. */
 const TITLE_REACH = 2;
+const MOST_LIFTS = 6;
 const APPLIED = 'The table of percents names no lift, so it was applied to each main lift.';
 
 function isMainLift({ text }: Label): boolean {
@@ -24,7 +25,7 @@ export function liftsForTemplate(entries: Entry[], labels: Label[], days: Headin
     return [];
   const keys = lifts.map(({ text }) => keyOf(text));
   const distinct = lifts.filter((_, i) => keys.indexOf(keys[i] ?? '') === i);
-  return distinct.length > 1 ? distinct : [];
+  return distinct.length > 1 && distinct.length <= MOST_LIFTS ? distinct : [];
 }
 
 /** Gives each of those lifts a day with the weeks' sets, as 5/3/1 does. */

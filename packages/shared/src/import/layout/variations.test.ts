@@ -191,6 +191,12 @@ describe('weeks and days', () => {
     expect(text('Home workout', 'Jumps 2x5', '', 'Gym workout', ...lifts)).toHaveLength(4);
   });
 
+  it('orders days side by side by their numbers, but weekdays as they stand', () => {
+    const sets = 'Bench 3x5|Squat 3x5';
+    expect(grid('Day 2|Day 1', sets)).toEqual(['1.1 Squat 3x5', '1.2 Bench 3x5']);
+    expect(grid('Sunday|Tuesday', sets)).toEqual(['1.1 Bench 3x5', '1.2 Squat 3x5']);
+  });
+
   it('gives each date across its own load', () => {
     expect(grid('||2024-01-01|2024-01-08', 'Squat|5x5|100|105')).toEqual([
       '1.1 Squat 5x5 100',

@@ -40,9 +40,12 @@ function inDayOrder(days: Day[]): Day[] {
   if (headings.length < days.length || new Set(headings.map(({ column }) => column)).size < 2)
     return days;
   const isNumbered = new Set(headings.flatMap(({ number }) => number ?? [])).size === days.length;
-  const isOneRow = headings.every(({ row }) => row === headings[0]?.row);
+  // Weekdays in a row stand in their order, since a week may start on any of them.
+  const isCalendar = headings.every(
+    ({ row, key }) => row === headings[0]?.row && key.startsWith('weekday'),
+  );
   const rank = ({ heading: { number = 0, row = 0, column = 0 } = {} as Heading }: Day): number =>
-    isNumbered && !isOneRow ? number : row * 1e4 + column;
+    isNumbered && !isCalendar ? number : row * 1e4 + column;
   return [...days].sort((a, b) => rank(a) - rank(b));
 }
 
