@@ -56,7 +56,7 @@ export const ExerciseGrid = memo(function ExerciseGrid({
     <View ref={view} collapsable={false} role="group" aria-label={name} style={styles.exercise}>
       <Inline gap="none">
         <Touchable
-          aria-label={`${name} options`}
+          aria-label={`${name}${content.exerciseId ? '' : ' new'} options`}
           onPress={() => editor.open('menu', place)}
           style={styles.name}
         >
