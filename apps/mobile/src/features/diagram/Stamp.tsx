@@ -9,17 +9,17 @@ type StampProps = {
   plateColor: string;
   x: number;
   y: number;
+  angle?: number;
 };
 
 /** Half a figure's height, in ems: what centres it without a baseline property. */
 const FIGURE_RISE = 0.35;
 
 /** A plate's weight, centred on a point. */
-export function Stamp({ text, fontSize, plateColor, x, y }: StampProps): ReactNode {
+export function Stamp({ text, fontSize, plateColor, x, y, angle = 0 }: StampProps): ReactNode {
   return (
     <Text
-      x={x}
-      y={y + fontSize * FIGURE_RISE}
+      transform={`translate(${x} ${y}) rotate(${angle}) translate(0 ${fontSize * FIGURE_RISE})`}
       textAnchor="middle"
       fontFamily={fonts.heavy}
       fontSize={fontSize}

@@ -1,4 +1,3 @@
-import type { LinearGradientProps } from 'expo-linear-gradient';
 import type { Scheme } from '@/theme';
 
 export const STEEL = '#9aa1ac';
@@ -34,18 +33,15 @@ export function edgeOf(color: string, scheme: Scheme): string {
 }
 
 /** A cylinder lit from above, top to bottom. The middle is the true colour, under the stamp. */
-export function rimShades(color: string): Pick<LinearGradientProps, 'colors' | 'locations'> {
-  return {
-    colors: [
-      mix(color, BLACK, 0.3),
-      color,
-      mix(color, WHITE, 0.3),
-      color,
-      color,
-      mix(color, BLACK, 0.45),
-    ],
-    locations: [0, 0.07, 0.2, 0.38, 0.62, 1],
-  };
+export function rimShades(color: string): [offset: number, color: string][] {
+  return [
+    [0, mix(color, BLACK, 0.3)],
+    [0.07, color],
+    [0.2, mix(color, WHITE, 0.3)],
+    [0.38, color],
+    [0.62, color],
+    [1, mix(color, BLACK, 0.45)],
+  ];
 }
 
 export function steelShades(): [offset: number, color: string][] {

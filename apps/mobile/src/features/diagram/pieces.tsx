@@ -1,44 +1,50 @@
 import { plateText } from '@powerlog/shared/plates';
-import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactNode, useId } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
-import { fonts, useScheme } from '@/theme';
+import { useScheme } from '@/theme';
 import { textEms } from './callout-layout';
-import { edgeOf, inkOn, rimShades, STEEL, steelShades } from './paint';
+import { edgeOf, rimShades, STEEL, steelShades } from './paint';
 import { Shading } from './Shading';
+import { Stamp } from './Stamp';
 
 type Size = { width: number; height: number };
 
-/** Neighbours share their outline, so that no sleeve shows between them. */
-const OUTLINE = 1;
+/** Room for the outline, which neighbours share so that no sleeve shows between them. */
+const BLEED = 1;
 const SMALLEST_STAMP = 10;
 const LARGEST_STAMP = 22;
 
 /** A plate seen edge on, stamped with its weight where that can be read. */
 export function PlateEdge(plate: Size & { weight: number; color: string }): ReactNode {
   const { width, height, weight, color } = plate;
+  const id = useId();
+  const scheme = useScheme();
   const stamp = plateText(weight);
   const fontSize = Math.min(LARGEST_STAMP, width * 0.95, (height * 0.8) / textEms(stamp));
-  const box = {
-    width: width + OUTLINE,
-    height: height + OUTLINE,
-    borderRadius: Math.min(width * 0.22, 6),
-    borderColor: edgeOf(color, useScheme()),
-  };
-  // Two views where SVG takes eleven, since one key press can load a whole sleeve.
   return (
-    <LinearGradient {...rimShades(color)} style={[styles.plate, box]}>
+    <Svg width={width + 2 * BLEED} height={height + 2 * BLEED} style={styles.bleed}>
+      <Shading id={id} shades={rimShades(color)} />
+      <Rect
+        x={BLEED}
+        y={BLEED}
+        width={width}
+        height={height}
+        rx={Math.min(width * 0.22, 6)}
+        fill={`url(#${id})`}
+        stroke={edgeOf(color, scheme)}
+      />
       {fontSize >= SMALLEST_STAMP && (
-        <Text
-          aria-hidden
-          allowFontScaling={false}
-          style={[styles.stamp, { width: height, fontSize, color: inkOn(color) }]}
-        >
-          {stamp}
-        </Text>
+        <Stamp
+          text={stamp}
+          fontSize={fontSize}
+          plateColor={color}
+          x={BLEED + width / 2}
+          y={BLEED + height / 2}
+          angle={-90}
+        />
       )}
-    </LinearGradient>
+    </Svg>
   );
 }
 
@@ -65,17 +71,4 @@ export function CollarEdge({ width, height }: Size): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  plate: {
-    margin: -OUTLINE / 2,
-    borderWidth: OUTLINE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  stamp: {
-    fontFamily: fonts.heavy,
-    textAlign: 'center',
-    includeFontPadding: false,
-    transform: [{ rotate: '-90deg' }],
-  },
-});
+const styles = StyleSheet.create({ bleed: { margin: -BLEED } });
