@@ -1,4 +1,3 @@
-import { isUtf8 } from 'node:buffer';
 import {
   failure,
   readSheets,
@@ -6,8 +5,8 @@ import {
   type Reading,
   type Sheet,
 } from '@powerlog/shared/import';
-import { detect } from 'chardet';
 import iconv from 'iconv-lite';
+import { encodingOf } from '../text-encoding';
 import { sheetFromPdf } from './formats/pdf';
 import { Refusal } from './formats/refusal';
 import { sheetsFromWorkbook } from './formats/workbook';
@@ -20,8 +19,8 @@ const MOST_CONTROL_SHARE = 0.02;
 const MOST_GRID_CHARACTERS = 600_000;
 
 function decode(bytes: Buffer, fileName: string): string {
-  const encoding = isUtf8(bytes) ? 'utf8' : (detect(bytes.subarray(0, SAMPLE_BYTES)) ?? '');
-  const text = iconv.encodingExists(encoding) ? iconv.decode(bytes, encoding) : '\0';
+  const encoding = encodingOf(bytes);
+  const text = encoding ? iconv.decode(bytes, encoding) : '\0';
   const sample = text.slice(0, SAMPLE_BYTES);
   const controls = sample.match(/[^\P{Cc}\s]/gu)?.length ?? 0;
   if (controls <= sample.length * MOST_CONTROL_SHARE && !sample.startsWith('{\\rtf')) return text;

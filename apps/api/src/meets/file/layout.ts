@@ -1,8 +1,7 @@
-import { isUtf8 } from 'node:buffer';
-import chardet from 'chardet';
 import type { Options } from 'csv-parse';
 import { parse } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
+import { encodingOf } from '../../text-encoding';
 import { isHeaderRow, readHeader, type Header } from './columns';
 import { openCsvSource } from './csv-source';
 import { provenOrder, type DateOrder } from './dates';
@@ -30,7 +29,7 @@ export const CSV_OPTIONS = {
 /** How the file is written, judged from its start. */
 export async function readLayout(path: string): Promise<Layout> {
   const sample = await readSample(path);
-  const encoding = encodingOf(sample);
+  const encoding = encodingOf(wholeLinesOf(sample)) ?? 'UTF-8';
   const text = iconv.decode(sample, encoding);
   for (const delimiter of DELIMITERS) {
     const rows = parse(text, { ...CSV_OPTIONS, delimiter, skip_records_with_error: true });
@@ -45,14 +44,9 @@ export async function readLayout(path: string): Promise<Layout> {
   );
 }
 
-/** Whole lines of valid UTF-8 settle it: a guess could garble the accents further down. */
-function encodingOf(sample: Buffer): string {
-  const wholeLines = sample.subarray(
-    0,
-    sample.length < SAMPLE_BYTES ? undefined : sample.lastIndexOf('\n'),
-  );
-  const guess = isUtf8(wholeLines) ? null : chardet.detect(sample);
-  return guess && iconv.encodingExists(guess) ? guess : 'UTF-8';
+/** A sample may end in the middle of a character. */
+function wholeLinesOf(sample: Buffer): Buffer {
+  return sample.length < SAMPLE_BYTES ? sample : sample.subarray(0, sample.lastIndexOf('\n'));
 }
 
 async function readSample(path: string): Promise<Buffer> {
