@@ -45,7 +45,9 @@ test('swipes keep to the filtered list, and a short drag turns no page', async (
     url: '/videos',
     fill: withSets({ reps: 3 }, { reps: 8 }, { reps: 3, weight: 180, rpe: 8 }),
   });
+  await screen.findByText('100 kg × 8');
   act(() => setClipFilter({ reps: { from: 3, to: 3 } }));
+  await waitFor(() => expect(screen.queryByText('100 kg × 8')).toBeNull());
   await press(/, 180 kg/);
   await screen.findByText('180 kg × 3 · RPE 8');
   await swipe(-30);
